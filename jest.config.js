@@ -1,0 +1,22 @@
+const ES_MODULE_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  'react-redux',
+  '@reduxjs',
+  '@mapbox',
+  'immer',
+  'flatbush',
+  'flatqueue',
+  'geojson-vt'
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/app', '<rootDir>/test'],
+  testMatch: ['<rootDir>/test/{unit,integration}/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup-jest.js'],
+  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  testTimeout: 60000
+};
