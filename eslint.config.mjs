@@ -51,6 +51,8 @@ export default [
       'import-x/ignore': ['node_modules']
     },
     rules: {
+      // Map components come from the platform object through a hook; their identity never changes.
+      '@eslint-react/static-components': 'off',
       eqeqeq: 'error',
       'no-var': 'error',
       'prefer-const': 'error',

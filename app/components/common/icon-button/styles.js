@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, shadows, sizes } from 'config/theme';
+
+export default StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round
+  },
+  floating: { backgroundColor: colors.surface, ...shadows.floating }
+});

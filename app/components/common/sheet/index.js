@@ -1,0 +1,75 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from 'components/common/icon-button';
+import { Text } from 'components/common/text';
+import { Touchable } from 'components/common/touchable';
+import styles from './styles';
+
+const SLIDE_DISTANCE = 120;
+const DISMISS_DISTANCE = 50;
+
+const slideIn = offset => Animated.timing(offset, { toValue: 0, duration: 160, useNativeDriver: false }).start();
+
+function SheetCard({ title, isPadded, onDismiss, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  const panGesture = usePanGesture({
+    activeOffsetY: 10,
+    onUpdate: event => offset.setValue(Math.max(0, event.translationY)),
+    onDeactivate: event => (event.translationY > DISMISS_DISTANCE ? onDismiss() : slideIn(offset))
+  });
+  useEffect(() => slideIn(offset), [offset]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
+      <Touchable role="none" accessible={false} tabIndex={-1} style={styles.backdrop} onPress={onDismiss} />
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        style={[styles.card, { paddingBottom: insets.bottom, transform: [{ translateY: offset }] }]}
+      >
+        <GestureDetector gesture={panGesture}>
+          <View style={styles.header}>
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
+          </View>
+        </GestureDetector>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, isPadded && styles.padded]}
+        >
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * The white card that slides up over a screen; it is open while mounted. A swipe down, a tap outside and the system
+ * back action call `onDismiss`. Pass `isPadded={false}` for rows.
+ */
+export function Sheet({ isPadded = true, onDismiss, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={() => onDismiss()}
+        overlayAccessibilityLabel={t('common.dismissSheet')}
+        style={styles.modal}
+        contentContainerStyle={styles.frame}
+      >
+        <SheetCard isPadded={isPadded} onDismiss={onDismiss} {...props} />
+      </Modal>
+    </Portal>
+  );
+}

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from 'config/theme';
+
+export default StyleSheet.create({
+  modal: { marginTop: 0, marginBottom: 0 },
+  frame: { flex: 1, shadowColor: 'transparent' },
+  backdrop: { flexGrow: 1, minHeight: spacing.xl },
+  card: {
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm
+  },
+  title: { flex: 1 },
+  content: { paddingBottom: spacing.lg },
+  padded: { paddingHorizontal: spacing.lg, gap: spacing.md }
+});

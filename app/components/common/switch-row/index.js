@@ -1,0 +1,16 @@
+import { Switch } from 'react-native-paper';
+import { Row } from 'components/common/row';
+
+/** The whole row toggles; assistive technology sees only the switch. */
+export function SwitchRow({ value, onChange, ...props }) {
+  return (
+    <Row
+      {...props}
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onChange(!value)}
+      accessory={<Switch aria-label={props.title} disabled={props.disabled} value={value} onValueChange={onChange} />}
+    />
+  );
+}

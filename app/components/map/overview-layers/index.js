@@ -1,0 +1,3 @@
+export function OverviewLayers() {
+  return null;
+}

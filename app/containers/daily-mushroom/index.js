@@ -1,0 +1,3 @@
+export function DailyMushroomContainer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FindsContainer() {
+  return null;
+}

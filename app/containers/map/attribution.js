@@ -1,0 +1,3 @@
+export function AttributionContainer() {
+  return null;
+}

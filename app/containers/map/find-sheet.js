@@ -1,0 +1,3 @@
+export function FindSheetContainer() {
+  return null;
+}

@@ -1,0 +1,66 @@
+import { useSelector } from 'react-redux';
+import { MapLayout } from 'components/map/map-layout';
+import { SCREENS } from 'config/screens';
+import { LockButtonContainer } from 'containers/lock-button';
+import { selectActiveScreenName } from 'redux-modules/app';
+import { selectMapViewKey } from 'redux-modules/map';
+import { AddFindButtonContainer } from './add-find-button';
+import { AttributionContainer } from './attribution';
+import { LayersButtonContainer } from './layers-button';
+import { LocateButtonContainer } from './locate-button';
+import { LocationNoticeContainer } from './location-notice';
+import { MapSheetContainer } from './map-sheet';
+import { MapViewContainer } from './map-view';
+import { RecordingButtonsContainer } from './recording-buttons';
+import { RecordingNoticeContainer } from './recording-notice';
+import { RegionNoticeContainer } from './region-notice';
+import { ReturnButtonContainer } from './return-button';
+import { ReturnPanelContainer } from './return-panel';
+import { TouchLockButtonContainer } from './touch-lock-button';
+import { TrackPanelContainer } from './track-panel';
+import { VoiceButtonContainer } from './voice-button';
+import { ZoneStatusContainer } from './zone-status';
+
+export function MapContainer() {
+  const viewKey = useSelector(selectMapViewKey);
+  const isTouchLocked = useSelector(state => selectActiveScreenName(state) === SCREENS.touchLock);
+  return (
+    <>
+      <MapLayout
+        map={!isTouchLocked && <MapViewContainer key={viewKey} />}
+        notices={
+          <>
+            <ZoneStatusContainer />
+            <LocationNoticeContainer />
+            <RecordingNoticeContainer />
+            <RegionNoticeContainer />
+          </>
+        }
+        tools={
+          <>
+            <LayersButtonContainer />
+            <LocateButtonContainer />
+            <LockButtonContainer isFloating />
+            <TouchLockButtonContainer />
+          </>
+        }
+        panels={
+          <>
+            <AttributionContainer />
+            <ReturnPanelContainer />
+            <TrackPanelContainer />
+          </>
+        }
+        actions={
+          <>
+            <ReturnButtonContainer />
+            <RecordingButtonsContainer />
+            <VoiceButtonContainer />
+            <AddFindButtonContainer />
+          </>
+        }
+      />
+      <MapSheetContainer />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function PointSheetContainer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecordingButtonsContainer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RegionLayersContainer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RegionNoticeContainer() {
+  return null;
+}

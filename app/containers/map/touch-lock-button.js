@@ -1,0 +1,3 @@
+export function TouchLockButtonContainer() {
+  return null;
+}

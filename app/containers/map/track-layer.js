@@ -1,0 +1,3 @@
+export function TrackLayerContainer() {
+  return null;
+}

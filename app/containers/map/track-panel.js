@@ -1,0 +1,3 @@
+export function TrackPanelContainer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VoiceButtonContainer() {
+  return null;
+}

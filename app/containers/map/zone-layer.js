@@ -1,0 +1,3 @@
+export function ZoneLayerContainer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ZoneStatusContainer() {
+  return null;
+}

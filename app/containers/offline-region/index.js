@@ -1,0 +1,3 @@
+export function OfflineRegionContainer() {
+  return null;
+}

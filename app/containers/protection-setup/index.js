@@ -1,0 +1,3 @@
+export function ProtectionSetupContainer() {
+  return null;
+}

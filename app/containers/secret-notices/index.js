@@ -1,0 +1,3 @@
+export function SecretNoticesContainer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SmsContainer() {
+  return null;
+}

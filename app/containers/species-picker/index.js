@@ -1,0 +1,3 @@
+export function SpeciesPickerContainer() {
+  return null;
+}

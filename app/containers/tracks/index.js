@@ -1,0 +1,3 @@
+export function TracksContainer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VoiceNotesFieldContainer() {
+  return null;
+}

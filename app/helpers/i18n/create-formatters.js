@@ -1,0 +1,43 @@
+import { format } from 'date-fns/format';
+import { be } from 'date-fns/locale/be';
+import { enGB } from 'date-fns/locale/en-GB';
+import { ru } from 'date-fns/locale/ru';
+import { getLocalTimeFields } from 'helpers/dates/local-time';
+
+const DATE_LOCALES = { ru, be, en: enGB };
+
+const padToTwoDigits = value => String(value).padStart(2, '0');
+
+/** Returns the number, unit and date formatters of `language`. They avoid `Intl`, whose `be` data depends on the OS. */
+export function createFormatters(t, language) {
+  function formatNumber(value, maxFractionDigits = 0) {
+    const text = String(Number(value.toFixed(maxFractionDigits)));
+    return language === 'en' ? text : text.replace('.', ',');
+  }
+
+  return {
+    formatNumber,
+    formatDistance: distanceM =>
+      Math.round(distanceM) < 1000
+        ? t('units.metres', { value: formatNumber(distanceM) })
+        : t('units.kilometres', { value: formatNumber(distanceM / 1000, distanceM < 10000 ? 2 : 1) }),
+    formatWeight: weightGrams =>
+      weightGrams < 1000
+        ? t('units.grams', { value: weightGrams })
+        : t('units.kilograms', { value: formatNumber(weightGrams / 1000, 2) }),
+    /** Returns `H:MM:SS`. */
+    formatDuration(durationSec) {
+      const seconds = Math.max(0, Math.floor(durationSec));
+      const minutes = Math.floor(seconds / 60);
+      return `${Math.floor(minutes / 60)}:${padToTwoDigits(minutes % 60)}:${padToTwoDigits(seconds % 60)}`;
+    },
+    formatDate(timeMs, utcOffsetMinutes) {
+      const { year, month, day } = getLocalTimeFields(timeMs, utcOffsetMinutes);
+      return format(new Date(year, month - 1, day, 12), 'd MMMM yyyy', { locale: DATE_LOCALES[language] });
+    },
+    formatTime(timeMs, utcOffsetMinutes) {
+      const { hour, minute } = getLocalTimeFields(timeMs, utcOffsetMinutes);
+      return `${padToTwoDigits(hour)}:${padToTwoDigits(minute)}`;
+    }
+  };
+}

@@ -1,0 +1,34 @@
+import { registerAppListeners } from 'listeners/app';
+import { registerFindEditorListeners } from 'listeners/find-editor';
+import { registerFindListeners } from 'listeners/finds';
+import { registerLocationListeners } from 'listeners/location';
+import { registerRecordingListeners } from 'listeners/recording';
+import { registerRegionListeners } from 'listeners/region';
+import { registerReturnPathListeners } from 'listeners/return-path';
+import { registerSecretListeners } from 'listeners/secrets';
+import { registerShortcutListeners } from 'listeners/shortcuts';
+import { registerSpeciesListeners } from 'listeners/species';
+import { registerTrackListeners } from 'listeners/tracks';
+import { registerVoiceNoteListeners } from 'listeners/voice-notes';
+import { registerWaypointListeners } from 'listeners/waypoints';
+import { registerWidgetListeners } from 'listeners/widgets';
+import { registerZoneListeners } from 'listeners/zones';
+
+/** Listeners of one action start in this order. */
+export function registerListeners(startListening) {
+  registerAppListeners(startListening);
+  registerSecretListeners(startListening);
+  registerSpeciesListeners(startListening);
+  registerRegionListeners(startListening);
+  registerLocationListeners(startListening);
+  registerRecordingListeners(startListening);
+  registerTrackListeners(startListening);
+  registerWaypointListeners(startListening);
+  registerReturnPathListeners(startListening);
+  registerZoneListeners(startListening);
+  registerFindListeners(startListening);
+  registerFindEditorListeners(startListening);
+  registerVoiceNoteListeners(startListening);
+  registerWidgetListeners(startListening);
+  registerShortcutListeners(startListening);
+}

@@ -1,0 +1,45 @@
+const STATUSES = {
+  granted: 'granted',
+  limited: 'granted',
+  denied: 'denied',
+  blocked: 'blocked',
+  unavailable: 'blocked'
+};
+
+/**
+ * `name` is 'location', 'camera', 'microphone' or 'contacts'. Results are 'granted', 'denied' (a prompt is possible),
+ * 'blocked' and, for location, 'approximate'.
+ */
+export function createPermissionsAdapter({ Permissions, os }) {
+  const { ANDROID, IOS } = Permissions.PERMISSIONS;
+  const identifiersByName =
+    os === 'ios'
+      ? {
+          location: [IOS.LOCATION_WHEN_IN_USE],
+          camera: [IOS.CAMERA],
+          microphone: [IOS.MICROPHONE],
+          contacts: [IOS.CONTACTS]
+        }
+      : {
+          location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
+          camera: [ANDROID.CAMERA],
+          microphone: [ANDROID.RECORD_AUDIO],
+          contacts: [ANDROID.READ_CONTACTS]
+        };
+
+  async function resolveStatus(name, queryStatuses) {
+    const results = await queryStatuses(identifiersByName[name]);
+    const [status, coarseStatus] = identifiersByName[name].map(identifier => STATUSES[results[identifier]]);
+    if (status !== 'granted') {
+      return coarseStatus === 'granted' ? 'approximate' : status;
+    }
+    const isReduced = os === 'ios' && name === 'location' && (await Permissions.checkLocationAccuracy()) === 'reduced';
+    return isReduced ? 'approximate' : status;
+  }
+
+  return {
+    checkPermission: name => resolveStatus(name, Permissions.checkMultiple),
+    requestPermission: name => resolveStatus(name, Permissions.requestMultiple),
+    openSettings: () => Permissions.openSettings()
+  };
+}

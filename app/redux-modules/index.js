@@ -1,0 +1,38 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { appSlice } from 'redux-modules/app';
+import { findEditorSlice } from 'redux-modules/find-editor';
+import { findListSlice } from 'redux-modules/find-list';
+import { findMarkersSlice } from 'redux-modules/find-markers';
+import { locationSlice } from 'redux-modules/location';
+import { mapSlice } from 'redux-modules/map';
+import { messagesSlice } from 'redux-modules/messages';
+import { recordingSlice } from 'redux-modules/recording';
+import { regionSlice } from 'redux-modules/region';
+import { returnPathSlice } from 'redux-modules/return-path';
+import { secretsSlice } from 'redux-modules/secrets';
+import { settingsSlice } from 'redux-modules/settings';
+import { speciesSlice } from 'redux-modules/species';
+import { tracksSlice } from 'redux-modules/tracks';
+import { voiceNotesSlice } from 'redux-modules/voice-notes';
+import { waypointsSlice } from 'redux-modules/waypoints';
+import { zonesSlice } from 'redux-modules/zones';
+
+export const rootReducer = combineSlices(
+  appSlice,
+  findEditorSlice,
+  findListSlice,
+  findMarkersSlice,
+  locationSlice,
+  mapSlice,
+  messagesSlice,
+  recordingSlice,
+  regionSlice,
+  returnPathSlice,
+  secretsSlice,
+  settingsSlice,
+  speciesSlice,
+  tracksSlice,
+  voiceNotesSlice,
+  waypointsSlice,
+  zonesSlice
+);

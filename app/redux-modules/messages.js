@@ -1,0 +1,30 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { secretsLocked } from 'redux-modules/events';
+import { isStorageFullError } from 'storage/errors';
+
+export const messagesSlice = createSlice({
+  name: 'messages',
+  initialState: { current: null },
+  reducers: {
+    /** Payload: `{ key, values }`, a translation key and its optional interpolation values. */
+    showMessage: (state, { payload }) => ({ current: payload }),
+    dismissMessage: () => ({ current: null })
+  },
+  extraReducers: builder => builder.addCase(secretsLocked, () => ({ current: null }))
+});
+
+export const { showMessage, dismissMessage } = messagesSlice.actions;
+
+export const selectMessage = state => state.messages.current;
+
+/** Tells the user that an operation failed. */
+export function reportError(error) {
+  return dispatch => {
+    if (isStorageFullError(error)) {
+      dispatch(showMessage({ key: 'errors.storageFull' }));
+    } else {
+      console.error(error);
+      dispatch(showMessage({ key: 'errors.unexpected' }));
+    }
+  };
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const regionSlice = createSlice({ name: 'region', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const returnPathSlice = createSlice({ name: 'returnPath', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const waypointsSlice = createSlice({ name: 'waypoints', initialState: {}, reducers: {} });

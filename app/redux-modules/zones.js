@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const zonesSlice = createSlice({ name: 'zones', initialState: {}, reducers: {} });

@@ -1,0 +1,67 @@
+import { Provider } from 'react-redux';
+import { StartupError } from 'components/startup-error';
+import { SCREENS } from 'config/screens';
+import { AboutContainer } from 'containers/about';
+import { FindEditorContainer } from 'containers/find-editor';
+import { FindsContainer } from 'containers/finds';
+import { MapContainer } from 'containers/map';
+import { OfflineRegionContainer } from 'containers/offline-region';
+import { OnboardingContainer } from 'containers/onboarding';
+import { ProtectionContainer } from 'containers/protection';
+import { ProtectionSetupContainer } from 'containers/protection-setup';
+import { ScannerContainer } from 'containers/scanner';
+import { SettingsContainer } from 'containers/settings';
+import { SmsContainer } from 'containers/sms';
+import { SpeciesPickerContainer } from 'containers/species-picker';
+import { TouchLockContainer } from 'containers/touch-lock';
+import { TracksContainer } from 'containers/tracks';
+import { UnlockContainer } from 'containers/unlock';
+import { ScreenHost } from 'screens/screen-host';
+import { ScreenProviders } from 'screens/screen-providers';
+
+const CONTAINERS = {
+  [SCREENS.about]: AboutContainer,
+  [SCREENS.findEditor]: FindEditorContainer,
+  [SCREENS.finds]: FindsContainer,
+  [SCREENS.map]: MapContainer,
+  [SCREENS.offlineRegion]: OfflineRegionContainer,
+  [SCREENS.onboarding]: OnboardingContainer,
+  [SCREENS.protection]: ProtectionContainer,
+  [SCREENS.protectionSetup]: ProtectionSetupContainer,
+  [SCREENS.scanner]: ScannerContainer,
+  [SCREENS.settings]: SettingsContainer,
+  [SCREENS.sms]: SmsContainer,
+  [SCREENS.speciesPicker]: SpeciesPickerContainer,
+  [SCREENS.touchLock]: TouchLockContainer,
+  [SCREENS.tracks]: TracksContainer,
+  [SCREENS.unlock]: UnlockContainer
+};
+
+export function registerScreens({ store, platform, i18n, router }) {
+  for (const [screenName, Container] of Object.entries(CONTAINERS)) {
+    platform.navigation.registerComponent(
+      screenName,
+      () => props => (
+        <Provider store={store}>
+          <ScreenProviders platform={platform} i18n={i18n} router={router}>
+            <ScreenHost {...props} Container={Container} screenName={screenName} />
+          </ScreenProviders>
+        </Provider>
+      ),
+      () => Container
+    );
+  }
+}
+
+/** Registers the one screen that works without a database and a store. */
+export function registerStartupErrorScreen(providerProps) {
+  providerProps.platform.navigation.registerComponent(
+    SCREENS.startupError,
+    () => props => (
+      <ScreenProviders {...providerProps}>
+        <StartupError {...props} />
+      </ScreenProviders>
+    ),
+    () => StartupError
+  );
+}

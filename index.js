@@ -1,0 +1,4 @@
+import { startApp } from './app/main';
+import { createNativePlatform } from './app/platform';
+
+startApp(createNativePlatform());

@@ -1,0 +1,3 @@
+import { writeTabIcons } from './tab-icons';
+
+writeTabIcons();
