@@ -1,0 +1,96 @@
+const TICK_INTERVAL_MS = 250;
+const FIX_INTERVAL_MS = 1000;
+const WEAK_ACCURACY_M = 120;
+const APPROXIMATE_ACCURACY_M = 2000;
+
+/** A forest near Valozhyn, outside every radiation zone. */
+const DEFAULT_POSITION = { lat: 54.3, lon: 26.9, accuracyM: 8 };
+
+/**
+ * The simulated GPS receiver. A route is an array of `{ elapsedSec, lat, lon, accuracyM }`. The position and the
+ * progress along a route survive a reload. `gpsSignal` is 'good', 'weak', 'lost' or 'disabled'.
+ */
+export function createGpsSimulator({ deviceState, clock }) {
+  const watchers = new Set();
+  let route = JSON.parse(localStorage.getItem('gps-route')) ?? [];
+  let lastFixTimeMs = clock.getWallTimeMs();
+
+  const getPosition = () => deviceState.get('position', DEFAULT_POSITION);
+  const getSignal = () => deviceState.get('gpsSignal', 'good');
+
+  function getReportedAccuracy(accuracyM) {
+    if (deviceState.get('permission.location') === 'approximate') {
+      return APPROXIMATE_ACCURACY_M;
+    }
+    return getSignal() === 'weak' ? WEAK_ACCURACY_M : accuracyM;
+  }
+
+  /** Emits a fix dated `timestamp`, and advances the wall clock if that is in the future. */
+  function emitFix({ lat, lon, accuracyM = DEFAULT_POSITION.accuracyM }, timestamp = clock.getWallTimeMs()) {
+    lastFixTimeMs = Math.round(timestamp);
+    clock.advanceWallTime(Math.max(0, lastFixTimeMs - clock.getWallTimeMs()));
+    deviceState.set('position', { lat, lon, accuracyM });
+    if (['good', 'weak'].includes(getSignal())) {
+      const fix = {
+        lat,
+        lon,
+        accuracyM: getReportedAccuracy(accuracyM),
+        timestamp: lastFixTimeMs,
+        speedMps: null,
+        courseDeg: null
+      };
+      watchers.forEach(watcher => watcher.onFix(fix));
+    }
+  }
+
+  function getFixTimeMs(fixes, index) {
+    return (
+      lastFixTimeMs + (index === 0 ? FIX_INTERVAL_MS : (fixes[index].elapsedSec - fixes[index - 1].elapsedSec) * 1000)
+    );
+  }
+
+  function playRoute(fixes) {
+    route = fixes;
+    localStorage.setItem('gps-route', JSON.stringify(route));
+    deviceState.set('routeIndex', 0);
+  }
+
+  function advanceSimulation() {
+    let index = deviceState.get('routeIndex', 0);
+    if (index < route.length) {
+      clock.advanceWallTime(TICK_INTERVAL_MS * (deviceState.get('replaySpeed', 10) - 1));
+      // A fix can make the app start another route, so the index is read again after each one.
+      while (index < route.length && getFixTimeMs(route, index) <= clock.getWallTimeMs()) {
+        deviceState.set('routeIndex', index + 1);
+        emitFix(route[index], getFixTimeMs(route, index));
+        index = deviceState.get('routeIndex');
+      }
+    } else if (clock.getWallTimeMs() - lastFixTimeMs >= FIX_INTERVAL_MS) {
+      emitFix(getPosition());
+    }
+  }
+
+  setInterval(advanceSimulation, TICK_INTERVAL_MS);
+  deviceState.subscribe(
+    'gpsSignal',
+    signal => signal === 'disabled' && watchers.forEach(watcher => watcher.onServiceDisabled())
+  );
+
+  return {
+    getPosition,
+    playRoute,
+    /** Emits a whole route at once. */
+    feedRoute: fixes => fixes.forEach((fix, index) => emitFix(fix, getFixTimeMs(fixes, index))),
+    jumpTo(position) {
+      playRoute([]);
+      emitFix(position);
+    },
+    watchPosition(watcher) {
+      watchers.add(watcher);
+      if (getSignal() === 'disabled') {
+        watcher.onServiceDisabled();
+      }
+      return () => watchers.delete(watcher);
+    }
+  };
+}

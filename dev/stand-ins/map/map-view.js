@@ -1,0 +1,60 @@
+import { Map as MapLibreMap } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { MapContext } from './contexts';
+import { listenForPresses } from './press-events';
+
+function getViewState(map, event) {
+  return {
+    center: map.getCenter().toArray(),
+    zoom: map.getZoom(),
+    bounds: map.getBounds().toArray().flat(),
+    userInteraction: Boolean(event.originalEvent)
+  };
+}
+
+export function MapView({ mapStyle, testID, dragPan = true, children, ...handlers }) {
+  const containerRef = useRef(null);
+  const [context, setContext] = useState(null);
+  const emitEvent = useEffectEvent((handlerName, nativeEvent) => handlers[handlerName]?.({ nativeEvent }));
+
+  useEffect(() => {
+    const container = containerRef.current;
+    const map = new MapLibreMap({
+      container,
+      style: mapStyle,
+      attributionControl: false,
+      dragRotate: false,
+      trackResize: false,
+      fadeDuration: 0
+    });
+    // A covered screen has no size in the browser; on the phone its map keeps the size that it had.
+    const resizeObserver = new ResizeObserver(() => container.clientHeight > 0 && map.resize());
+    resizeObserver.observe(container);
+    const pressHandlers = new Map();
+    listenForPresses(map, pressHandlers, (handlerName, nativeEvent) => emitEvent(handlerName, nativeEvent));
+    map.on('movestart', event => emitEvent('onRegionWillChange', getViewState(map, event)));
+    map.on('move', event => emitEvent('onRegionIsChanging', getViewState(map, event)));
+    map.on('moveend', event => emitEvent('onRegionDidChange', getViewState(map, event)));
+    map.once('style.load', () => {
+      setContext({ map, pressHandlers });
+      emitEvent('onDidFinishLoadingStyle', null);
+    });
+    // Browser tests query the rendered map through its element.
+    container.map = map;
+    return () => {
+      resizeObserver.disconnect();
+      // Deferred until the children have removed their layers and sources.
+      queueMicrotask(() => map.remove());
+    };
+  }, [mapStyle]);
+
+  useEffect(() => {
+    context?.map.dragPan[dragPan ? 'enable' : 'disable']();
+  }, [context, dragPan]);
+
+  return (
+    <div ref={containerRef} data-testid={testID} style={{ flex: 1 }}>
+      {context && <MapContext value={context}>{children}</MapContext>}
+    </div>
+  );
+}

@@ -1,0 +1,3 @@
+export function createScannerStandIns() {
+  return { classifier: { isSupported: () => false } };
+}

@@ -1,0 +1,76 @@
+import { createStraightRoute } from '../../support/routes';
+
+/** Returns the operations that browser tests perform on the app and on the simulated device. */
+export function createAppDriver(page) {
+  const screen = page.getByTestId('top-screen');
+  const mapElement = page.getByTestId('map');
+  const waitForLaunch = () => page.waitForFunction(() => window.device);
+  const getPosition = () => page.evaluate(() => window.device.gps.getPosition());
+  const setDeviceValue = (name, value) =>
+    page.evaluate(entry => window.device.deviceState.set(...entry), [name, value]);
+
+  async function projectPosition({ lat, lon }) {
+    return mapElement.evaluate(({ map }, lngLat) => ({ ...map.project(lngLat) }), [lon, lat]);
+  }
+
+  return {
+    /** The visible screen; covered screens stay in the DOM. */
+    screen,
+    getPosition,
+    setDeviceValue,
+    getDeviceValue: name => page.evaluate(valueName => window.device.deviceState.get(valueName), name),
+    getButton: name => screen.getByRole('button', { name, exact: true }),
+    openTab: name => page.getByRole('tab', { name }).click(),
+    getState: () => page.evaluate(() => window.device.app.store.getState()),
+    querySql: sql => page.evaluate(query => window.device.app.database.execute(query), sql),
+    waitForPosition: () => page.waitForFunction(() => window.device.app.store.getState().location.isPositionCurrent),
+    jumpTo: position => page.evaluate(target => window.device.gps.jumpTo(target), position),
+
+    /** Installs the app on a device with the given device state, past onboarding unless `isOnboarded` is false. */
+    async launch({ isOnboarded = true, ...deviceValues } = {}) {
+      await page.addInitScript(
+        entries =>
+          localStorage.length === 0 &&
+          entries.forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value))),
+        [
+          ['device-state', { isAutoWalkEnabled: false, ...deviceValues }],
+          ['flag:disclaimerAccepted', isOnboarded]
+        ]
+      );
+      await page.goto('/');
+      await waitForLaunch();
+    },
+
+    async relaunch() {
+      await page.reload();
+      await waitForLaunch();
+    },
+
+    async backgroundAndReturn() {
+      await setDeviceValue('isBackgrounded', true);
+      await setDeviceValue('isBackgrounded', false);
+    },
+
+    /** Feeds a straight walk of `{ eastM, northM }`, or a stop of `{ durationSec }`, from the current position. */
+    async walk(options) {
+      await page.evaluate(
+        route => window.device.gps.feedRoute(route),
+        createStraightRoute(await getPosition(), options)
+      );
+    },
+
+    /** Returns the properties of each feature that the map has drawn from a source whose id starts with `sourcePrefix`. */
+    getRenderedFeatures: sourcePrefix =>
+      mapElement.evaluate(
+        ({ map }, prefix) =>
+          (map?.queryRenderedFeatures() ?? [])
+            .filter(feature => feature.source.startsWith(prefix))
+            .map(feature => feature.properties),
+        sourcePrefix
+      ),
+
+    pressMap: async position => mapElement.click({ position: await projectPosition(position) }),
+    longPressMap: async position =>
+      mapElement.click({ position: await projectPosition(position), delay: 800, force: true })
+  };
+}

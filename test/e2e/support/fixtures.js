@@ -1,0 +1,19 @@
+import { expect, test as baseTest } from '@playwright/test';
+import { createAppDriver } from './app-driver';
+
+export { expect };
+
+/** Adds the `app` fixture, and fails a test whose page logged or threw an error. */
+export const test = baseTest.extend({
+  async app({ page }, runTest) {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.stack));
+    // LiteRT.js writes its INFO lines to console.error.
+    page.on(
+      'console',
+      message => message.type() === 'error' && !/^(INFO|WARNING):/.test(message.text()) && errors.push(message.text())
+    );
+    await runTest(createAppDriver(page));
+    expect(errors).toEqual([]);
+  }
+});

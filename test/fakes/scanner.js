@@ -1,0 +1,3 @@
+export function createScannerFakes() {
+  return { classifier: { isSupported: () => false } };
+}

@@ -1,0 +1,3 @@
+import { disposeTestDevices } from './test-device';
+
+afterEach(disposeTestDevices);
