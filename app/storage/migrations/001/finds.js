@@ -15,6 +15,9 @@ export const FIND_STATEMENTS = [
     scannerConfidence REAL,
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
+    oblastId TEXT,
+    season TEXT NOT NULL,
+    year INTEGER NOT NULL,
     CHECK (speciesId IS NOT NULL OR customSpeciesName IS NOT NULL)
   )`,
   'CREATE INDEX finds_by_track ON finds (trackId)'
