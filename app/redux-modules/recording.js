@@ -1,3 +1,62 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+import { EMPTY_TRACK_LINE } from 'helpers/track/track-line';
 
-export const recordingSlice = createSlice({ name: 'recording', initialState: {}, reducers: {} });
+const initialState = {
+  track: null,
+  line: EMPTY_TRACK_LINE,
+  // The open sheet: 'save' after Stop, or 'restore' when the app starts with an unfinished track.
+  prompt: null,
+  hasUnsavedChanges: false,
+  interruptionSec: null,
+  isScreenLockHintShown: false
+};
+
+/** Mirrors the recorder in `listeners/recording`, which handles the commands below before `dispatch` returns. */
+export const recordingSlice = createSlice({
+  name: 'recording',
+  initialState,
+  reducers: {
+    recordingChanged: (state, { payload }) => ({ ...state, ...payload }),
+    /** Payload: the id of the saved or discarded track. */
+    recordingEnded: () => initialState,
+    /** Opens the save sheet. Recording continues beneath it, so an accidental Stop loses nothing. */
+    requestStop(state) {
+      state.prompt = state.track && 'save';
+    },
+    dismissRecordingPrompt(state) {
+      state.prompt = null;
+    },
+    dismissInterruptionNotice(state) {
+      state.interruptionSec = null;
+    },
+    dismissScreenLockHint(state) {
+      state.isScreenLockHintShown = false;
+    }
+  }
+});
+
+export const {
+  recordingChanged,
+  recordingEnded,
+  requestStop,
+  dismissRecordingPrompt,
+  dismissInterruptionNotice,
+  dismissScreenLockHint
+} = recordingSlice.actions;
+
+/** Does nothing while a track is recording or paused. */
+export const startRecording = createAction('recording/startRecording');
+export const pauseRecording = createAction('recording/pauseRecording');
+export const resumeRecording = createAction('recording/resumeRecording');
+/** Payload: the track's name; a blank one selects the default. */
+export const finishRecording = createAction('recording/finishRecording');
+export const discardRecording = createAction('recording/discardRecording');
+
+/** Returns the recording or paused track, or null. */
+export const selectActiveTrack = state => state.recording.track;
+export const selectIsRecording = state => state.recording.track?.state === 'recording';
+export const selectActiveTrackLine = state => state.recording.line;
+export const selectRecordingPrompt = state => state.recording.prompt;
+export const selectHasUnsavedChanges = state => state.recording.hasUnsavedChanges;
+export const selectInterruptionSec = state => state.recording.interruptionSec;
+export const selectIsScreenLockHintShown = state => state.recording.isScreenLockHintShown;

@@ -1,3 +1,130 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+import { SCREENS } from 'config/screens';
+import { computeTrackBounds } from 'helpers/track/compute-track-bounds';
+import { createTrackLine } from 'helpers/track/track-line';
+import { findsChanged, secretsLocked } from 'redux-modules/events';
+import { moveCamera } from 'redux-modules/map';
+import { reportError } from 'redux-modules/messages';
+import { selectIsLocked } from 'redux-modules/secrets';
+import { listTrackPoints } from 'storage/tracks/track-points';
+import { deleteTrackRow, listFinishedTracks, readFinishedTrack } from 'storage/tracks/track-repository';
+import { clearAwaitingReturn } from 'storage/tracks/track-visibility';
 
-export const tracksSlice = createSlice({ name: 'tracks', initialState: {}, reducers: {} });
+export const TRACK_PAGE_SIZE = 20;
+
+/** About 30 m, so that a very short track is not fitted at the maximum zoom. */
+const CAMERA_MARGIN_DEG = 0.0003;
+
+export const tracksSlice = createSlice({
+  name: 'tracks',
+  // `list` is null until the Tracks tab opens; `selection` is `{ track, line }`.
+  initialState: { list: null, hasNextPage: false, selection: null },
+  reducers: {
+    trackListLoaded: (state, { payload }) => ({ ...state, ...payload }),
+    trackSelected: (state, { payload: selection }) => ({ ...state, selection }),
+    closeTrack: state => ({ ...state, selection: null }),
+    trackDeleted: (state, { payload: trackId }) => removeTracks(state, track => track.id === trackId)
+  },
+  extraReducers: builder =>
+    builder.addCase(secretsLocked, state => removeTracks(state, track => track.isHiddenWhenLocked))
+});
+
+function removeTracks(state, isRemoved) {
+  state.list &&= state.list.filter(track => !isRemoved(track));
+  if (state.selection && isRemoved(state.selection.track)) {
+    state.selection = null;
+  }
+}
+
+const { trackListLoaded, trackSelected } = tracksSlice.actions;
+export const { closeTrack, trackDeleted } = tracksSlice.actions;
+
+/** A track is no longer needed as the way back, so it may have become hidden. */
+export const trackVisibilityChanged = createAction('tracks/trackVisibilityChanged');
+
+export const selectTrackList = state => state.tracks.list;
+/** Returns the finished track that is open on the map, or null. */
+export const selectSelectedTrack = state => state.tracks.selection?.track ?? null;
+export const selectSelectedTrackLine = state => state.tracks.selection?.line ?? null;
+
+/** Returns the options that decide which tracks and waypoints storage may return. */
+export function getVisibilityOptions(state, clock) {
+  return { isLocked: selectIsLocked(state), nowMs: clock.getWallTimeMs() };
+}
+
+/** Sets the list to `precedingTracks` and up to `count` tracks that follow them. */
+export function loadTrackList({ precedingTracks = [], count = TRACK_PAGE_SIZE } = {}) {
+  return (dispatch, getState, { database, platform }) => {
+    const options = getVisibilityOptions(getState(), platform.clock);
+    const tracks = listFinishedTracks(database, { ...options, cursor: precedingTracks.at(-1), limit: count + 1 });
+    const list = [...precedingTracks, ...tracks.slice(0, count)];
+    dispatch(trackListLoaded({ list, hasNextPage: tracks.length > count }));
+  };
+}
+
+export function loadNextTrackPage() {
+  return (dispatch, getState) => {
+    const { list, hasNextPage } = getState().tracks;
+    if (hasNextPage) {
+      dispatch(loadTrackList({ precedingTracks: list }));
+    }
+  };
+}
+
+/** Reads the loaded pages and the selected track again. */
+export function refreshTracks() {
+  return (dispatch, getState, { database, platform }) => {
+    const { list, selection } = getState().tracks;
+    if (selection) {
+      const track = readFinishedTrack(database, selection.track.id, getVisibilityOptions(getState(), platform.clock));
+      dispatch(track ? trackSelected({ ...selection, track }) : closeTrack());
+    }
+    if (list) {
+      dispatch(loadTrackList({ count: Math.max(list.length, TRACK_PAGE_SIZE) }));
+    }
+  };
+}
+
+/** Shows a finished track on the map. Returns false when it is hidden. */
+export function openTrack(trackId) {
+  return (dispatch, getState, { database, platform, router }) => {
+    const track = readFinishedTrack(database, trackId, getVisibilityOptions(getState(), platform.clock));
+    if (!track) {
+      return false;
+    }
+    const points = listTrackPoints(database, trackId);
+    dispatch(trackSelected({ track, line: createTrackLine(points) }));
+    if (points.length > 0) {
+      const bounds = computeTrackBounds(points).map((edge, index) => edge + (index < 2 ? -1 : 1) * CAMERA_MARGIN_DEG);
+      dispatch(moveCamera({ bounds }));
+    }
+    router.selectTab(SCREENS.map);
+    return true;
+  };
+}
+
+/** Deletes a track with its waypoints and their voice files; its finds are unlinked. */
+export function deleteTrack(trackId) {
+  return async (dispatch, getState, { database, mediaStore }) => {
+    try {
+      deleteTrackRow(database, trackId);
+      dispatch(trackDeleted(trackId));
+      dispatch(findsChanged());
+      await mediaStore.drainDeletionQueue();
+    } catch (error) {
+      dispatch(reportError(error));
+    }
+  };
+}
+
+/** Ends the exemption that keeps a track stopped away from its start visible while secret finds are locked. */
+export function markTrackReturned(trackId) {
+  return (dispatch, getState, { database }) => {
+    try {
+      clearAwaitingReturn(database, trackId);
+    } catch (error) {
+      dispatch(reportError(error));
+    }
+    dispatch(trackVisibilityChanged());
+  };
+}

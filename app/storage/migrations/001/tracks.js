@@ -1,4 +1,5 @@
 export const TRACK_STATEMENTS = [
+  // durationMs is the time outside pauses up to wall time updatedAt; segment is the one that the next point joins.
   `CREATE TABLE tracks (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
@@ -6,8 +7,16 @@ export const TRACK_STATEMENTS = [
     startedAt INTEGER NOT NULL,
     endedAt INTEGER,
     distanceM REAL NOT NULL DEFAULT 0,
-    movingSec INTEGER NOT NULL DEFAULT 0
+    movingSec INTEGER NOT NULL DEFAULT 0,
+    durationMs INTEGER NOT NULL DEFAULT 0,
+    updatedAt INTEGER NOT NULL DEFAULT 0,
+    segment INTEGER NOT NULL DEFAULT 0,
+    thumbnailPath TEXT NOT NULL DEFAULT '',
+    isAwaitingReturn INTEGER NOT NULL DEFAULT 0
   )`,
+  `CREATE UNIQUE INDEX tracks_single_active ON tracks ((state != 'finished')) WHERE state != 'finished'`,
+  'CREATE INDEX tracks_by_start ON tracks (startedAt, id)',
+  'CREATE INDEX tracks_awaiting_return ON tracks (endedAt) WHERE isAwaitingReturn',
   `CREATE TABLE track_points (
     trackId TEXT NOT NULL REFERENCES tracks ON DELETE CASCADE,
     seq INTEGER NOT NULL,
