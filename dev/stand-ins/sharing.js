@@ -1,3 +1,4 @@
-export function createSharingStandIn() {
-  return {};
+/** Stores what the share sheet would receive as the device value `sharedText`. */
+export function createSharingStandIn({ deviceState }) {
+  return { shareText: async ({ text }) => deviceState.set('sharedText', text) };
 }

@@ -1,0 +1,19 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { getSeason } from 'helpers/dates/local-time';
+
+/** Longer than a season and shorter than the time until it recurs. */
+const SEASON_WINDOW_MS = 120 * millisecondsInDay;
+
+/** Returns the `finds` row with the latest `foundAt`, or null. */
+export function readLastFind(database) {
+  return database.queryRow('SELECT * FROM finds ORDER BY foundAt DESC, id DESC LIMIT 1');
+}
+
+/** Counts the ordinary finds of the season that contains `nowMs`; a winter spans two years. Reads no other season. */
+export function countSeasonFinds(database, nowMs) {
+  return database.queryRow('SELECT COUNT(*) AS findCount FROM finds WHERE season = ? AND foundAt BETWEEN ? AND ?', [
+    getSeason(nowMs),
+    nowMs - SEASON_WINDOW_MS,
+    nowMs + SEASON_WINDOW_MS
+  ]).findCount;
+}
