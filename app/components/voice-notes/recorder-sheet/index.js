@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from 'components/common/button';
+import { Icon } from 'components/common/icon';
+import { Sheet } from 'components/common/sheet';
+import { Text } from 'components/common/text';
+import { LevelMeter } from 'components/voice-notes/level-meter';
+import { formatVoiceNoteDuration } from 'helpers/voice-notes/duration';
+import styles from './styles';
+
+/** Dismissing the sheet calls `onStop`, so a stray touch never loses a recording. */
+export function RecorderSheet({ isRecording, isStopping, durationSec, levels, onStop, onDiscard }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('voiceNotes.title')} onDismiss={onStop}>
+      <View style={styles.status}>
+        <View style={styles.timer}>
+          <Icon name="record" color={isRecording ? 'danger' : 'border'} size={28} />
+          <Text role="timer" variant="display" style={styles.digits}>
+            {formatVoiceNoteDuration(durationSec)}
+          </Text>
+        </View>
+        <LevelMeter levels={levels} />
+        <Text color="secondaryText" isCentered>
+          {t(isRecording ? 'voiceNotes.recordingHint' : 'voiceNotes.starting')}
+        </Text>
+      </View>
+      <Button icon="stop" label={t('voiceNotes.stopRecording')} isBusy={isStopping} onPress={onStop} />
+      <Button variant="text" label={t('voiceNotes.discard')} onPress={onDiscard} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
+import { appStarted, secretsLocked } from 'redux-modules/events';
+import { reportError } from 'redux-modules/messages';
+import { playerRequested, recorderRequested } from 'redux-modules/voice-notes';
+import { purgeAudioCache } from 'storage/voice-notes/audio-cache';
+import { runPlayer } from './run-player';
+import { runRecorder } from './run-recorder';
+
+export function registerVoiceNoteListeners(startListening) {
+  const runExclusive = pLimit(1);
+
+  /** Runs `operation` alone and then purges the cache, so a purge never deletes a recording before it has been read. */
+  const runWithAudioCache = ({ dispatch, extra }, operation) =>
+    runExclusive(async () => {
+      try {
+        return await operation?.();
+      } finally {
+        await purgeAudioCache(extra.platform.files).catch(error => dispatch(reportError(error)));
+      }
+    });
+
+  startListening({
+    matcher: isAnyOf(appStarted, secretsLocked),
+    effect: (action, listenerApi) => runWithAudioCache(listenerApi)
+  });
+
+  startListening({
+    actionCreator: recorderRequested,
+    async effect({ payload: { resolve, reject } }, listenerApi) {
+      try {
+        resolve(await runRecorder(listenerApi, runWithAudioCache));
+      } catch (error) {
+        listenerApi.throwIfCancelled();
+        reject(error);
+      }
+    }
+  });
+
+  startListening({
+    actionCreator: playerRequested,
+    effect: ({ payload }, listenerApi) => runWithAudioCache(listenerApi, () => runPlayer(listenerApi, payload))
+  });
+}

@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const voiceNotesSlice = createSlice({ name: 'voiceNotes', initialState: {}, reducers: {} });
