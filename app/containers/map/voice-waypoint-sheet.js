@@ -1,3 +1,21 @@
-export function VoiceWaypointSheetContainer() {
-  return null;
+import { useMemo } from 'react';
+import { useDispatch } from 'react-redux';
+import { VoiceWaypointSheet } from 'components/voice-notes/voice-waypoint-sheet';
+import { VoiceNotePlayerContainer } from 'containers/voice-note-player';
+import { loadWaypointVoiceNote, readWaypointAudio } from 'redux-modules/voice-notes/voice-waypoints';
+import { deleteWaypoint } from 'redux-modules/waypoints';
+
+export function VoiceWaypointSheetContainer({ waypoint, onDismiss }) {
+  const dispatch = useDispatch();
+  const voiceNote = useMemo(() => dispatch(loadWaypointVoiceNote(waypoint.id)), [dispatch, waypoint.id]);
+
+  function deleteAndDismiss() {
+    onDismiss();
+    dispatch(deleteWaypoint(waypoint.id));
+  }
+
+  const player = voiceNote && (
+    <VoiceNotePlayerContainer voiceNote={voiceNote} readBytes={() => dispatch(readWaypointAudio(voiceNote))} />
+  );
+  return <VoiceWaypointSheet waypoint={waypoint} player={player} onDelete={deleteAndDismiss} onDismiss={onDismiss} />;
 }

@@ -1,0 +1,38 @@
+import { parsePhoneNumber, removePhoneSeparators } from 'helpers/sms/parse-phone-number';
+import { normalizeSearchText } from 'helpers/text/normalize-search-text';
+
+/** Android lists a number once for each account and messenger that stores it. */
+function listDistinctPhones(phones) {
+  return phones
+    .map(phone => ({ ...phone, phoneNumber: parsePhoneNumber(phone.number).phoneNumber }))
+    .filter(
+      ({ phoneNumber }, index, parsedPhones) =>
+        phoneNumber && index === parsedPhones.findIndex(phone => phone.phoneNumber === phoneNumber)
+    );
+}
+
+/** Returns the `contacts` that have a valid number, sorted by name. Each of their `phones` gains its `phoneNumber`. */
+export function createRecipients(contacts, language) {
+  const collator = new Intl.Collator(language);
+  return contacts
+    .map(({ id, name, phones }) => ({
+      id,
+      name: name || phones[0]?.number,
+      searchName: normalizeSearchText(name),
+      phones: listDistinctPhones(phones)
+    }))
+    .filter(recipient => recipient.phones.length > 0)
+    .sort((first, second) => collator.compare(first.name, second.name));
+}
+
+/** Matches the words of `query`, in any order, against names, and its digits against numbers. */
+export function searchRecipients(recipients, query) {
+  const words = normalizeSearchText(query).split(' ');
+  const digits = removePhoneSeparators(query);
+  const internationalDigits = digits.replace(/^8?0/, '+375');
+  const matchesNumber = ({ phoneNumber }) =>
+    phoneNumber.includes(digits) || phoneNumber.startsWith(internationalDigits);
+  return recipients.filter(
+    ({ searchName, phones }) => words.every(word => searchName.includes(word)) || phones.some(matchesNumber)
+  );
+}
