@@ -1,3 +1,6 @@
-export function createWidgetsStandIn() {
-  return {};
+export function createWidgetsStandIn({ deviceState }) {
+  return {
+    writeSummary: async summary => deviceState.set('widgetSummary', summary),
+    isLiveActivityPermissionRequired: false
+  };
 }
