@@ -1,7 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import { appStarted, secretsLocked } from 'redux-modules/events';
-import { reportError } from 'redux-modules/messages';
 import { playerRequested, recorderRequested } from 'redux-modules/voice-notes';
 import { purgeAudioCache } from 'storage/voice-notes/audio-cache';
 import { runPlayer } from './run-player';
@@ -11,12 +10,13 @@ export function registerVoiceNoteListeners(startListening) {
   const runExclusive = pLimit(1);
 
   /** Runs `operation` alone and then purges the cache, so a purge never deletes a recording before it has been read. */
-  const runWithAudioCache = ({ dispatch, extra }, operation) =>
+  const runWithAudioCache = ({ extra }, operation) =>
     runExclusive(async () => {
       try {
         return await operation?.();
       } finally {
-        await purgeAudioCache(extra.platform.files).catch(error => dispatch(reportError(error)));
+        // A failure must not lose the recording that `operation` returned; the next lock or launch purges again.
+        await Promise.allSettled([purgeAudioCache(extra.platform.files)]);
       }
     });
 
