@@ -6,7 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@mapbox',
   'immer',
   'flatbush',
-  'flatqueue',
+  'tinyqueue',
   'geojson-vt'
 ];
 
