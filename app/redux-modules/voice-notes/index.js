@@ -88,6 +88,7 @@ export const {
 
 export const selectRecorder = state => state.voiceNotes.recorder;
 export const selectPlayer = state => state.voiceNotes.player;
+export const selectIsVoiceRecording = state => selectRecorder(state)?.status === 'recording';
 
 /**
  * Records until the recorder stops. Resolves to `{ bytes, durationSec, stopReason }`, or to null when there is nothing
