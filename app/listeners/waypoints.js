@@ -1,1 +1,61 @@
-export function registerWaypointListeners() {}
+import { isAnyOf } from '@reduxjs/toolkit';
+import { isWithinBounds } from 'helpers/geo/is-within-bounds';
+import { findsChanged, secretsLocked, secretsUnlocked, waypointsChanged } from 'redux-modules/events';
+import { selectViewport, viewportChanged } from 'redux-modules/map';
+import { recordingEnded } from 'redux-modules/recording';
+import { getVisibilityOptions, trackDeleted, trackVisibilityChanged } from 'redux-modules/tracks';
+import { waypointsLoaded } from 'redux-modules/waypoints';
+import { listVisibleWaypoints } from 'storage/waypoints';
+
+/** Farther out, the waypoints of a walk would cover one another. */
+const MIN_WAYPOINT_ZOOM = 9;
+
+const MAX_WAYPOINT_COUNT = 500;
+
+const isWaypointChange = isAnyOf(
+  waypointsChanged,
+  findsChanged,
+  secretsLocked,
+  secretsUnlocked,
+  recordingEnded,
+  trackDeleted,
+  trackVisibilityChanged
+);
+
+/** Returns the viewport with half its size added on each side, so that following the user rarely needs a query. */
+function getAreaToLoad(viewport) {
+  if (!viewport || viewport.zoom < MIN_WAYPOINT_ZOOM) {
+    return null;
+  }
+  const [west, south, east, north] = viewport.bounds;
+  const lonMargin = (east - west) / 2;
+  const latMargin = (north - south) / 2;
+  return { zoom: viewport.zoom, bounds: [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin] };
+}
+
+function isViewportCovered({ zoom, bounds: [west, south, east, north] }, area) {
+  return (
+    Math.floor(zoom) === Math.floor(area?.zoom) &&
+    isWithinBounds({ lat: south, lon: west }, area.bounds) &&
+    isWithinBounds({ lat: north, lon: east }, area.bounds)
+  );
+}
+
+/** Keeps the store's waypoints equal to the visible ones around the map's viewport. */
+export function registerWaypointListeners(startListening) {
+  let loadedArea = null;
+
+  startListening({
+    predicate: action =>
+      viewportChanged.match(action) ? !isViewportCovered(action.payload, loadedArea) : isWaypointChange(action),
+    effect(action, { dispatch, getState, extra }) {
+      loadedArea = getAreaToLoad(selectViewport(getState()));
+      const options = { ...getVisibilityOptions(getState(), extra.platform.clock), limit: MAX_WAYPOINT_COUNT };
+      dispatch(
+        waypointsLoaded(
+          loadedArea ? listVisibleWaypoints(extra.database, { ...options, bounds: loadedArea.bounds }) : []
+        )
+      );
+    }
+  });
+}

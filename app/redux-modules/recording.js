@@ -50,7 +50,6 @@ export const pauseRecording = createAction('recording/pauseRecording');
 export const resumeRecording = createAction('recording/resumeRecording');
 /** Payload: the track's name; a blank one selects the default. */
 export const finishRecording = createAction('recording/finishRecording');
-export const discardRecording = createAction('recording/discardRecording');
 
 /** Returns the recording or paused track, or null. */
 export const selectActiveTrack = state => state.recording.track;

@@ -18,7 +18,7 @@ export const { waypointsLoaded } = waypointsSlice.actions;
 export const selectWaypoints = state => state.waypoints.items;
 
 /** Inserts and returns a waypoint, synchronously, so it can join a transaction. The caller dispatches `waypointsChanged`. */
-export function createWaypoint({ kind, position: { lat, lon } }) {
+export function createWaypoint({ kind, position: { lat, lon }, createdAt }) {
   return (dispatch, getState, { database, platform }) => {
     const waypoint = {
       id: crypto.randomUUID(),
@@ -26,7 +26,7 @@ export function createWaypoint({ kind, position: { lat, lon } }) {
       lon,
       kind,
       trackId: selectActiveTrack(getState())?.id ?? null,
-      createdAt: platform.clock.getWallTimeMs(),
+      createdAt: createdAt ?? platform.clock.getWallTimeMs(),
       isNearSecretFind: selectIsNearSecretFind(getState(), { lat, lon })
     };
     insertWaypoint(database, waypoint);

@@ -1,5 +1,5 @@
 export const TRACK_STATEMENTS = [
-  // durationMs is the time outside pauses up to wall time updatedAt; segment is the one that the next point joins.
+  // durationMs is the time outside pauses up to wall time updatedAt.
   `CREATE TABLE tracks (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
@@ -10,7 +10,6 @@ export const TRACK_STATEMENTS = [
     movingSec INTEGER NOT NULL DEFAULT 0,
     durationMs INTEGER NOT NULL DEFAULT 0,
     updatedAt INTEGER NOT NULL DEFAULT 0,
-    segment INTEGER NOT NULL DEFAULT 0,
     thumbnailPath TEXT NOT NULL DEFAULT '',
     isAwaitingReturn INTEGER NOT NULL DEFAULT 0
   )`,

@@ -1,0 +1,48 @@
+import { MAX_ACCURACY_M } from 'config/constants';
+import { advanceFixClock, createFixClock } from './fix-clock';
+import { applyOutlierFilter, createOutlierFilter, flushOutlierFilter } from './outlier-filter';
+import { closeSampler, createSampler, sampleFix } from './point-sampler';
+
+/** `lastPoint` continues a stored track; with `isNewSegment` the next fix is not linked to it. */
+export function createTrackBuilder({ lastPoint = null, isNewSegment = false } = {}) {
+  const lastFix = isNewSegment ? null : lastPoint;
+  return {
+    clock: createFixClock(lastPoint?.t),
+    outlierFilter: createOutlierFilter(lastFix),
+    sampler: createSampler({ lastPoint, lastFix })
+  };
+}
+
+function sampleFixes(initialSampler, fixes) {
+  let sampler = initialSampler;
+  const steps = fixes.flatMap(fix => {
+    const result = sampleFix(sampler, fix);
+    sampler = result.sampler;
+    return result.steps;
+  });
+  return { sampler, steps };
+}
+
+/**
+ * Turns one receiver fix into track points. Returns `{ builder, acceptedFixes, steps }`; a step is
+ * `{ point, distanceM, movingMs, pausedMs }`, a point to store with what it adds to the track's totals.
+ */
+export function addFix(builder, { lat, lon, accuracyM, timestamp }) {
+  const clock = accuracyM <= MAX_ACCURACY_M ? advanceFixClock(builder.clock, timestamp) : builder.clock;
+  if (clock.t === builder.clock.t) {
+    return { builder: { ...builder, clock }, acceptedFixes: [], steps: [] };
+  }
+  const { filter, acceptedFixes } = applyOutlierFilter(builder.outlierFilter, { lat, lon, accuracyM, t: clock.t });
+  const { sampler, steps } = sampleFixes(builder.sampler, acceptedFixes);
+  return { builder: { clock, outlierFilter: filter, sampler }, acceptedFixes, steps };
+}
+
+/** Returns `{ builder, steps }` with the points that the filters still delay. The next fix starts a new segment. */
+export function closeSegment(builder) {
+  const flushed = sampleFixes(builder.sampler, flushOutlierFilter(builder.outlierFilter));
+  const { sampler, steps } = closeSampler(flushed.sampler);
+  return {
+    builder: createTrackBuilder({ lastPoint: sampler.lastPoint, isNewSegment: true }),
+    steps: [...flushed.steps, ...steps]
+  };
+}

@@ -1,0 +1,99 @@
+import { getDefaultTrackName } from 'helpers/track/get-default-track-name';
+import { appStarted, fixReceived } from 'redux-modules/events';
+import { selectIsLocationDenied } from 'redux-modules/location';
+import { followPosition } from 'redux-modules/map';
+import { showMessage } from 'redux-modules/messages';
+import {
+  finishRecording,
+  pauseRecording,
+  recordingChanged,
+  recordingEnded,
+  resumeRecording,
+  selectActiveTrack,
+  selectIsRecording,
+  startRecording
+} from 'redux-modules/recording';
+import { closeTrack, openTrack, trackDeleted } from 'redux-modules/tracks';
+import { insertTrack, readActiveTrack } from 'storage/tracks/track-repository';
+import { createRecorder } from './create-recorder';
+
+/** Keeps one recorder while a track is unfinished, and hands it the fixes and the user's commands. */
+export function registerCommandListeners(startListening) {
+  let recorder = null;
+
+  startListening({
+    actionCreator: appStarted,
+    effect(action, listenerApi) {
+      const { database, platform } = listenerApi.extra;
+      const track = readActiveTrack(database);
+      if (track) {
+        recorder = createRecorder(track, 'paused', listenerApi);
+        const interruptionSec =
+          track.state === 'recording' ? Math.max(0, platform.clock.getWallTimeMs() - track.updatedAt) / 1000 : null;
+        listenerApi.dispatch(recordingChanged({ prompt: 'restore', interruptionSec }));
+      }
+    }
+  });
+
+  startListening({
+    actionCreator: startRecording,
+    effect(action, listenerApi) {
+      const { dispatch, getState, extra } = listenerApi;
+      if (selectIsLocationDenied(getState())) {
+        dispatch(showMessage({ key: 'location.notices.denied' }));
+      } else if (!recorder) {
+        const nowMs = extra.platform.clock.getWallTimeMs();
+        const id = crypto.randomUUID();
+        insertTrack(extra.database, { id, name: '', state: 'recording', startedAt: nowMs, updatedAt: nowMs });
+        dispatch(closeTrack());
+        recorder = createRecorder(readActiveTrack(extra.database), 'recording', listenerApi);
+        dispatch(followPosition());
+      }
+    }
+  });
+
+  startListening({
+    actionCreator: fixReceived,
+    effect: ({ payload: fix }, { getState }) => selectIsRecording(getState()) && recorder.recordFix(fix)
+  });
+
+  startListening({
+    actionCreator: pauseRecording,
+    effect: (action, { getState }) => selectIsRecording(getState()) && recorder.pauseTrack()
+  });
+
+  startListening({
+    actionCreator: resumeRecording,
+    effect(action, { dispatch, getState }) {
+      if (selectActiveTrack(getState())?.state === 'paused') {
+        recorder.resumeTrack();
+        dispatch(recordingChanged({ prompt: null, interruptionSec: null }));
+        dispatch(followPosition());
+      }
+    }
+  });
+
+  startListening({
+    actionCreator: finishRecording,
+    effect({ payload: name }, { dispatch, getState, extra }) {
+      const track = selectActiveTrack(getState());
+      if (track) {
+        recorder.finishTrack(name?.trim() || getDefaultTrackName(track, extra.i18n.t));
+        recorder = null;
+        dispatch(recordingEnded(track.id));
+        const isVisible = dispatch(openTrack(track.id));
+        dispatch(showMessage({ key: isVisible ? 'recording.saved' : 'recording.savedAndHidden' }));
+      }
+    }
+  });
+
+  startListening({
+    actionCreator: trackDeleted,
+    effect({ payload: trackId }, { dispatch, getState }) {
+      if (trackId === selectActiveTrack(getState())?.id) {
+        recorder = null;
+        dispatch(recordingEnded(trackId));
+      }
+    }
+  });
+}
