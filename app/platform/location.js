@@ -3,11 +3,16 @@ const WATCH_OPTIONS = {
   distanceFilter: 0,
   interval: 2000,
   fastestInterval: 1000,
-  // Works without Google services and never shows their settings dialog.
-  forceLocationManager: true
+  // Google's provider then runs on GPS alone when its network location is off, and never shows a settings dialog.
+  forceRequestLocation: true,
+  showLocationDialog: false
 };
 
+/** From this API level the library's LocationManager path selects a low-power provider that does not start GPS. */
+const MIN_GOOGLE_PROVIDER_API_LEVEL = 31;
+
 const POSITION_UNAVAILABLE = 2;
+const SETTINGS_NOT_SATISFIED = 5;
 
 /** Below this speed the course over ground is noise, and Android reports an unknown course as 0. */
 const MIN_COURSE_SPEED_MPS = 0.3;
@@ -23,18 +28,33 @@ function toFix({ coords, timestamp }) {
   };
 }
 
-export function createLocationAdapter({ Geolocation, os }) {
-  // iOS also uses POSITION_UNAVAILABLE for a transient failure; only its message tells the two apart.
-  const isServiceDisabled = error =>
-    error.code === POSITION_UNAVAILABLE && (os === 'android' || /turned off/i.test(error.message));
+/** On Android, `osVersion` is the API level. */
+export function createLocationAdapter({ Geolocation, BaravikModule, os, osVersion }) {
+  const forceLocationManager = os === 'android' && osVersion < MIN_GOOGLE_PROVIDER_API_LEVEL;
+
+  // Both systems also use POSITION_UNAVAILABLE for a lost signal.
+  async function isServiceDisabled(error) {
+    if (os === 'android') {
+      return error?.code === SETTINGS_NOT_SATISFIED || !(await BaravikModule.isGpsEnabled());
+    }
+    return error?.code === POSITION_UNAVAILABLE && /turned off/i.test(error.message);
+  }
+
   return {
     watchPosition({ onFix, onServiceDisabled }) {
+      let isActive = true;
+      const checkService = async error => (await isServiceDisabled(error)) && isActive && onServiceDisabled();
       const watchId = Geolocation.watchPosition(
         position => position.coords.accuracy >= 0 && onFix(toFix(position)),
-        error => isServiceDisabled(error) && onServiceDisabled(),
-        WATCH_OPTIONS
+        checkService,
+        { ...WATCH_OPTIONS, forceLocationManager }
       );
-      return () => Geolocation.clearWatch(watchId);
+      // With GPS off, LocationManager may select the passive provider and report no error.
+      checkService(null);
+      return () => {
+        isActive = false;
+        Geolocation.clearWatch(watchId);
+      };
     }
   };
 }
