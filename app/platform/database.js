@@ -18,6 +18,8 @@ export function createDatabaseAdapter({ openSqlite, FileSystem }) {
       await createParentDirectory(FileSystem, relativePath);
       const pathSegments = [DATA_DIRECTORY, ...relativePath.split('/')];
       const connection = openSqlite({ name: pathSegments.pop(), location: pathSegments.join('/') });
+      // SQLite finds no writable temporary directory on Android, so a large sort or statement journal would fail.
+      connection.execute('PRAGMA temp_store = MEMORY');
       return {
         execute: (sql, parameters) =>
           connection.execute(sql, parameters.map(toBindValue)).rows._array.map(convertBlobs),
