@@ -3,7 +3,8 @@ import { triggerShortcut } from '../stand-ins/shortcuts';
 
 const PHRASES_BY_SHORTCUT = { startTrack: 'Start track', stopTrack: 'Stop track', markFind: 'Mark find here' };
 
-const formatRecording = ({ status, distance, elapsedTime, hint }) => `${status} · ${distance} · ${elapsedTime}\n${hint}`;
+const formatRecording = ({ status, distance, elapsedTime, hint }) =>
+  `${status} · ${distance} · ${elapsedTime}\n${hint}`;
 
 export function WidgetsSection() {
   const { deviceState } = useDevice();

@@ -1,0 +1,31 @@
+import { getSeason } from 'helpers/dates/local-time';
+import { getFindName } from 'helpers/finds/get-find-name';
+import { createFormatters } from 'helpers/i18n/create-formatters';
+import { getTrackDurationMs } from 'helpers/track/get-track-duration';
+
+/**
+ * Returns the localised texts of the widgets and the live activity. They are readable without unlocking the phone, so
+ * `lastFind` and `seasonFindCount` must cover ordinary finds only. `lastFind` and `track` may be null.
+ */
+export function buildSummary({ lastFind, seasonFindCount, track, speciesById, nowMs, language, t }) {
+  const { formatDate, formatDistance, formatDuration } = createFormatters(t, language);
+  const durationMs = track && getTrackDurationMs(track, nowMs);
+  return {
+    // Names the season, because a widget keeps this text until the app is opened again.
+    seasonCount: t('widgets.seasonCount', { season: t(`widgets.seasons.${getSeason(nowMs)}`), count: seasonFindCount }),
+    lastFind: lastFind
+      ? t('widgets.lastFind', {
+          name: getFindName(lastFind, speciesById, language),
+          date: formatDate(lastFind.foundAt, lastFind.utcOffsetMinutes)
+        })
+      : t('widgets.noFinds'),
+    recording: track && {
+      status: t(`widgets.statuses.${track.state}`),
+      hint: t(`widgets.hints.${track.state}`),
+      distance: formatDistance(track.distanceM),
+      elapsedTime: formatDuration(durationMs / 1000),
+      // The system counts up from this Unix time without waking the app.
+      timerStartMs: track.state === 'recording' ? Math.round(nowMs - durationMs) : null
+    }
+  };
+}
