@@ -23,8 +23,10 @@ export function SettingsContainer() {
   const readyRegion = useSelector(selectReadyRegion);
   return (
     <Screen title={t('tabs.settings')}>
-      <DailyMushroomContainer />
       <LanguageSection language={language} onChange={value => dispatch(updateSetting('language', value))} />
+      <Section>
+        <ProtectionRowContainer />
+      </Section>
       <Section title={t('settings.mapAndTracks')}>
         <Row
           icon="download-outline"
@@ -42,9 +44,7 @@ export function SettingsContainer() {
         />
         <StopDurationRow stopMinutes={stopMinutes} onChange={value => dispatch(updateSetting('stopMinutes', value))} />
       </Section>
-      <Section>
-        <ProtectionRowContainer />
-      </Section>
+      <DailyMushroomContainer />
       <Section>
         <Row
           icon="information-outline"

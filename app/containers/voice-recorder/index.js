@@ -3,14 +3,18 @@ import { useDispatch, useSelector } from 'react-redux';
 import { MicrophoneDeniedSheet } from 'components/voice-notes/microphone-denied-sheet';
 import { RecorderSheet } from 'components/voice-notes/recorder-sheet';
 import { usePlatform } from 'hooks/use-platform';
+import { selectActiveScreenName } from 'redux-modules/app';
 import { releaseRecorder, selectRecorder, stopRecorder } from 'redux-modules/voice-notes';
 
-/** Shows the recording that `ownerId` started. Unmounting stops it, so the microphone is never on without its sheet. */
+/** Shows the recording that `ownerId` started. */
 export function VoiceRecorderContainer({ ownerId }) {
   const dispatch = useDispatch();
   const { permissions } = usePlatform();
   const recorder = useSelector(selectRecorder);
-  useEffect(() => () => dispatch(releaseRecorder(ownerId)), [dispatch, ownerId]);
+  const activeScreenName = useSelector(selectActiveScreenName);
+
+  // Unmounting and leaving the screen both stop the recording, so the microphone is never on without its sheet.
+  useEffect(() => () => dispatch(releaseRecorder(ownerId)), [dispatch, ownerId, activeScreenName]);
 
   if (recorder?.ownerId !== ownerId) {
     return null;
