@@ -1,3 +1,9 @@
+import { useSelector } from 'react-redux';
+import { Attribution } from 'components/region/attribution';
+import { selectDisplayedStyle, selectReadyRegion } from 'redux-modules/region';
+
 export function AttributionContainer() {
-  return null;
+  const region = useSelector(selectReadyRegion);
+  const mapStyle = useSelector(selectDisplayedStyle);
+  return <Attribution region={region} mapStyle={mapStyle} />;
 }

@@ -10,6 +10,7 @@ export function Camera({ ref, initialViewState, minZoom, maxZoom }) {
     () => ({
       jumpTo: options => map.jumpTo(options),
       easeTo: options => map.easeTo(options),
+      zoomTo: (zoom, options) => map.zoomTo(zoom, options),
       fitBounds: (bounds, options) => map.fitBounds(bounds, options)
     }),
     [map]

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from 'components/common/button';
+import { Screen } from 'components/common/screen';
+import { Text } from 'components/common/text';
+import { RegionMap } from 'components/region/region-map';
+import { SelectionFrame } from 'components/region/selection-frame';
+import { useRegionFormatters } from 'components/region/use-region-formatters';
+import { getFrameBbox, INITIAL_FRAME } from 'helpers/map/selection-frame';
+import { planDownload } from 'helpers/tiles/plan-download';
+
+/** The Offline Region screen while an area is chosen. `region` is the ready region or null. */
+export function RegionPicker({ region, mapStyle, initialViewport, config, freeBytes, onDownload, onBack }) {
+  const { t } = useTranslation();
+  const { formatArea, formatSize } = useRegionFormatters();
+  const [viewport, setViewport] = useState(initialViewport);
+  const [frame, setFrame] = useState(INITIAL_FRAME);
+  const bbox = getFrameBbox(frame, viewport);
+  const { areaKm2, estimatedBytes, exceededLimit, sources } = planDownload({ bbox, config, freeBytes });
+
+  const tray = (
+    <>
+      <View>
+        <Text variant="title">
+          {t('region.estimate', { area: formatArea(areaKm2), size: formatSize(estimatedBytes) })}
+        </Text>
+        {exceededLimit ? (
+          <Text role="alert" variant="caption" color="danger">
+            {t(`region.failures.${exceededLimit}`)}
+          </Text>
+        ) : (
+          <Text variant="caption" color="secondaryText">
+            {region ? t('region.replacementHint') : t('region.selectionHint')}
+            {sources.length === 1 && ` ${t(`region.onlyStyle.${sources[0].style}`)}`}
+          </Text>
+        )}
+      </View>
+      <Button
+        icon="download"
+        label={t('region.download')}
+        disabled={Boolean(exceededLimit)}
+        onPress={() => onDownload(bbox)}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('region.title')} isScrollable={false} tray={tray} onBack={onBack}>
+      <RegionMap
+        region={region}
+        mapStyle={mapStyle}
+        initialViewState={initialViewport}
+        onViewportChange={setViewport}
+        overlay={<SelectionFrame frame={frame} isInvalid={Boolean(exceededLimit)} onChange={setFrame} />}
+      />
+    </Screen>
+  );
+}

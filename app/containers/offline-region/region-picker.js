@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { RegionPicker } from 'components/region/region-picker';
+import { getPickerViewport } from 'helpers/map/get-picker-viewport';
+import { usePlatform } from 'hooks/use-platform';
+import { selectIsForeground } from 'redux-modules/app';
+import { selectViewport } from 'redux-modules/map';
+import { reportError } from 'redux-modules/messages';
+
+/** Opens over the optional `initialBbox`, and otherwise near the centre of the main map. */
+export function RegionPickerContainer({ initialBbox, ...props }) {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const { config, files } = usePlatform();
+  const isForeground = useSelector(selectIsForeground);
+  const [initialViewport] = useState(() => getPickerViewport(initialBbox, selectViewport(store.getState())));
+  const [freeBytes, setFreeBytes] = useState(Infinity);
+
+  // Measured again on each return to the app, because the user may have left to free some space.
+  useEffect(() => {
+    if (isForeground) {
+      files.getFreeBytes().then(setFreeBytes, error => dispatch(reportError(error)));
+    }
+  }, [dispatch, files, isForeground]);
+
+  return <RegionPicker {...props} config={config} freeBytes={freeBytes} initialViewport={initialViewport} />;
+}

@@ -1,0 +1,120 @@
+export const SCHEME_COLORS = {
+  ground: '#F3F0DF',
+  farmland: '#F6EFD2',
+  settlement: '#E9DFD2',
+  forest: '#C3DBA8',
+  forestEdge: '#A3C486',
+  scrub: '#D8E6B4',
+  clearing: '#E9F0C8',
+  bareGround: '#ECE4CE',
+  marsh: '#CBE4DC',
+  marshEdge: '#6FAAB4',
+  water: '#A3CDE6',
+  waterEdge: '#6CA9D1',
+  building: '#9D8D7C',
+  railway: '#77736B',
+  roadCasing: '#A79B84',
+  minorRoad: '#FFFFFF',
+  majorRoad: '#FBE3A1',
+  trailCasing: '#F7F5E6',
+  track: '#7C6646',
+  path: '#574C3C'
+};
+
+const MAJOR_ROAD_KINDS = ['motorway', 'trunk', 'primary', 'secondary', 'tertiary'];
+const MINOR_ROAD_KINDS = ['unclassified', 'residential', 'living_street', 'service', 'pedestrian'];
+const PATH_KINDS = ['path', 'footway', 'bridleway', 'cycleway', 'steps'];
+const MARSH_KINDS = ['marsh', 'swamp', 'bog', 'string_bog', 'wet_meadow'];
+
+/** Planetiler's Shortbread profile writes `wood` where the schema says `forest`. */
+const FOREST_KINDS = ['forest', 'wood'];
+
+/** Kinds of the `land` layer by colour name, bottom to top: a clearing is often mapped on top of its forest. */
+const LAND_KINDS = {
+  farmland: ['farmland', 'orchard', 'vineyard', 'allotments', 'plant_nursery'],
+  settlement: ['residential', 'farmyard', 'industrial', 'commercial', 'retail', 'garages', 'railway', 'cemetery'],
+  forest: FOREST_KINDS,
+  scrub: ['scrub', 'heath'],
+  clearing: ['grass', 'grassland', 'meadow', 'park', 'garden', 'village_green'],
+  bareGround: ['sand', 'beach', 'quarry', 'bare_rock', 'scree', 'shingle', 'landfill'],
+  marsh: MARSH_KINDS
+};
+
+export const matchKinds = kinds => ['match', ['get', 'kind'], kinds, true, false];
+
+/** `stops` alternates zooms and values. */
+export const interpolateByZoom = (...stops) => ['interpolate', ['exponential', 1.4], ['zoom'], ...stops];
+
+function createFillLayer(id, sourceLayer, kinds) {
+  return {
+    id,
+    type: 'fill',
+    'source-layer': sourceLayer,
+    ...(kinds && { filter: matchKinds(kinds) }),
+    paint: { 'fill-color': SCHEME_COLORS[id] }
+  };
+}
+
+function createLineLayer(id, sourceLayer, { kinds, color = SCHEME_COLORS[id], widthStops, dashes, opacity = 1 }) {
+  return {
+    id,
+    type: 'line',
+    'source-layer': sourceLayer,
+    ...(kinds && { filter: matchKinds(kinds) }),
+    layout: { 'line-join': 'round', 'line-cap': dashes ? 'butt' : 'round' },
+    paint: {
+      'line-color': color,
+      'line-width': interpolateByZoom(...widthStops),
+      'line-opacity': opacity,
+      ...(dashes && { 'line-dasharray': dashes })
+    }
+  };
+}
+
+const createStreetLayer = (id, options) => createLineLayer(id, 'streets', options);
+
+/** The scheme over Shortbread tiles, bottom to top. Tracks and paths are its darkest lines: they lead out of a forest. */
+export const SCHEME_LAYERS = [
+  ...Object.entries(LAND_KINDS).map(([id, kinds]) => createFillLayer(id, 'land', kinds)),
+  { ...createLineLayer('forestEdge', 'land', { kinds: FOREST_KINDS, widthStops: [12, 0.4, 16, 1.4] }), minzoom: 12 },
+  {
+    ...createLineLayer('marshEdge', 'land', { kinds: MARSH_KINDS, widthStops: [12, 0.6, 16, 1.4], dashes: [3, 3] }),
+    minzoom: 12
+  },
+  createLineLayer('stream', 'water_lines', { color: SCHEME_COLORS.waterEdge, widthStops: [11, 0.6, 17, 3] }),
+  createLineLayer('river', 'water_lines', {
+    kinds: ['river', 'canal'],
+    color: SCHEME_COLORS.waterEdge,
+    widthStops: [9, 1, 17, 12]
+  }),
+  createLineLayer('waterEdge', 'water_polygons', { widthStops: [10, 0.8, 16, 2.6] }),
+  createFillLayer('water', 'water_polygons'),
+  createFillLayer('building', 'buildings'),
+  createStreetLayer('trailCasing', { kinds: ['track', ...PATH_KINDS], widthStops: [13, 2.2, 17, 6], opacity: 0.6 }),
+  createStreetLayer('path', { kinds: PATH_KINDS, widthStops: [13, 0.9, 17, 2.2], dashes: [2, 1.6] }),
+  createStreetLayer('track', { kinds: ['track'], widthStops: [13, 1.1, 17, 3], dashes: [6, 2] }),
+  createStreetLayer('minorRoadCasing', {
+    kinds: MINOR_ROAD_KINDS,
+    color: SCHEME_COLORS.roadCasing,
+    widthStops: [11, 1.6, 17, 11]
+  }),
+  createStreetLayer('roadCasing', { kinds: MAJOR_ROAD_KINDS, widthStops: [9, 2, 17, 15] }),
+  createStreetLayer('minorRoad', { kinds: MINOR_ROAD_KINDS, widthStops: [11, 0.8, 17, 8.5] }),
+  createStreetLayer('majorRoad', { kinds: MAJOR_ROAD_KINDS, widthStops: [9, 1.1, 17, 12.5] }),
+  createStreetLayer('railway', { kinds: ['rail', 'narrow_gauge'], widthStops: [9, 1.2, 17, 5] }),
+  createStreetLayer('railwayDashes', {
+    kinds: ['rail', 'narrow_gauge'],
+    color: SCHEME_COLORS.minorRoad,
+    widthStops: [9, 0.5, 17, 3],
+    dashes: [5, 5]
+  })
+];
+
+/** Drawn over the imagery, where the canopy hides tracks and paths. */
+export const SATELLITE_TRAIL_LAYER = createStreetLayer('satelliteTrail', {
+  kinds: ['track', ...PATH_KINDS],
+  color: SCHEME_COLORS.trailCasing,
+  widthStops: [13, 0.8, 17, 2],
+  dashes: [3, 2.5],
+  opacity: 0.7
+});

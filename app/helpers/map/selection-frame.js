@@ -1,0 +1,49 @@
+import { pointToTileFraction, tileToBBOX } from '@mapbox/tilebelt';
+
+// A frame is `{ left, top, right, bottom }` in points from the centre of its map view.
+
+/** MapLibre's tile size in points, on the phone and in the browser. */
+const TILE_SIZE = 512;
+const MAX_LONGITUDE = 179.999;
+const MAX_LATITUDE = 85;
+
+/** These keep each corner's handle inside the view, above the zoom buttons and apart from the other handles. */
+const VIEW_MARGIN = 28;
+const BOTTOM_MARGIN = 80;
+const MIN_FRAME_SIZE = 64;
+
+export const INITIAL_FRAME = { left: -105, top: -105, right: 105, bottom: 105 };
+
+const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
+
+function constrainEdges([start, end], min, max) {
+  return [clamp(start, min, max - MIN_FRAME_SIZE), clamp(end, min + MIN_FRAME_SIZE, max)];
+}
+
+/** Returns `frame`, shrunk where it leaves a view of `{ width, height }`. */
+export function constrainFrame(frame, { width, height }) {
+  const [left, right] = constrainEdges([frame.left, frame.right], VIEW_MARGIN - width / 2, width / 2 - VIEW_MARGIN);
+  const [top, bottom] = constrainEdges([frame.top, frame.bottom], VIEW_MARGIN - height / 2, height / 2 - BOTTOM_MARGIN);
+  return { left, top, right, bottom };
+}
+
+/** Returns `frame` with the corner at `edges`, such as `['left', 'top']`, moved by `{ x, y }` points. */
+export function moveCorner(frame, edges, { x, y }) {
+  const movedEdges = {
+    left: Math.min(frame.left + x, frame.right - MIN_FRAME_SIZE),
+    top: Math.min(frame.top + y, frame.bottom - MIN_FRAME_SIZE),
+    right: Math.max(frame.right + x, frame.left + MIN_FRAME_SIZE),
+    bottom: Math.max(frame.bottom + y, frame.top + MIN_FRAME_SIZE)
+  };
+  return { ...frame, ...Object.fromEntries(edges.map(edge => [edge, movedEdges[edge]])) };
+}
+
+/** Returns the `[west, south, east, north]` under `frame`, cut at the edges of the Web Mercator world. */
+export function getFrameBbox(frame, { center, zoom }) {
+  const [centerX, centerY] = pointToTileFraction(...center, zoom);
+  function unprojectPoint(x, y) {
+    const [lon, , , lat] = tileToBBOX([centerX + x / TILE_SIZE, centerY + y / TILE_SIZE, zoom]);
+    return [clamp(lon, -MAX_LONGITUDE, MAX_LONGITUDE), clamp(lat, -MAX_LATITUDE, MAX_LATITUDE)];
+  }
+  return [...unprojectPoint(frame.left, frame.bottom), ...unprojectPoint(frame.right, frame.top)];
+}
