@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { RegionPicker } from 'components/region/region-picker';
+import { PositionLayerContainer } from 'containers/map/position-layer';
 import { getPickerViewport } from 'helpers/map/get-picker-viewport';
 import { usePlatform } from 'hooks/use-platform';
 import { selectIsForeground } from 'redux-modules/app';
@@ -23,5 +24,9 @@ export function RegionPickerContainer({ initialBbox, ...props }) {
     }
   }, [dispatch, files, isForeground]);
 
-  return <RegionPicker {...props} config={config} freeBytes={freeBytes} initialViewport={initialViewport} />;
+  return (
+    <RegionPicker {...props} config={config} freeBytes={freeBytes} initialViewport={initialViewport}>
+      <PositionLayerContainer />
+    </RegionPicker>
+  );
 }

@@ -10,8 +10,8 @@ import { useRegionFormatters } from 'components/region/use-region-formatters';
 import { getFrameBbox, INITIAL_FRAME } from 'helpers/map/selection-frame';
 import { planDownload } from 'helpers/tiles/plan-download';
 
-/** The Offline Region screen while an area is chosen. `region` is the ready region or null. */
-export function RegionPicker({ region, mapStyle, initialViewport, config, freeBytes, onDownload, onBack }) {
+/** The Offline Region screen while an area is chosen. `region` is the ready region or null; `children` are layers. */
+export function RegionPicker({ region, mapStyle, initialViewport, config, freeBytes, onDownload, onBack, children }) {
   const { t } = useTranslation();
   const { formatArea, formatSize } = useRegionFormatters();
   const [viewport, setViewport] = useState(initialViewport);
@@ -52,7 +52,9 @@ export function RegionPicker({ region, mapStyle, initialViewport, config, freeBy
         initialViewState={initialViewport}
         onViewportChange={setViewport}
         overlay={<SelectionFrame frame={frame} isInvalid={Boolean(exceededLimit)} onChange={setFrame} />}
-      />
+      >
+        {children}
+      </RegionMap>
     </Screen>
   );
 }

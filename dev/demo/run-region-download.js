@@ -1,0 +1,15 @@
+import { downloadRegion, selectDownload } from 'redux-modules/region';
+
+/** Downloads `bbox`. Resolves to the failure reason, or to null when the download completes or is cancelled. */
+export function runRegionDownload(store, bbox) {
+  store.dispatch(downloadRegion(bbox));
+  return new Promise(resolve => {
+    const unsubscribe = store.subscribe(() => {
+      const download = selectDownload(store.getState());
+      if (download?.status !== 'downloading') {
+        unsubscribe();
+        resolve(download?.failureReason ?? null);
+      }
+    });
+  });
+}

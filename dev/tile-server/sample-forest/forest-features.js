@@ -1,0 +1,69 @@
+import { mapCells, mapRotatedCells, rotatePoint, sampleCurve, splitLine } from './geometry';
+import { getNameAttributes } from './names';
+import { hashCell, interpolate, sampleNoise } from './noise';
+import { sampleTerrain } from './terrain';
+
+const COMPARTMENT_SIZE_M = 1060;
+const PATH_SPACING_M = 560;
+const LOCALITY_SPACING_M = 1900;
+
+const isInForest = ({ x, y }) => sampleTerrain(x, y).forest > 45;
+
+function isWalkable({ x, y }) {
+  const { water, marsh, farmland, meadow } = sampleTerrain(x, y);
+  return water < -12 && marsh < 0 && farmland < 10 && meadow < 70;
+}
+
+/** Returns the cut lines on two sides of a forest compartment, and the clear cuts inside it. */
+function createCompartmentFeatures(column, row) {
+  const getPoint = (u, v) => rotatePoint({ x: (column + u) * COMPARTMENT_SIZE_M, y: (row + v) * COMPARTMENT_SIZE_M });
+  const tracks = [fraction => getPoint(fraction, 0), fraction => getPoint(0, fraction)].flatMap(getTrackPoint =>
+    splitLine({ layer: 'streets', kind: 'track', widthM: 4, points: sampleCurve(50, getTrackPoint) }, isWalkable)
+  );
+  const clearCuts = [0.08, 0.38, 0.72].map((u, index) => {
+    const tone = hashCell(column, row, 40 + index);
+    const v = 0.01 + 0.68 * hashCell(column, row, 44 + index);
+    const axis = [getPoint(u, v), getPoint(u, v + 0.13 + 0.15 * tone)];
+    return { layer: 'land', kind: index === 0 ? 'grass' : 'scrub', tone, widthM: 130 - 60 * tone, axis };
+  });
+  return [...tracks, ...clearCuts.filter(({ tone, axis }) => tone < 0.7 && axis.every(isInForest))];
+}
+
+function getPathJunction(column, row) {
+  return {
+    x: (column + 0.8 * hashCell(column, row, 50)) * PATH_SPACING_M,
+    y: (row + 0.8 * hashCell(column, row, 51)) * PATH_SPACING_M
+  };
+}
+
+function createPaths(column, row) {
+  const from = getPathJunction(column, row);
+  return [getPathJunction(column + 1, row), getPathJunction(column, row + 1)]
+    .filter((to, index) => hashCell(column, row, 52 + index) < 0.6)
+    .flatMap(to => {
+      const points = sampleCurve(44, fraction => {
+        const x = interpolate(from.x, to.x, fraction);
+        const y = interpolate(from.y, to.y, fraction);
+        const getBendM = seed => 48 * sampleNoise(x / 260, y / 260, seed) + 7 * sampleNoise(x / 70, y / 70, seed);
+        return { x: x + getBendM(54), y: y + getBendM(55) };
+      });
+      return splitLine({ layer: 'streets', kind: 'path', widthM: 1.2, points }, isWalkable);
+    });
+}
+
+function createLocalityLabels(column, row) {
+  const point = {
+    x: (column + hashCell(column, row, 56)) * LOCALITY_SPACING_M,
+    y: (row + hashCell(column, row, 57)) * LOCALITY_SPACING_M
+  };
+  const attributes = getNameAttributes('locality', column, row);
+  return isInForest(point) ? [{ layer: 'place_labels', kind: 'locality', attributes, point }] : [];
+}
+
+export function createForestFeatures(extent) {
+  return [
+    ...mapRotatedCells(extent, COMPARTMENT_SIZE_M, createCompartmentFeatures),
+    ...mapCells(extent, { cellSize: PATH_SPACING_M, margin: PATH_SPACING_M }, createPaths),
+    ...mapCells(extent, { cellSize: LOCALITY_SPACING_M, margin: 0 }, createLocalityLabels)
+  ];
+}
