@@ -1,0 +1,176 @@
+import { statSync, truncateSync } from 'node:fs';
+import { MAX_CONCURRENT_REQUESTS } from 'helpers/tiles/fetch-source-tiles';
+import { discardDownload, downloadRegion, selectDownload, selectReadyRegion } from 'redux-modules/region';
+import { runRegionDownload } from '../../dev/demo/run-region-download';
+import { BBOX_A, BBOX_B, expectOnlyRegion, launchWithRegionA, listArchivePaths } from '../support/regions';
+import { flushPromises } from '../support/test-device';
+
+afterEach(() => jest.useRealTimers());
+
+/** Asserts the failure and that region A is intact, before and after a relaunch. Resolves to the new process. */
+async function expectFailure({ app, relaunchApp }, failureReason) {
+  expect(selectDownload(app.store.getState())).toMatchObject({ status: 'failed', failureReason });
+  await expectOnlyRegion(app, BBOX_A);
+  const nextApp = await relaunchApp();
+  expect(selectDownload(nextApp.store.getState())).toMatchObject({ status: 'failed', failureReason });
+  await expectOnlyRegion(nextApp, BBOX_A);
+  return nextApp;
+}
+
+it.each([
+  ['refusing', 'refused'],
+  ['overloaded', 'serverBusy'],
+  ['stalled', 'unreachable'],
+  ['offline', 'unreachable'],
+  ['captivePortal', 'invalidTile']
+])('keeps the old region when the server is %s at any stage, and succeeds on retry', async (fault, failureReason) => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  const context = await launchWithRegionA();
+  for (const [failingSourceName, failingZoom] of [
+    ['vector', 9],
+    ['vector', 14],
+    ['raster', 15]
+  ]) {
+    context.tileSource.setInterceptor(
+      ({ sourceName, z }) => sourceName === failingSourceName && z >= failingZoom && fault
+    );
+    const download = runRegionDownload(context.app.store, BBOX_B);
+    await jest.advanceTimersByTimeAsync(90000);
+    await download;
+    context.app = await expectFailure(context, failureReason);
+  }
+  expect(context.tileSource.requests.every(request => request.signal.aborted)).toBe(true);
+
+  const { store } = context.app;
+  context.tileSource.setInterceptor(() => null);
+  expect(await runRegionDownload(store, selectDownload(store.getState()).bbox)).toBeNull();
+  await expectOnlyRegion(await context.relaunchApp(), BBOX_B);
+});
+
+it('fails when every tile is empty', async () => {
+  const context = await launchWithRegionA();
+  context.tileSource.setInterceptor(() => 'empty');
+  await runRegionDownload(context.app.store, BBOX_B);
+  await expectFailure(context, 'noTiles');
+});
+
+it.each([
+  ['areaLimit', [26, 54, 27, 55], 8e9],
+  ['storageFull', BBOX_B, 50e6]
+])('fails with %s before any request', async (failureReason, bbox, freeBytes) => {
+  const context = await launchWithRegionA();
+  context.device.deviceState.set('freeBytes', freeBytes);
+  await runRegionDownload(context.app.store, bbox);
+  expect(context.tileSource.requests).toEqual([]);
+  await expectFailure(context, failureReason);
+});
+
+it.each([
+  ['sizeLimit', 8e9, 500e6 + 1],
+  ['storageFull', 110e6, 4e6]
+])('fails with %s when the received bytes exceed a limit that the estimate met', async (reason, freeBytes, length) => {
+  const context = await launchWithRegionA();
+  const bytes = new Uint8Array(length).fill(0x1a, 0, 1);
+  context.device.deviceState.set('freeBytes', freeBytes);
+  context.app.platform.http = { fetchBytes: async () => ({ status: 200, bytes }) };
+  await runRegionDownload(context.app.store, BBOX_B);
+  await expectFailure(context, reason);
+});
+
+it('rejects an archive that is corrupt after it was closed', async () => {
+  const context = await launchWithRegionA();
+  const { platform, store } = context.app;
+  const { databaseDriver } = platform;
+  platform.databaseDriver = {
+    async openDatabase(filePath) {
+      const absolutePath = platform.files.getAbsolutePath(filePath);
+      const file = statSync(absolutePath, { throwIfNoEntry: false });
+      if (file) {
+        truncateSync(absolutePath, file.size - 4096);
+      }
+      return databaseDriver.openDatabase(filePath);
+    }
+  };
+  await runRegionDownload(store, BBOX_B);
+  platform.databaseDriver = databaseDriver;
+  await expectFailure(context, 'writeFailed');
+});
+
+it('aborts the requests and removes the partial files and the row on cancel', async () => {
+  const { app, tileSource, relaunchApp } = await launchWithRegionA();
+  tileSource.setInterceptor(({ sourceName }) => sourceName === 'raster' && 'stalled');
+  app.store.dispatch(downloadRegion(BBOX_B));
+  await flushPromises();
+  const pendingRequests = tileSource.requests.filter(request => !request.signal.aborted);
+  expect(pendingRequests).toHaveLength(MAX_CONCURRENT_REQUESTS);
+  expect(await listArchivePaths(app)).toHaveLength(4);
+
+  app.store.dispatch(discardDownload());
+  await flushPromises();
+  expect(pendingRequests.every(request => request.signal.aborted)).toBe(true);
+  expect(tileSource.requests.at(-1)).toBe(pendingRequests.at(-1));
+  await expectOnlyRegion(app, BBOX_A);
+  expect(selectDownload((await relaunchApp()).store.getState())).toBeNull();
+});
+
+it('completes a download that starts while a cancelled one is being removed', async () => {
+  const { app, tileSource, relaunchApp } = await launchWithRegionA();
+  tileSource.setInterceptor(() => 'stalled');
+  app.store.dispatch(downloadRegion([25, 53, 25.1, 53.1]));
+  await flushPromises();
+  tileSource.setInterceptor(() => null);
+  app.store.dispatch(discardDownload());
+  expect(await runRegionDownload(app.store, BBOX_B)).toBeNull();
+  await expectOnlyRegion(await relaunchApp(), BBOX_B);
+});
+
+it.each([
+  ['kill', 'interrupted'],
+  ['diskFull', 'storageFull']
+])('keeps the old region after a %s at each step', async (fault, failureReason) => {
+  const { app: firstApp, regionA, relaunchApp } = await launchWithRegionA();
+  const failedWriteKinds = new Set();
+  let app = firstApp;
+
+  for (let faultStep = 1; selectReadyRegion(app.store.getState()).id === regionA.id; faultStep += 1) {
+    // A step is a run of writes of one kind.
+    const steps = [];
+    app.platform.faults.setFaultSelector(kind =>
+      kind !== steps.at(-1) && steps.push(kind) === faultStep ? fault : null
+    );
+    await runRegionDownload(app.store, BBOX_B);
+    app = await relaunchApp();
+    if (steps.length >= faultStep) {
+      failedWriteKinds.add(steps[faultStep - 1]);
+      const isRowCommitted = steps.slice(0, faultStep - 1).includes('COMMIT');
+      expect(app.database.execute("SELECT status, failureReason FROM offline_regions WHERE status != 'ready'")).toEqual(
+        isRowCommitted ? [{ status: 'failed', failureReason }] : []
+      );
+      await expectOnlyRegion(app, BBOX_A);
+    }
+  }
+
+  await expectOnlyRegion(app, BBOX_B);
+  expect([...failedWriteKinds].sort()).toEqual([
+    'COMMIT',
+    'DELETE FROM offline_regions',
+    'INSERT INTO metadata',
+    'INSERT INTO offline_regions',
+    'INSERT INTO region_archives',
+    'INSERT INTO tiles',
+    'UPDATE offline_regions'
+  ]);
+});
+
+it('reports the failure and cleans up at the next launch when the disk stays full', async () => {
+  const { app, relaunchApp } = await launchWithRegionA();
+  let isDiskFull = false;
+  app.platform.faults.setFaultSelector(kind => {
+    isDiskFull ||= kind === 'INSERT INTO tiles';
+    return isDiskFull ? 'diskFull' : null;
+  });
+  expect(await runRegionDownload(app.store, BBOX_B)).toBe('storageFull');
+  const nextApp = await relaunchApp();
+  expect(selectDownload(nextApp.store.getState())).toMatchObject({ status: 'failed', bbox: BBOX_B });
+  await expectOnlyRegion(nextApp, BBOX_A);
+});

@@ -1,0 +1,69 @@
+import { fetchTile, MAX_ATTEMPT_COUNT, REQUEST_TIMEOUT_MS } from 'helpers/tiles/fetch-tile';
+import { createFakeTileSource, FIXED_TILES } from '../../fakes/tile-source';
+
+const START_TIME_MS = Date.UTC(2026, 8, 12, 6);
+
+beforeEach(() => jest.useFakeTimers({ now: START_TIME_MS, doNotFake: ['nextTick', 'queueMicrotask'] }));
+afterEach(() => jest.useRealTimers());
+
+/** Resolves to the tile's bytes or the failure reason, and to the time of each attempt. */
+async function runFetch(interceptor, signal = new AbortController().signal) {
+  const tileSource = createFakeTileSource();
+  const attemptTimesMs = [];
+  tileSource.setInterceptor(request => {
+    attemptTimesMs.push(Date.now() - START_TIME_MS);
+    return interceptor(request);
+  });
+  const dependencies = { http: tileSource.platformOverrides.http, clock: { getWallTimeMs: Date.now }, signal };
+  const result = fetchTile('https://tiles.test/vector/9/294/163', dependencies).catch(
+    error => error.reason ?? error.message
+  );
+  await jest.runAllTimersAsync();
+  return { result: await result, attemptTimesMs };
+}
+
+const createBusyResponse = retryAfter => new Response(null, { status: 429, headers: { 'Retry-After': retryAfter } });
+
+it('doubles the delay between attempts and stops at MAX_ATTEMPT_COUNT', async () => {
+  const { result, attemptTimesMs } = await runFetch(() => 'offline');
+  expect(result).toBe('unreachable');
+  expect(attemptTimesMs).toEqual([0, 1000, 3000, 7000]);
+  expect(attemptTimesMs).toHaveLength(MAX_ATTEMPT_COUNT);
+});
+
+it('aborts a stalled request after the timeout and tries again', async () => {
+  expect(await runFetch(({ index }) => index === 0 && 'stalled')).toEqual({
+    result: FIXED_TILES.vector,
+    attemptTimesMs: [0, REQUEST_TIMEOUT_MS + 1000]
+  });
+});
+
+it.each([
+  ['30', 30000],
+  ['Sat, 12 Sep 2026 06:00:45 GMT', 45000],
+  ['Sat, 12 Sep 2026 05:00:00 GMT', 1000],
+  ['0', 1000],
+  ['malformed', 1000]
+])('retries after Retry-After "%s" at %i ms', async (retryAfter, expectedTimeMs) => {
+  expect(await runFetch(({ index }) => index === 0 && createBusyResponse(retryAfter))).toEqual({
+    result: FIXED_TILES.vector,
+    attemptTimesMs: [0, expectedTimeMs]
+  });
+});
+
+it.each([
+  ['Retry-After of an hour', () => createBusyResponse('3600'), 'serverBusy'],
+  ['status 403', () => 'refusing', 'refused'],
+  ['status 511', () => new Response('Sign in', { status: 511 }), 'invalidTile']
+])('does not retry after %s', async (description, interceptor, expectedReason) => {
+  expect(await runFetch(interceptor)).toEqual({ result: expectedReason, attemptTimesMs: [0] });
+});
+
+it('makes no further attempt once the signal aborts during a delay', async () => {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), 500);
+  expect(await runFetch(() => 'offline', controller.signal)).toEqual({
+    result: 'the operation was aborted',
+    attemptTimesMs: [0]
+  });
+});

@@ -1,0 +1,27 @@
+import { getPickerViewport } from 'helpers/map/get-picker-viewport';
+import { constrainFrame, getFrameBbox, moveCorner } from 'helpers/map/selection-frame';
+
+const FRAME = { left: -100, top: -100, right: 100, bottom: 100 };
+
+it('converts a frame to the bbox under it', () => {
+  const bbox = getFrameBbox({ left: -128, top: -128, right: 128, bottom: 0 }, { center: [0, 0], zoom: 0 });
+  expect(bbox).toEqual([-90, 0, 90, 66.51326].map(degrees => expect.closeTo(degrees, 4)));
+});
+
+it('cuts a frame that crosses the antimeridian', () => {
+  const [west, , east] = getFrameBbox(FRAME, { center: [179.99, 54], zoom: 9.5 });
+  expect(west).toBeLessThan(east);
+  expect(east).toBeLessThan(180);
+});
+
+it('moves one corner, and stops it before the opposite corner and the edge of the view', () => {
+  expect(moveCorner(FRAME, ['left', 'top'], { x: 20, y: 900 })).toEqual({ ...FRAME, left: -80, top: 36 });
+  const enlargedFrame = moveCorner(FRAME, ['right', 'bottom'], { x: 900, y: 900 });
+  expect(constrainFrame(enlargedFrame, { width: 360, height: 400 })).toEqual({ ...FRAME, right: 152, bottom: 120 });
+});
+
+it('opens the picker at the same centre for map positions a kilometre apart', () => {
+  expect(getPickerViewport(undefined, { center: [26.9123, 54.3045] })).toEqual(
+    getPickerViewport(undefined, { center: [26.9, 54.298] })
+  );
+});
