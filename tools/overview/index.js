@@ -1,0 +1,37 @@
+import { polygon } from '@turf/turf';
+import { writeGeoJson } from '../geodata/write-geojson';
+import { buildBorder } from './build-border';
+import { buildFeatures } from './build-features';
+import { buildLabels } from './build-labels';
+import { buildOblastBoundaries, buildOblastLookupAreas, extractOblasts } from './build-oblasts';
+import { readGeoNames, readLandRings, readNaturalEarthLayer } from './read-sources';
+
+async function buildOverview([packageDirectory, naturalEarthDirectory]) {
+  if (!naturalEarthDirectory) {
+    throw new Error('Usage: npm run build:overview -- NODE_MODULES_DIRECTORY NATURAL_EARTH_DIRECTORY');
+  }
+  const readLayer = layerPath => readNaturalEarthLayer(naturalEarthDirectory, layerPath);
+  const [borderRing, ...waterRings] = readLandRings(packageDirectory);
+  const border = buildBorder(polygon([borderRing]));
+  const oblasts = extractOblasts(await readLayer('cultural/ne_10m_admin_1_states_provinces_lakes'));
+  const outputs = {
+    'overview-border.json': border,
+    'overview-oblasts.json': buildOblastLookupAreas(oblasts, border),
+    'overview-labels.json': buildLabels({ border, geoNames: readGeoNames(packageDirectory) }),
+    'overview-features.json': buildFeatures({
+      border,
+      waterRings,
+      oblastBoundaries: buildOblastBoundaries(oblasts),
+      urbanAreas: await readLayer('cultural/ne_10m_urban_areas'),
+      rivers: await readLayer('physical/ne_10m_rivers_lake_centerlines'),
+      roads: await readLayer('cultural/ne_10m_roads'),
+      railways: await readLayer('cultural/ne_10m_railroads')
+    })
+  };
+  Object.entries(outputs).forEach(([fileName, geojson]) => writeGeoJson(fileName, geojson));
+}
+
+buildOverview(process.argv.slice(2)).catch(error => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
