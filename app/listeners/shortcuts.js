@@ -5,7 +5,7 @@ import { keepSubscription } from 'listeners/keep-subscription';
 import { selectActiveScreenName, selectIsForeground } from 'redux-modules/app';
 import { appStarted } from 'redux-modules/events';
 import { addFindHere } from 'redux-modules/find-editor/open-editor';
-import { selectCurrentPosition, selectLocationStatus } from 'redux-modules/location';
+import { locationPermissionChecked, selectCurrentPosition, selectLocationStatus } from 'redux-modules/location';
 import { dismissMessage, showMessage } from 'redux-modules/messages';
 import { requestStop, resumeRecording, selectActiveTrack, startRecording } from 'redux-modules/recording';
 
@@ -16,12 +16,8 @@ const COMMANDS = { addFindHere, requestStop, resumeRecording, startRecording };
 
 const shortcutReceived = createAction('shortcuts/shortcutReceived');
 
-/** On a cold start the shortcut arrives before the first screen and before the location permission is known. */
-function selectIsReady(state) {
-  const screenName = selectActiveScreenName(state);
-  const isLoaded = screenName === SCREENS.onboarding || (screenName !== null && state.location.permission !== null);
-  return isLoaded && selectIsForeground(state);
-}
+/** A shortcut arrives before the first screen on a cold start, and before the foreground event on a warm one. */
+const selectIsReady = state => selectActiveScreenName(state) !== null && selectIsForeground(state);
 
 function selectResponse(state, shortcutId) {
   return resolveShortcut(shortcutId, {
@@ -42,7 +38,7 @@ function applyResponse({ command, messageKey, shouldShowMap }, { dispatch, extra
 }
 
 async function handleShortcut({ payload: shortcutId }, listenerApi) {
-  const { condition, dispatch, getState } = listenerApi;
+  const { condition, dispatch, getState, pause, extra } = listenerApi;
   const waitUntil = predicate =>
     predicate(getState()) || condition((action, state) => predicate(state), SHORTCUT_TIMEOUT_MS);
   const isPending = state => selectResponse(state, shortcutId).isPending;
@@ -51,6 +47,8 @@ async function handleShortcut({ payload: shortcutId }, listenerApi) {
   if (!(await waitUntil(selectIsReady))) {
     return;
   }
+  // The stored permission is unknown at launch, and may have changed in the background.
+  dispatch(locationPermissionChecked(await pause(extra.platform.permissions.checkPermission('location'))));
   if (isPending(getState())) {
     applyResponse(selectResponse(getState(), shortcutId), listenerApi);
     await waitUntil(state => !isPending(state) || !selectIsForeground(state));

@@ -6,8 +6,9 @@ import { runReactNative } from './run-command';
 /** Finds dependencies whose specification the installed React Native does not generate code for. */
 export function checkCodegen({ outputDirectory }) {
   const specificationNames = listDependencyNames()
-    .map(name => readJson(`node_modules/${name}/package.json`).codegenConfig?.name)
-    .filter(Boolean);
+    .map(name => readJson(`node_modules/${name}/package.json`).codegenConfig)
+    .filter(config => config && !config.includesGeneratedCode)
+    .map(config => config.name);
   return ['android', 'ios'].flatMap(platform => {
     const outputPath = path.join(outputDirectory, `codegen-${platform}`);
     runReactNative('codegen', { platform, outputPath });
