@@ -1,0 +1,56 @@
+import { Buffer } from 'node:buffer';
+import { webcrypto } from 'node:crypto';
+import { createFakeBaravikModule } from './baravik-module';
+import { createFakeFileSystem } from './file-system';
+import { createFakeGeolocation } from './geolocation';
+import { createFakeImagePicker } from './image-picker';
+import { createFakeImages } from './images';
+import { createFakeKeychain } from './keychain';
+import { createFakePermissions } from './permissions';
+import { createFakeOpenSqlite } from './sqlite';
+
+const MAP_COMPONENT_NAMES = ['Map', 'Camera', 'GeoJSONSource', 'VectorSource', 'RasterSource', 'Layer'];
+
+/**
+ * Returns the libraries of `createPlatform` that launching, recording and saving a find use, apart from `Navigation`.
+ * The first argument is a test device.
+ */
+export function createFakeLibraries({ directory, deviceState }, os) {
+  const FileSystem = createFakeFileSystem(directory);
+  const context = { deviceState, os, temporaryPath: FileSystem.TemporaryDirectoryPath };
+  return {
+    os,
+    osVersion: os === 'ios' ? '18.2' : 34,
+    FileSystem,
+    ...createFakeBaravikModule(context),
+    AppState: {
+      addEventListener: (eventName, listener) => ({ remove: deviceState.subscribe('appState', listener) })
+    },
+    Base64: {
+      fromByteArray: bytes => Buffer.from(bytes).toString('base64'),
+      toByteArray: text => new Uint8Array(Buffer.from(text, 'base64'))
+    },
+    CompassHeading: { start: async () => true, stop: async () => {} },
+    Config: {},
+    Geolocation: createFakeGeolocation(),
+    ImagePicker: createFakeImagePicker(context),
+    Images: createFakeImages(os),
+    KeepAwake: {
+      activateKeepAwake: () => deviceState.set('isKeptAwake', true),
+      deactivateKeepAwake: () => deviceState.set('isKeptAwake', false)
+    },
+    Keychain: createFakeKeychain(context),
+    // React's test renderer draws a string type as a host component.
+    MapLibre: Object.fromEntries(MAP_COMPONENT_NAMES.map(name => [name, `MapLibre${name}`])),
+    Permissions: createFakePermissions(context),
+    createAsyncStorage: databaseName => ({
+      getItem: async key => deviceState.get(`${databaseName}:${key}`),
+      setItem: async (key, value) => deviceState.set(`${databaseName}:${key}`, value)
+    }),
+    getLocales: () => [{ languageCode: 'pl' }, { languageCode: 'be' }],
+    installCrypto() {
+      globalThis.crypto = webcrypto;
+    },
+    openSqlite: createFakeOpenSqlite(FileSystem.DocumentDirectoryPath)
+  };
+}
