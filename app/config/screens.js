@@ -6,6 +6,7 @@ export const SCREENS = {
   tracks: 'Baravik.Tracks',
   settings: 'Baravik.Settings',
   about: 'Baravik.About',
+  credentialChange: 'Baravik.CredentialChange',
   findEditor: 'Baravik.FindEditor',
   offlineRegion: 'Baravik.OfflineRegion',
   protection: 'Baravik.Protection',

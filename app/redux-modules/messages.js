@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { DamagedCiphertextError } from 'helpers/encryption/errors';
 import { secretsLocked } from 'redux-modules/events';
 import { isStorageFullError } from 'storage/errors';
+import { VaultClosedError } from 'storage/secrets/vault';
 
 export const messagesSlice = createSlice({
   name: 'messages',
@@ -22,6 +24,10 @@ export function reportError(error) {
   return dispatch => {
     if (isStorageFullError(error)) {
       dispatch(showMessage({ key: 'errors.storageFull' }));
+    } else if (error instanceof VaultClosedError) {
+      dispatch(showMessage({ key: 'errors.locked' }));
+    } else if (error instanceof DamagedCiphertextError) {
+      dispatch(showMessage({ key: 'errors.damaged' }));
     } else {
       console.error(error);
       dispatch(showMessage({ key: 'errors.unexpected' }));

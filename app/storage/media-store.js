@@ -1,6 +1,8 @@
 import pLimit from 'p-limit';
 import { MediaWriteError } from 'storage/errors';
 
+export const MEDIA_DIRECTORY = 'media';
+
 const QUEUED_FILES_SQL = `
   SELECT filePath,
     EXISTS (SELECT 1 FROM photos WHERE filePath = queue.filePath)
@@ -16,7 +18,7 @@ export function createMediaStore({ database, files }) {
   const runExclusive = pLimit(1);
 
   async function writeFile(bytes, extension) {
-    const filePath = `media/${crypto.randomUUID()}.${extension}`;
+    const filePath = `${MEDIA_DIRECTORY}/${crypto.randomUUID()}.${extension}`;
     try {
       database.insertRow('file_deletion_queue', { filePath });
       await files.writeFile(filePath, bytes);

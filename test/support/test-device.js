@@ -33,7 +33,7 @@ export function createTestDevice() {
     killApp();
     const platform = { ...createFakePlatform({ directory, deviceState }), ...platformOverrides };
     runningApp = { platform };
-    runningApp = { platform, ...(await start(platform)) };
+    runningApp = { platform, deviceState, ...(await start(platform)) };
     await flushPromises();
     return runningApp;
   }

@@ -31,6 +31,9 @@ export function createFormatters(t, language) {
       const minutes = Math.floor(seconds / 60);
       return `${Math.floor(minutes / 60)}:${padToTwoDigits(minutes % 60)}:${padToTwoDigits(seconds % 60)}`;
     },
+    /** Returns `M:SS` for a whole number of seconds. */
+    formatMinutes: durationSec =>
+      `${Math.floor(Math.max(0, durationSec) / 60)}:${padToTwoDigits(Math.max(0, durationSec) % 60)}`,
     formatDate(timeMs, utcOffsetMinutes) {
       const { year, month, day } = getLocalTimeFields(timeMs, utcOffsetMinutes);
       return format(new Date(year, month - 1, day, 12), 'd MMMM yyyy', { locale: DATE_LOCALES[language] });

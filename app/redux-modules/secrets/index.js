@@ -4,23 +4,41 @@ import { SCREENS } from 'config/screens';
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { secretsLocked, secretsUnlocked } from 'redux-modules/events';
 
+const sortNewestFirst = finds => finds.sort((first, second) => second.foundAt - first.foundAt);
+
 export const secretsSlice = createSlice({
   name: 'secrets',
-  initialState: { isLocked: false, finds: [] },
+  initialState: {
+    isProtected: false,
+    isLocked: false,
+    isBiometricsEnabled: false,
+    isPasscodeMissing: false,
+    // In monotonic time.
+    lockoutEndMs: null,
+    finds: [],
+    damagedFindIds: []
+  },
   reducers: {
-    secretFindsLoaded(state, { payload }) {
-      state.finds = payload.finds;
+    protectionChanged: (state, { payload: changes }) => ({ ...state, ...changes }),
+    secretFindsLoaded(state, { payload: { finds, damagedFindIds = state.damagedFindIds } }) {
+      state.finds = sortNewestFirst([...finds]);
+      state.damagedFindIds = damagedFindIds;
     }
   },
   extraReducers: builder =>
     builder
-      .addCase(secretsLocked, state => ({ ...state, isLocked: true, finds: [] }))
+      .addCase(secretsLocked, state => ({ ...state, isLocked: true, finds: [], damagedFindIds: [] }))
       .addCase(secretsUnlocked, state => ({ ...state, isLocked: false }))
 });
 
-export const { secretFindsLoaded } = secretsSlice.actions;
+export const { protectionChanged, secretFindsLoaded } = secretsSlice.actions;
 
+export const selectIsProtected = state => state.secrets.isProtected;
 export const selectIsLocked = state => state.secrets.isLocked;
+export const selectIsBiometricsEnabled = state => state.secrets.isBiometricsEnabled;
+export const selectIsPasscodeMissing = state => state.secrets.isPasscodeMissing;
+export const selectLockoutEndMs = state => state.secrets.lockoutEndMs;
+export const selectDamagedFindIds = state => state.secrets.damagedFindIds;
 
 /** Returns every secret find, newest first; none while locked. */
 export const selectSecretFinds = state => state.secrets.finds;
@@ -28,11 +46,17 @@ export const selectSecretFinds = state => state.secrets.finds;
 export const selectIsNearSecretFind = (state, position) =>
   selectSecretFinds(state).some(find => computeDistance(find, position) <= SECRET_FIND_RADIUS_M);
 
+/** Shows the Unlock screen, even when already unlocked. Resolves to whether the user authenticated. */
+export function requireAuthentication() {
+  return async (dispatch, getState, { router }) =>
+    Boolean(await router.pushScreen(SCREENS.unlock)) && !selectIsLocked(getState());
+}
+
 /** Shows the Unlock screen when locked. Resolves to whether secret finds are accessible afterwards. */
 export function requireUnlock() {
-  return async (dispatch, getState, { router }) => {
+  return async (dispatch, getState) => {
     if (selectIsLocked(getState())) {
-      await router.pushScreen(SCREENS.unlock);
+      await dispatch(requireAuthentication());
     }
     return !selectIsLocked(getState());
   };

@@ -10,15 +10,13 @@ export const DOCUMENT_STATEMENTS = [
     PRIMARY KEY (kind, findId)
   ) WITHOUT ROWID`,
   'CREATE INDEX documents_by_track ON documents (trackId, isSecret)',
-  // pendingContent describes an attachment that arrived while its draft could not be decrypted.
   `CREATE TABLE document_files (
     kind TEXT NOT NULL,
     findId TEXT NOT NULL,
     filePath TEXT NOT NULL,
-    pendingContent BLOB,
     PRIMARY KEY (kind, findId, filePath),
     FOREIGN KEY (kind, findId) REFERENCES documents ON DELETE CASCADE
-  )`,
+  ) WITHOUT ROWID`,
   // The single row exists exactly while protection is on.
   `CREATE TABLE protection (
     id INTEGER PRIMARY KEY CHECK (id = 1),

@@ -1,0 +1,97 @@
+import { isDraftSecret } from 'helpers/find-form/draft';
+import { draftEdited, editorChanged, editorClosed, selectDraft, selectEditor } from 'redux-modules/find-editor';
+import { reportError } from 'redux-modules/messages';
+import { selectIsLocked } from 'redux-modules/secrets';
+import { deleteDocument, listDrafts } from 'storage/documents/document-repository';
+import { storeDraft } from 'storage/documents/draft-storage';
+
+/** Returns the open draft, also while it is covered, or null. */
+export function getCurrentDraft() {
+  return (dispatch, getState, { draftSession }) => draftSession.coveredDraft ?? selectDraft(getState());
+}
+
+function replaceDraft(draft, createAction) {
+  return (dispatch, getState, { draftSession }) => {
+    if (draftSession.coveredDraft) {
+      draftSession.coveredDraft = draft;
+    } else {
+      dispatch(createAction(draft));
+    }
+  };
+}
+
+/** Applies a user's edit. `changes` holds find fields, and `texts` with the typed fields that changed. */
+export function editDraft(changes) {
+  return dispatch => {
+    const draft = dispatch(getCurrentDraft());
+    if (draft) {
+      dispatch(
+        replaceDraft(
+          { ...draft, ...changes, texts: { ...draft.texts, ...changes.texts }, isModified: true },
+          draftEdited
+        )
+      );
+    }
+  };
+}
+
+/** Writes the open draft to disk, so that it survives a kill. A failure is reported and leaves it in memory. */
+export function persistDraft() {
+  return (dispatch, getState, dependencies) =>
+    dependencies.mediaStore
+      .runWrite(async writeFile => {
+        // Read inside the queue: a save or a discard ahead of this call has closed the editor by now.
+        const draft = dispatch(getCurrentDraft());
+        if (draft) {
+          const storedAttachments = await storeDraft(dependencies, draft, writeFile);
+          const latestDraft = dispatch(getCurrentDraft());
+          const attachments = latestDraft.attachments
+            .map(
+              attachment =>
+                storedAttachments.find(({ id }) => id === attachment.id) ?? { ...attachment, filePath: null }
+            )
+            .filter(({ id, filePath }) => filePath || dependencies.draftSession.unsavedMedia.has(id));
+          dispatch(replaceDraft({ ...latestDraft, attachments }, storedDraft => editorChanged({ draft: storedDraft })));
+        }
+      })
+      .catch(error => dispatch(reportError(error)));
+}
+
+/** While locked, moves a secret draft out of the store. A new find stays while the app's own picker is open. */
+export function coverDraft() {
+  return (dispatch, getState, { draftSession }) => {
+    const { draft, isPickerOpen } = selectEditor(getState());
+    if (draft && selectIsLocked(getState()) && isDraftSecret(draft) && !(draft.isNew && isPickerOpen)) {
+      draftSession.coveredDraft = draft;
+      dispatch(editorChanged({ draft: null, isCovered: true }));
+    }
+  };
+}
+
+export function loadStoredDrafts() {
+  return (dispatch, getState, { database }) => dispatch(editorChanged({ storedDrafts: listDrafts(database) }));
+}
+
+/** Drops the editor's state from memory. Call it inside `mediaStore.runWrite`, so that no draft write is in progress. */
+export function closeEditor() {
+  return (dispatch, getState, { draftSession }) => {
+    draftSession.coveredDraft = null;
+    draftSession.unsavedMedia.clear();
+    dispatch(editorClosed());
+    dispatch(loadStoredDrafts());
+  };
+}
+
+/** Deletes the draft and closes the editor. A covered draft is kept, because discarding it needs an unlock. */
+export function discardDraft() {
+  return (dispatch, getState, { database, mediaStore }) =>
+    mediaStore
+      .runWrite(() => {
+        const draft = selectDraft(getState());
+        if (draft) {
+          deleteDocument(database, 'draft', draft.id);
+          dispatch(closeEditor());
+        }
+      })
+      .catch(error => dispatch(reportError(error)));
+}

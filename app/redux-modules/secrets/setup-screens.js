@@ -1,0 +1,25 @@
+import { SCREENS } from 'config/screens';
+import { requireAuthentication, selectIsPasscodeMissing, selectIsProtected } from 'redux-modules/secrets';
+
+/** Leads through the set-up when protection is off. Resolves to whether it is on afterwards. */
+export function requireProtection() {
+  return async (dispatch, getState, { router }) => {
+    if (!selectIsProtected(getState())) {
+      await router.pushScreen(SCREENS.protectionSetup);
+    }
+    return selectIsProtected(getState());
+  };
+}
+
+/** Authenticates, then opens the screen that replaces `credential`: 'passcode' or 'recoveryCode'. */
+export function openCredentialChange(credential) {
+  return async (dispatch, getState, { router }) => {
+    const wasPasscodeMissing = selectIsPasscodeMissing(getState());
+    const isAuthenticated = await dispatch(requireAuthentication());
+    // Unlocking with the recovery code has already asked for a new passcode.
+    const isReplaced = credential === 'passcode' && wasPasscodeMissing && !selectIsPasscodeMissing(getState());
+    if (isAuthenticated && !isReplaced) {
+      await router.pushScreen(SCREENS.credentialChange, { credential });
+    }
+  };
+}

@@ -1,0 +1,39 @@
+import { DamagedCiphertextError } from 'helpers/encryption/errors';
+import { stageAttachments } from 'storage/documents/attachment-files';
+import { decodeDocument, encodeDocument } from 'storage/documents/document-codec';
+import { listSecretDocuments, writeDocument } from 'storage/documents/document-repository';
+import { MediaWriteError } from 'storage/errors';
+
+async function convertDocument(dependencies, row, { publicKey, writeFile }) {
+  const value = await decodeDocument(dependencies, row);
+  const attachments = await stageAttachments(dependencies, { value, publicKey, writeFile });
+  if (attachments.length < value.attachments.length) {
+    throw new MediaWriteError(`cannot convert the attachments of draft ${row.findId}`);
+  }
+  return encodeDocument({ kind: row.kind, value: { ...value, attachments }, isSecret: true, publicKey });
+}
+
+/**
+ * Encrypts every secret find and draft to `publicKey`, or decrypts them when it is null. New files are written beside
+ * the old ones, and one transaction swaps every row and runs `writeProtection`, so a kill leaves one state or the other.
+ * A damaged document stays as it is.
+ */
+export function convertSecretDocuments(dependencies, publicKey, writeProtection) {
+  const { database, mediaStore } = dependencies;
+  return mediaStore.runWrite(async writeFile => {
+    const convertedRows = [];
+    for (const row of listSecretDocuments(database)) {
+      try {
+        convertedRows.push(await convertDocument(dependencies, row, { publicKey, writeFile }));
+      } catch (error) {
+        if (!(error instanceof DamagedCiphertextError)) {
+          throw error;
+        }
+      }
+    }
+    database.runTransaction(() => {
+      writeProtection();
+      convertedRows.forEach(row => writeDocument(database, row));
+    });
+  });
+}

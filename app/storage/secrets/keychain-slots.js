@@ -1,0 +1,62 @@
+import { Buffer } from 'buffer';
+import { createKeySlot, openKeySlot, PASSCODE_ITERATION_COUNT } from 'helpers/encryption/key-slot';
+import { isValidPasscode } from 'helpers/secrets/passcode';
+import { assertSlotKey } from 'storage/secrets/assert-slot-key';
+
+/** A new passcode goes into the unused service, so the old one works until the database points at the new one. */
+const PASSCODE_SERVICES = ['baravik.passcode.0', 'baravik.passcode.1'];
+const BIOMETRIC_SERVICE = 'baravik.biometrics';
+
+/** The passcode and biometric slots of the private key. Each write is read back and opened before it resolves. */
+export function createKeychainSlots(keychain) {
+  const cachedPasscodeSlots = [];
+
+  /** Resolves to whether the slot exists. It stays cached, because a hung Android prompt blocks every later read. */
+  async function loadPasscodeSlot(slotIndex) {
+    cachedPasscodeSlots[slotIndex] = await keychain.getItem(PASSCODE_SERVICES[slotIndex]).catch(() => null);
+    return cachedPasscodeSlots[slotIndex] !== null;
+  }
+
+  const openPasscodeSlot = (slotIndex, passcode) => openKeySlot(cachedPasscodeSlots[slotIndex], passcode);
+
+  /** Resolves to the private key, or to null when the entry is gone. Rejects with the keychain's `code`. */
+  async function openBiometricSlot(prompt) {
+    const encodedKey = await keychain.getBiometricItem(BIOMETRIC_SERVICE, prompt);
+    return encodedKey === null ? null : new Uint8Array(Buffer.from(encodedKey, 'base64'));
+  }
+
+  return {
+    loadPasscodeSlot,
+    openPasscodeSlot,
+    openBiometricSlot,
+
+    async writePasscodeSlot(slotIndex, passcode, privateKey) {
+      if (!isValidPasscode(passcode)) {
+        throw new RangeError(`passcode must be 4..6 digits, got ${passcode.length} characters`);
+      }
+      await keychain.setItem(
+        PASSCODE_SERVICES[slotIndex],
+        await createKeySlot(privateKey, passcode, PASSCODE_ITERATION_COUNT)
+      );
+      assertSlotKey(
+        'passcode',
+        (await loadPasscodeSlot(slotIndex)) && (await openPasscodeSlot(slotIndex, passcode)),
+        privateKey
+      );
+    },
+
+    async writeBiometricSlot(privateKey, prompt) {
+      await keychain.setBiometricItem(BIOMETRIC_SERVICE, Buffer.from(privateKey).toString('base64'), prompt);
+      assertSlotKey('biometric', await openBiometricSlot(prompt), privateKey);
+    },
+
+    /** Removes each entry that the `protection` row does not use; all of them when it is null. Never rejects. */
+    async removeUnusedSlots(protection) {
+      const services = PASSCODE_SERVICES.filter((service, slotIndex) => slotIndex !== protection?.passcodeSlotIndex);
+      if (!protection?.isBiometricsEnabled) {
+        services.push(BIOMETRIC_SERVICE);
+      }
+      await Promise.allSettled(services.map(service => keychain.removeItem(service)));
+    }
+  };
+}

@@ -1,0 +1,47 @@
+import { createDecryptor } from 'helpers/encryption/hpke';
+
+/** An operation needed the private key while secret finds were locked. */
+export class VaultClosedError extends Error {}
+
+/** Holds the private key in memory, outside the store, while secret finds are unlocked. */
+export function createVault() {
+  let session = null;
+
+  function getSession() {
+    if (!session) {
+      throw new VaultClosedError('the private key is not in memory');
+    }
+    return session;
+  }
+
+  return {
+    isOpen: () => session !== null,
+    assertOpen: () => void getSession(),
+
+    /** Lends `operation` a copy, so that it never wraps a key that `close` has zeroed meanwhile. */
+    async runWithPrivateKey(operation) {
+      const privateKey = getSession().privateKey.slice();
+      try {
+        return await operation(privateKey);
+      } finally {
+        privateKey.fill(0);
+      }
+    },
+
+    async open(keyPair) {
+      session = { privateKey: keyPair.privateKey, decryptRecord: await createDecryptor(keyPair) };
+    },
+
+    close() {
+      session?.privateKey.fill(0);
+      session = null;
+    },
+
+    /** Also rejects when the vault closes during decryption, so no plaintext is returned after a lock. */
+    async decryptRecord(recordId, record) {
+      const plaintext = await getSession().decryptRecord(recordId, record);
+      getSession();
+      return plaintext;
+    }
+  };
+}

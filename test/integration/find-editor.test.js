@@ -1,0 +1,180 @@
+import { selectDraft, selectEditor, selectRecentSpecies } from 'redux-modules/find-editor';
+import { pickPhotos, removeAttachment } from 'redux-modules/find-editor/attachments';
+import { discardDraft, editDraft, persistDraft } from 'redux-modules/find-editor/draft';
+import { deleteEditedFind, saveDraft } from 'redux-modules/find-editor/save';
+import { selectMessage } from 'redux-modules/messages';
+import { selectActiveTrack, startRecording } from 'redux-modules/recording';
+import { lockSecrets } from 'redux-modules/secrets/session';
+import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
+import {
+  attachPhoto,
+  createPhoto,
+  openNewFind,
+  openSavedFind,
+  readStoredFind,
+  saveNewFind,
+  waitForEditor
+} from '../support/finds';
+import { expectJournalIntegrity } from '../support/journal-integrity';
+import { backgroundAndReturn, protectSecrets, readDiskBytes } from '../support/secrets';
+import { createTestDevice } from '../support/test-device';
+import { waitForState } from '../support/wait-for-state';
+
+/** Takes a photo as Android does: the app goes to the background while the camera is open. */
+function takePhotoInBackground(app, content, durationMs = 5000) {
+  app.platform.imagePicker.pickPhotos = async () => {
+    backgroundAndReturn(app);
+    app.platform.clock.advanceWallTime(durationMs);
+    return [createPhoto(content)];
+  };
+  return app.store.dispatch(pickPhotos('camera'));
+}
+
+describe('find editor', () => {
+  it('saves once on a double tap, linked to the track being recorded', async () => {
+    const app = await createTestDevice().launchApp();
+    await app.store.dispatch(startRecording());
+    openNewFind(app);
+    app.store.dispatch(
+      editDraft({ customSpeciesName: "'); DROP TABLE finds; --", texts: { weight: '1,2 кг', lat: '53.9, 27.5' } })
+    );
+    expect(await Promise.all([app.store.dispatch(saveDraft()), app.store.dispatch(saveDraft())])).toEqual([
+      true,
+      false
+    ]);
+    expect(app.database.execute('SELECT * FROM finds')).toMatchObject([
+      {
+        customSpeciesName: "'); DROP TABLE finds; --",
+        weightGrams: 1200,
+        lat: 53.9,
+        lon: 27.5,
+        trackId: selectActiveTrack(app.store.getState()).id
+      }
+    ]);
+  });
+
+  it('reopens an unsaved find after a kill behind the camera', async () => {
+    const device = createTestDevice();
+    let app = await device.launchApp();
+    const findId = openNewFind(app);
+    app.store.dispatch(editDraft({ speciesId: 'suillus_luteus', texts: { weight: '12 ведер' } }));
+    await attachPhoto(app, 'first');
+    app = await device.launchApp();
+    await waitForEditor(app);
+    expect(selectDraft(app.store.getState()).texts.weight).toBe('12 ведер');
+    app.store.dispatch(editDraft({ texts: { weight: '12' } }));
+    await app.store.dispatch(saveDraft());
+    expect(await readStoredFind(app, findId)).toMatchObject({ speciesId: 'suillus_luteus', contents: ['first'] });
+    expect((await device.launchApp()).router.openScreens).toEqual([]);
+  });
+
+  it('accepts at most five photos', async () => {
+    const app = await createTestDevice().launchApp();
+    openNewFind(app);
+    await attachPhoto(app, 'first');
+    app.deviceState.set('pickedPhotos', [...'abcdef'].map(createPhoto));
+    await app.store.dispatch(pickPhotos('gallery'));
+    expect(selectDraft(app.store.getState()).attachments).toHaveLength(5);
+  });
+
+  it('saves the find without its new media when storage is full, and says so', async () => {
+    const app = await createTestDevice().launchApp();
+    const findId = await saveNewFind(app, { photo: 'old' });
+    app.deviceState.set('isDiskFull', true);
+    await openSavedFind(app, findId);
+    app.store.dispatch(editDraft({ notes: 'edited' }));
+    await attachPhoto(app, 'new');
+    await app.store.dispatch(saveDraft());
+    expect(await readStoredFind(app, findId)).toMatchObject({ notes: 'edited', contents: ['old'] });
+    expect(selectMessage(app.store.getState()).key).toBe('editor.savedWithoutMedia');
+    await expectJournalIntegrity(app);
+  });
+
+  it('leaves the saved find whole on discard, and removes its files on delete', async () => {
+    const app = await createTestDevice().launchApp();
+    const findId = await saveNewFind(app, { photo: 'photo', voiceNote: 'voice' });
+    await openSavedFind(app, findId);
+    app.store.dispatch(removeAttachment(selectDraft(app.store.getState()).attachments[0].id));
+    await attachPhoto(app, 'discarded');
+    await app.store.dispatch(discardDraft());
+    expect((await readStoredFind(app, findId)).contents).toEqual(['photo', 'voice']);
+    await expectJournalIntegrity(app);
+    await openSavedFind(app, findId);
+    await app.store.dispatch(deleteEditedFind());
+    expect(await app.platform.files.listFiles('media')).toEqual([]);
+  });
+});
+
+describe('editor of a secret find', () => {
+  let device;
+  let app;
+
+  beforeEach(async () => {
+    device = createTestDevice();
+    app = await device.launchApp();
+    await protectSecrets(app);
+  });
+
+  it.each([false, true])(
+    'is covered behind the camera, and keeps every edit and the photo (isKilled: %s)',
+    async isKilled => {
+      const findId = await saveNewFind(app, { isSecret: true, photo: 'old' });
+      await openSavedFind(app, findId);
+      app.store.dispatch(editDraft({ notes: 'MARKER-NOTES', isSecret: false }));
+      await takePhotoInBackground(app, 'MARKER-PHOTO');
+      if (isKilled) {
+        app = await device.launchApp();
+        await waitForEditor(app);
+      }
+      expect(selectEditor(app.store.getState())).toMatchObject({ isCovered: true, draft: null });
+      expect(readDiskBytes(device).includes('MARKER')).toBe(false);
+
+      await app.store.dispatch(discardDraft());
+      expect(await app.store.dispatch(deleteEditedFind())).toBe(false);
+      await app.store.dispatch(unlockWithBiometrics());
+      await waitForState(app.store, selectDraft);
+      await app.store.dispatch(saveDraft());
+      expect(await readStoredFind(app, findId)).toMatchObject({
+        isSecret: false,
+        notes: 'MARKER-NOTES',
+        contents: ['old', 'MARKER-PHOTO']
+      });
+    }
+  );
+
+  it('returns from the picker and saves a new find without an unlock', async () => {
+    app.store.dispatch(lockSecrets());
+    const findId = openNewFind(app);
+    app.store.dispatch(editDraft({ isSecret: true, speciesId: 'lepista_nuda' }));
+    await takePhotoInBackground(app, 'photo');
+    expect(await app.store.dispatch(saveDraft())).toBe(true);
+    expect(selectMessage(app.store.getState()).key).toBe('editor.savedHidden');
+    openNewFind(app);
+    expect(selectRecentSpecies(app.store.getState())).toEqual([]);
+    await app.store.dispatch(unlockWithBiometrics());
+    expect(selectRecentSpecies(app.store.getState())).toMatchObject([{ speciesId: 'lepista_nuda' }]);
+    expect((await readStoredFind(app, findId)).contents).toEqual(['photo']);
+  });
+
+  it.each([
+    ['backgrounding', () => backgroundAndReturn(app)],
+    ['an hour in the camera', () => takePhotoInBackground(app, 'photo', 3600000)]
+  ])('covers a new find after %s', async (description, leaveApp) => {
+    app.store.dispatch(lockSecrets());
+    openNewFind(app);
+    app.store.dispatch(editDraft({ isSecret: true }));
+    await leaveApp();
+    expect(selectEditor(app.store.getState())).toMatchObject({ isCovered: true, draft: null });
+    await app.store.dispatch(persistDraft());
+  });
+
+  it('replaces the plaintext draft as soon as the secret switch is turned on', async () => {
+    openNewFind(app);
+    app.store.dispatch(editDraft({ notes: 'MARKER-NOTES' }));
+    await attachPhoto(app, 'MARKER-PHOTO');
+    expect(readDiskBytes(device).includes('MARKER')).toBe(true);
+    app.store.dispatch(editDraft({ isSecret: true }));
+    await app.mediaStore.drainDeletionQueue();
+    expect(readDiskBytes(device).includes('MARKER')).toBe(false);
+  });
+});

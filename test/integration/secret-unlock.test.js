@@ -1,0 +1,149 @@
+import { UNLOCK_DURATION_MS } from 'listeners/secrets';
+import { commitFindDeletion, deleteDamagedFinds } from 'redux-modules/find-records';
+import {
+  selectDamagedFindIds,
+  selectIsLocked,
+  selectIsPasscodeMissing,
+  selectSecretFinds
+} from 'redux-modules/secrets';
+import {
+  changePasscode,
+  changeRecoveryCode,
+  disableProtection,
+  setBiometricsEnabled
+} from 'redux-modules/secrets/protection';
+import { lockSecrets } from 'redux-modules/secrets/session';
+import { unlockWithBiometrics, unlockWithPasscode, unlockWithRecoveryCode } from 'redux-modules/secrets/unlock';
+import { VaultClosedError } from 'storage/secrets/vault';
+import { saveNewFind } from '../support/finds';
+import { backgroundAndReturn, PASSCODE, protectSecrets, RECOVERY_CODE } from '../support/secrets';
+import { createTestDevice } from '../support/test-device';
+
+let device;
+let app;
+let findId;
+
+const dispatch = action => app.store.dispatch(action);
+const select = selector => selector(app.store.getState());
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  device = createTestDevice();
+  app = await device.launchApp();
+  await protectSecrets(app);
+  findId = await saveNewFind(app, { isSecret: true });
+  dispatch(lockSecrets());
+});
+
+afterEach(() => jest.useRealTimers());
+
+describe('unlock', () => {
+  it('ends after 5 minutes, whatever the wall clock does, and on background', async () => {
+    expect(await dispatch(unlockWithPasscode(PASSCODE))).toBe('unlocked');
+    app.platform.clock.advanceWallTime(-86400000);
+    await jest.advanceTimersByTimeAsync(UNLOCK_DURATION_MS - 1);
+    expect(select(selectSecretFinds)).toHaveLength(1);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(select(selectSecretFinds)).toEqual([]);
+    expect(app.vault.isOpen()).toBe(false);
+    await dispatch(unlockWithBiometrics());
+    backgroundAndReturn(app);
+    expect(select(selectIsLocked)).toBe(true);
+  });
+
+  it('stays locked when the app is backgrounded during the check', async () => {
+    const attempt = dispatch(unlockWithPasscode(PASSCODE));
+    device.deviceState.set('isBackgrounded', true);
+    expect(await attempt).toBe('cancelled');
+    expect(app.vault.isOpen()).toBe(false);
+  });
+
+  it('locks out for 30 s, across a kill during the third check and a changed wall clock', async () => {
+    await dispatch(unlockWithPasscode('0000'));
+    await dispatch(unlockWithPasscode('0000'));
+    const thirdAttempt = dispatch(unlockWithPasscode('0000')).catch(() => null);
+    app = await device.launchApp();
+    await thirdAttempt;
+    app.platform.clock.advanceWallTime(86400000);
+    await jest.advanceTimersByTimeAsync(29999);
+    expect(await dispatch(unlockWithPasscode(PASSCODE))).toBe('lockedOut');
+    await jest.advanceTimersByTimeAsync(1);
+    app = await device.launchApp();
+    expect(await dispatch(unlockWithPasscode(PASSCODE))).toBe('unlocked');
+  });
+
+  it('does not check a passcode whose attempt cannot be stored', async () => {
+    app.platform.faults.setFaultSelector(() => 'diskFull');
+    await expect(dispatch(unlockWithPasscode(PASSCODE))).rejects.toThrow('disk is full');
+    expect(select(selectIsLocked)).toBe(true);
+  });
+
+  it('falls back to the passcode after each kind of biometric failure', async () => {
+    const expectedResults = {
+      cancelled: 'cancelled',
+      lockedOut: 'biometricsUnavailable',
+      unenrolled: 'biometricsInvalidated',
+      invalidated: 'biometricsInvalidated'
+    };
+    for (const [biometrics, expectedResult] of Object.entries(expectedResults)) {
+      device.deviceState.set('biometrics', biometrics);
+      expect(await dispatch(unlockWithBiometrics())).toBe(expectedResult);
+      expect(select(selectIsLocked)).toBe(true);
+    }
+    expect(await dispatch(unlockWithPasscode(PASSCODE))).toBe('unlocked');
+  });
+});
+
+describe('protection', () => {
+  it('notices a lost keychain at launch and recovers with the recovery code', async () => {
+    device.deviceState.set('keychain', {});
+    app = await device.launchApp();
+    expect(select(selectIsPasscodeMissing)).toBe(true);
+    expect(await dispatch(unlockWithRecoveryCode('1234'))).toBe('wrongRecoveryLength');
+    expect(await dispatch(unlockWithRecoveryCode('1'.repeat(32)))).toBe('wrongRecoveryCode');
+    expect(await dispatch(unlockWithRecoveryCode(RECOVERY_CODE.replace(/..../g, '$& ')))).toBe('unlocked');
+    await dispatch(changePasscode('135790'));
+    await dispatch(changeRecoveryCode('7'.repeat(32)));
+    app = await device.launchApp();
+    expect(await dispatch(unlockWithRecoveryCode(RECOVERY_CODE))).toBe('wrongRecoveryCode');
+    expect(await dispatch(unlockWithPasscode('135790'))).toBe('unlocked');
+    expect(select(selectSecretFinds)).toMatchObject([{ id: findId }]);
+  });
+
+  it('refuses every change and deletion while locked', async () => {
+    for (const thunk of [
+      disableProtection(),
+      changePasscode('1111'),
+      changeRecoveryCode('7'.repeat(32)),
+      setBiometricsEnabled(false)
+    ]) {
+      await expect(dispatch(thunk)).rejects.toBeInstanceOf(VaultClosedError);
+    }
+    expect(() => dispatch(commitFindDeletion(findId))).toThrow(VaultClosedError);
+    await expect(protectSecrets(app, { passcode: '1111' })).rejects.toThrow('already on');
+    expect(await dispatch(unlockWithPasscode(PASSCODE))).toBe('unlocked');
+  });
+
+  it('clears stale keychain entries only when the database holds no public key', async () => {
+    const keychain = device.deviceState.get('keychain');
+    await device.launchApp();
+    expect(device.deviceState.get('keychain')).toEqual(keychain);
+    const reinstalledDevice = createTestDevice();
+    reinstalledDevice.deviceState.set('keychain', keychain);
+    await reinstalledDevice.launchApp();
+    expect(reinstalledDevice.deviceState.get('keychain')).toEqual({});
+  });
+
+  it('reports a damaged ciphertext without blocking the others or turning protection off', async () => {
+    const intactFindId = await saveNewFind(app, { isSecret: true });
+    app.database.execute('UPDATE documents SET content = substr(content, 1, 60) WHERE findId = ?', [findId]);
+    await dispatch(unlockWithBiometrics());
+    expect(select(selectDamagedFindIds)).toEqual([findId]);
+    await dispatch(disableProtection());
+    app = await device.launchApp();
+    expect(select(selectSecretFinds)).toMatchObject([{ id: intactFindId }]);
+    expect(select(selectDamagedFindIds)).toEqual([findId]);
+    await dispatch(deleteDamagedFinds());
+    expect(app.database.execute('SELECT findId FROM documents')).toEqual([{ findId: intactFindId }]);
+  });
+});
