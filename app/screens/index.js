@@ -2,6 +2,7 @@ import { Provider } from 'react-redux';
 import { StartupError } from 'components/startup-error';
 import { SCREENS } from 'config/screens';
 import { AboutContainer } from 'containers/about';
+import { CredentialChangeContainer } from 'containers/credential-change';
 import { FindEditorContainer } from 'containers/find-editor';
 import { FindsContainer } from 'containers/finds';
 import { MapContainer } from 'containers/map';
@@ -21,6 +22,7 @@ import { ScreenProviders } from 'screens/screen-providers';
 
 const CONTAINERS = {
   [SCREENS.about]: AboutContainer,
+  [SCREENS.credentialChange]: CredentialChangeContainer,
   [SCREENS.findEditor]: FindEditorContainer,
   [SCREENS.finds]: FindsContainer,
   [SCREENS.map]: MapContainer,

@@ -16,6 +16,7 @@ import { RecordingNoticeContainer } from './recording-notice';
 import { RegionNoticeContainer } from './region-notice';
 import { ReturnButtonContainer } from './return-button';
 import { ReturnPanelContainer } from './return-panel';
+import { SmsButtonContainer } from './sms-button';
 import { TouchLockButtonContainer } from './touch-lock-button';
 import { TrackPanelContainer } from './track-panel';
 import { VoiceButtonContainer } from './voice-button';
@@ -41,6 +42,7 @@ export function MapContainer() {
             <LayersButtonContainer />
             <LocateButtonContainer />
             <LockButtonContainer isFloating />
+            <SmsButtonContainer />
             <TouchLockButtonContainer />
           </>
         }

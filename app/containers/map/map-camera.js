@@ -3,11 +3,23 @@ import { useSelector, useStore } from 'react-redux';
 import { MapCamera } from 'components/map/map-camera';
 import { selectLastPosition } from 'redux-modules/location';
 import { selectCameraTarget, selectViewport } from 'redux-modules/map';
+import { selectIsReturnActive } from 'redux-modules/return-path';
+
+const RETURN_PANEL_HEIGHT = 160;
 
 export function MapCameraContainer({ isMapLoaded }) {
   const store = useStore();
   const [initialViewport] = useState(() => selectViewport(store.getState()));
   const target = useSelector(selectCameraTarget);
   const position = useSelector(selectLastPosition);
-  return <MapCamera initialViewport={initialViewport} target={target} position={position} isMapLoaded={isMapLoaded} />;
+  const isReturnActive = useSelector(selectIsReturnActive);
+  return (
+    <MapCamera
+      bottomPadding={isReturnActive ? RETURN_PANEL_HEIGHT : 0}
+      initialViewport={initialViewport}
+      target={target}
+      position={position}
+      isMapLoaded={isMapLoaded}
+    />
+  );
 }

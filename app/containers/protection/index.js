@@ -1,3 +1,29 @@
-export function ProtectionContainer() {
-  return null;
+import { useDispatch, useSelector } from 'react-redux';
+import { ProtectionSettings } from 'components/secrets/protection-settings';
+import { SecretNoticesContainer } from 'containers/secret-notices';
+import { useAsyncAction } from 'hooks/use-async-action';
+import { reportError } from 'redux-modules/messages';
+import { requireAuthentication, selectIsBiometricsEnabled, selectIsProtected } from 'redux-modules/secrets';
+import { disableProtection, setBiometricsEnabled } from 'redux-modules/secrets/protection';
+import { openCredentialChange, requireProtection } from 'redux-modules/secrets/setup-screens';
+
+export function ProtectionContainer({ onClose }) {
+  const dispatch = useDispatch();
+  const [runAction, isBusy] = useAsyncAction(error => dispatch(reportError(error)));
+  const runAuthenticated = thunk => runAction(async () => (await dispatch(requireAuthentication())) && dispatch(thunk));
+
+  return (
+    <ProtectionSettings
+      isProtected={useSelector(selectIsProtected)}
+      isBiometricsEnabled={useSelector(selectIsBiometricsEnabled)}
+      isBusy={isBusy}
+      notices={<SecretNoticesContainer />}
+      onEnable={() => dispatch(requireProtection())}
+      onDisable={() => runAuthenticated(disableProtection())}
+      onChangePasscode={() => dispatch(openCredentialChange('passcode'))}
+      onChangeRecoveryCode={() => dispatch(openCredentialChange('recoveryCode'))}
+      onChangeBiometrics={isEnabled => runAuthenticated(setBiometricsEnabled(isEnabled))}
+      onBack={onClose}
+    />
+  );
 }

@@ -1,3 +1,83 @@
-export function UnlockContainer() {
-  return null;
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from 'components/common/button';
+import { PasscodeUnlock } from 'components/secrets/passcode-unlock';
+import { RecoveryCodeForm } from 'components/secrets/recovery-code-form';
+import { CredentialChangeContainer } from 'containers/credential-change';
+import { useAsyncAction } from 'hooks/use-async-action';
+import { reportError } from 'redux-modules/messages';
+import { selectIsBiometricsEnabled, selectIsPasscodeMissing, selectLockoutEndMs } from 'redux-modules/secrets';
+import {
+  checkPasscodeSlot,
+  unlockWithBiometrics,
+  unlockWithPasscode,
+  unlockWithRecoveryCode
+} from 'redux-modules/secrets/unlock';
+
+/** Closes with `true` once the user has authenticated. The recovery code leads on to a new passcode. */
+export function UnlockContainer({ onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const isBiometricsEnabled = useSelector(selectIsBiometricsEnabled);
+  const isPasscodeMissing = useSelector(selectIsPasscodeMissing);
+  const lockoutEndMs = useSelector(selectLockoutEndMs);
+  const [progress, setProgress] = useState({ step: 'passcode' });
+  const { step, refusal } = progress;
+  const handleError = error => dispatch(reportError(error));
+  const [runAction, isBusy] = useAsyncAction(handleError);
+  const closeUnlocked = useCallback(() => onClose(true), [onClose]);
+
+  async function attemptUnlock(thunk, onUnlocked = closeUnlocked) {
+    const result = await dispatch(thunk);
+    if (result === 'unlocked') {
+      await onUnlocked();
+    } else if (result !== 'cancelled') {
+      setProgress(current => ({ ...current, refusal: result }));
+    }
+  }
+
+  // Outside `runAction`, so that the keypad stays usable if the prompt hangs.
+  const promptBiometrics = isBiometricsEnabled && (() => attemptUnlock(unlockWithBiometrics()).catch(handleError));
+  const startUnlock = useEffectEvent(() => dispatch(checkPasscodeSlot()).then(promptBiometrics || null));
+  useEffect(() => void startUnlock(), []);
+
+  const error = refusal && t(`secrets.refusals.${refusal}`);
+  if (step === 'newPasscode') {
+    return <CredentialChangeContainer credential="passcode" onClose={closeUnlocked} />;
+  }
+  if (step === 'recovery' || isPasscodeMissing) {
+    return (
+      <RecoveryCodeForm
+        body={isPasscodeMissing ? t('secrets.passcodeMissing') : t('secrets.recovery.enterBody')}
+        label={t('secrets.recovery.wholeCode')}
+        error={error}
+        isBusy={isBusy}
+        onSubmit={text =>
+          runAction(() => attemptUnlock(unlockWithRecoveryCode(text), () => setProgress({ step: 'newPasscode' })))
+        }
+        onBack={isPasscodeMissing ? onClose : () => setProgress({ step: 'passcode' })}
+      >
+        {promptBiometrics && (
+          <Button
+            variant="text"
+            icon="fingerprint"
+            label={t('secrets.unlock.useBiometrics')}
+            onPress={promptBiometrics}
+          />
+        )}
+      </RecoveryCodeForm>
+    );
+  }
+  return (
+    <PasscodeUnlock
+      error={error}
+      lockoutEndMs={lockoutEndMs}
+      isBusy={isBusy}
+      onSubmit={passcode => runAction(() => attemptUnlock(unlockWithPasscode(passcode)))}
+      onBiometrics={promptBiometrics}
+      onRecover={() => setProgress({ step: 'recovery' })}
+      onBack={onClose}
+    />
+  );
 }

@@ -11,7 +11,7 @@ const BOUNDS_PADDING = { top: 130, right: 64, bottom: 200, left: 32 };
  * Moves the camera to `target` (see the map slice) once `isMapLoaded`. Following jumps without animation, which would
  * keep the GPU busy for a whole walk.
  */
-export function MapCamera({ initialViewport, target, position, isMapLoaded }) {
+export function MapCamera({ initialViewport, target, position, bottomPadding, isMapLoaded }) {
   const { Camera } = useMapComponents();
   const cameraRef = useRef(null);
   const zoomedTargetRef = useRef(null);
@@ -30,9 +30,13 @@ export function MapCamera({ initialViewport, target, position, isMapLoaded }) {
     if (isMapLoaded && target?.isFollowing && lat !== undefined) {
       const zoomOption = zoomedTargetRef.current === target ? {} : { zoom: target.zoom };
       zoomedTargetRef.current = target;
-      cameraRef.current?.jumpTo({ center: [lon, lat], ...zoomOption });
+      cameraRef.current?.jumpTo({
+        center: [lon, lat],
+        padding: { top: 0, right: 0, bottom: bottomPadding, left: 0 },
+        ...zoomOption
+      });
     }
-  }, [isMapLoaded, target, lat, lon]);
+  }, [isMapLoaded, target, lat, lon, bottomPadding]);
 
   return (
     <Camera

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'components/common/text';
+import { usePlatform } from 'hooks/use-platform';
+import { useFormatters } from 'hooks/use-formatters';
+
+const TICK_INTERVAL_MS = 250;
+
+/** Counts down to the monotonic time `endMs`. */
+export function LockoutCountdown({ endMs }) {
+  const { t } = useTranslation();
+  const { formatMinutes } = useFormatters();
+  const { clock } = usePlatform();
+  const [nowMs, setNowMs] = useState(clock.getMonotonicTimeMs);
+
+  useEffect(() => {
+    const intervalId = setInterval(() => setNowMs(clock.getMonotonicTimeMs()), TICK_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [clock]);
+
+  return (
+    <>
+      <Text role="alert" variant="strong" color="danger" isCentered>
+        {t('secrets.refusals.lockedOut')}
+      </Text>
+      <Text role="timer" variant="headline">
+        {formatMinutes(Math.ceil((endMs - nowMs) / 1000))}
+      </Text>
+    </>
+  );
+}

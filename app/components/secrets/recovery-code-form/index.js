@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from 'components/common/button';
+import { Screen } from 'components/common/screen';
+import { Section } from 'components/common/section';
+import { Text } from 'components/common/text';
+import { TextField } from 'components/common/text-field';
+
+const MAX_TEXT_LENGTH = 100;
+
+/** Asks for the recovery code or a part of it. */
+export function RecoveryCodeForm({ body, label, error, isBusy, onSubmit, onBack, children }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  return (
+    <Screen
+      title={t('secrets.recovery.title')}
+      onBack={onBack}
+      tray={<Button label={t('common.continue')} isBusy={isBusy} onPress={() => onSubmit(text)} />}
+    >
+      <Section isPadded>
+        <Text>{body}</Text>
+        <TextField
+          multiline
+          label={label}
+          value={text}
+          error={error}
+          maxLength={MAX_TEXT_LENGTH}
+          keyboardType="number-pad"
+          autoComplete="off"
+          autoCorrect={false}
+          onChangeText={setText}
+        />
+        {children}
+      </Section>
+    </Screen>
+  );
+}
