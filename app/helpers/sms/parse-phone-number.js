@@ -24,7 +24,7 @@ export function parsePhoneNumber(text) {
     return { error: 'characters' };
   }
   const phoneNumber = compactText.replace(DOMESTIC_PATTERN, '+375$1');
-  const hasBelarusianPrefix = /^(?:\+375|(?:375|80)\d{6})/.test(phoneNumber);
+  const hasBelarusianPrefix = /^(?:\+375|(?:375|80)\d{4})/.test(phoneNumber);
   const lengthPattern = hasBelarusianPrefix ? /^\+375\d{9}$/ : VALID_LENGTH_PATTERN;
   return lengthPattern.test(phoneNumber) ? { phoneNumber } : { error: 'length' };
 }
