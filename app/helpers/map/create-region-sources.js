@@ -2,10 +2,20 @@ import bboxPolygon from '@turf/bbox-polygon';
 import { featureCollection, polygon } from '@turf/helpers';
 import { LAYER_ANCHORS } from 'config/map';
 import { colors } from 'config/theme';
-import { REGION_ZOOMS } from 'helpers/tiles/plan-download';
+import { computeAreaKm2, REGION_ZOOMS } from 'helpers/tiles/plan-download';
 import { getRangeBbox, listTileRanges } from 'helpers/tiles/tile-ranges';
 import { createRegionLabelLayers } from './create-region-label-layers';
 import { SATELLITE_TRAIL_LAYER, SCHEME_COLORS, SCHEME_LAYERS } from './scheme-layers';
+
+/** A region of this area is about 130 pt wide at `REGION_ZOOMS.min`. */
+const MIN_DRAWN_AREA_KM2 = 135;
+const MAX_ZOOM_DEFERRAL = 3;
+
+/** A small region is drawn from a higher zoom, because its low-zoom tiles would hide the overview far around it. */
+function getMinDrawnZoom(bbox) {
+  const zoomDeferral = Math.round(Math.log2(MIN_DRAWN_AREA_KM2 / computeAreaKm2(bbox)) / 2);
+  return REGION_ZOOMS.min + Math.min(Math.max(zoomDeferral, 0), MAX_ZOOM_DEFERRAL);
+}
 
 const getRing = bbox => bboxPolygon(bbox).geometry.coordinates[0];
 
@@ -16,7 +26,7 @@ const setVisibility = (layer, isVisible) => ({
 
 /** Returns a source that fills `getRings(tileBbox)`, where `tileBbox` is the extent of the current zoom's tiles. */
 function createCoverageSource(id, bbox, { getRings, paint }) {
-  const ranges = listTileRanges(bbox, REGION_ZOOMS.min, REGION_ZOOMS.scheme);
+  const ranges = listTileRanges(bbox, getMinDrawnZoom(bbox), REGION_ZOOMS.scheme);
   const features = ranges.map(range => polygon(getRings(getRangeBbox(range)), { zoom: range.zoom }));
   return {
     id,
@@ -58,7 +68,7 @@ function createOutlineSource(bbox) {
       {
         id: 'tint',
         type: 'fill',
-        maxzoom: REGION_ZOOMS.min,
+        maxzoom: getMinDrawnZoom(bbox),
         paint: { 'fill-color': colors.accent, 'fill-opacity': 0.2 }
       },
       { id: 'outline', type: 'line', paint: { 'line-color': colors.accent, 'line-width': 1.5, 'line-opacity': 0.7 } }
@@ -76,6 +86,8 @@ export function createRegionSources({ region, mapStyle, language, getAbsolutePat
   const getUrl = archive => `mbtiles://${getAbsolutePath(archive.filePath)}`;
   // The phone may add a new region's sources before it removes the previous region's.
   const qualifyId = id => `region-${id}-${region.id}`;
+  const minZoom = getMinDrawnZoom(region.bbox);
+  const limitZoom = layer => ({ ...layer, minzoom: Math.max(layer.minzoom ?? 0, minZoom) });
   const overlayLayers = [
     setVisibility(SATELLITE_TRAIL_LAYER, isSatellite),
     ...createRegionLabelLayers({ mapStyle, language })
@@ -83,13 +95,18 @@ export function createRegionSources({ region, mapStyle, language, getAbsolutePat
 
   return [
     scheme && createGroundSource(region.bbox),
-    scheme && { id: 'scheme', type: 'vector', url: getUrl(scheme), layers: [...SCHEME_LAYERS, ...overlayLayers] },
+    scheme && {
+      id: 'scheme',
+      type: 'vector',
+      url: getUrl(scheme),
+      layers: [...SCHEME_LAYERS, ...overlayLayers].map(limitZoom)
+    },
     satellite && {
       id: 'satellite',
       type: 'raster',
       url: getUrl(satellite),
       tileSize: 256,
-      layers: [setVisibility({ id: 'imagery', type: 'raster' }, isSatellite)]
+      layers: [setVisibility({ id: 'imagery', type: 'raster', minzoom: minZoom }, isSatellite)]
     },
     scheme && createMarginSource(region.bbox),
     createOutlineSource(region.bbox)

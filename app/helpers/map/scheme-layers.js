@@ -1,6 +1,6 @@
 export const SCHEME_COLORS = {
   ground: '#F3F0DF',
-  farmland: '#F6EFD2',
+  farmland: '#F2E9C5',
   settlement: '#E9DFD2',
   forest: '#C3DBA8',
   forestEdge: '#A3C486',

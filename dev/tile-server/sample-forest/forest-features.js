@@ -4,8 +4,8 @@ import { hashCell, interpolate, sampleNoise } from './noise';
 import { sampleTerrain } from './terrain';
 
 const COMPARTMENT_SIZE_M = 1060;
-const PATH_SPACING_M = 560;
-const LOCALITY_SPACING_M = 1900;
+const PATH_SPACING_M = 370;
+const LOCALITY_SPACING_M = 1400;
 
 const isInForest = ({ x, y }) => sampleTerrain(x, y).forest > 45;
 
@@ -39,9 +39,9 @@ function getPathJunction(column, row) {
 function createPaths(column, row) {
   const from = getPathJunction(column, row);
   return [getPathJunction(column + 1, row), getPathJunction(column, row + 1)]
-    .filter((to, index) => hashCell(column, row, 52 + index) < 0.6)
+    .filter((to, index) => hashCell(column, row, 52 + index) < 0.62)
     .flatMap(to => {
-      const points = sampleCurve(44, fraction => {
+      const points = sampleCurve(30, fraction => {
         const x = interpolate(from.x, to.x, fraction);
         const y = interpolate(from.y, to.y, fraction);
         const getBendM = seed => 48 * sampleNoise(x / 260, y / 260, seed) + 7 * sampleNoise(x / 70, y / 70, seed);

@@ -114,8 +114,8 @@ function paintLakes({ pixels, pixelSizeM, fields: { water } }) {
   }
 }
 
-/** Paints the trees with their shadows. They thin out into a marsh, and a few stand in the meadows. */
-function paintTrees({ pixels, pixelSizeM, fields: { forest, marsh, water, standTone, groundTone } }, tile) {
+/** Paints the trees with their shadows. They thin out on a heath and into a marsh. */
+function paintTrees({ pixels, pixelSizeM, fields: { forest, heath, marsh, water, standTone, groundTone } }, tile) {
   const level = Math.max(0, MAX_RASTER_ZOOM - tile.z);
   const { brightness, crownTones, heights } = CANOPIES[Math.min(level, CANOPIES.length - 1)];
   const contrast = 0.95 * 0.74 ** level;
@@ -126,10 +126,12 @@ function paintTrees({ pixels, pixelSizeM, fields: { forest, marsh, water, standT
     const y = (index - x) / TILE_SIZE;
     const texel = ((tile.y * TILE_SIZE + y) % CANOPY_SIZE) * CANOPY_SIZE + ((tile.x * TILE_SIZE + x) % CANOPY_SIZE);
     const texture = contrast * (brightness[texel] - 0.95);
+    const treeDepthM = Math.min(forest[index], Math.max(-1.6, -heath[index] / 3));
     const scatterM = marsh[index] > 0 && water[index] < -20 ? 45 * crownTones[texel] ** 4 : 0;
-    const opacity = (forest[index] + scatterM + 7 * heights[texel] - 3.5) / pixelSizeM + 0.5;
+    const opacity = (treeDepthM + scatterM + 7 * heights[texel] - 3.5) / pixelSizeM + 0.5;
     if (opacity < 1) {
-      const shadow = clampFraction(forest[Math.min(y + shadowPx, TILE_SIZE - 1) * TILE_SIZE + x] / 3 + heights[texel]);
+      const casterDepthM = heath[index] > 0 ? -1 : forest[Math.min(y + shadowPx, TILE_SIZE - 1) * TILE_SIZE + x];
+      const shadow = clampFraction(casterDepthM / 3 + heights[texel]);
       const groundLight = (1 - 0.45 * shadow) * (1 + (water[index] > 0 ? 0.03 : 0.11) * texture);
       for (let channel = 0; channel < 3; channel += 1) {
         pixels[3 * index + channel] *= groundLight;
@@ -157,7 +159,7 @@ const sampleTones = (x, y) => ({
 export function renderRasterTile(tile) {
   const extent = getTileExtent(tile);
   const fields = {
-    ...sampleFields(extent, ['forest', 'meadow', 'marsh', 'water'], sampleTerrain),
+    ...sampleFields(extent, ['forest', 'heath', 'meadow', 'marsh', 'water'], sampleTerrain),
     ...sampleFields(extent, ['standTone', 'groundTone'], sampleTones)
   };
   const canvas = { pixels: new Float32Array(3 * PIXEL_COUNT), fields, extent, pixelSizeM: extent.size / TILE_SIZE };

@@ -7,6 +7,9 @@ export const RIVER_SPACING_M = 2 * VILLAGE_SPACING_M;
 const VILLAGE_GRID_OFFSET = { x: -750, y: 950 };
 const RIVER_OFFSET_M = 1650;
 
+/** In view from the built-in walk. */
+const DEMO_LAKE = { x: 370, y: -150, radius: 115 };
+
 const getJitter = (column, row, seed, rangeM) => (hashCell(column, row, seed) - 0.5) * rangeM;
 const computeLength = (x, y) => Math.sqrt(x * x + y * y);
 
@@ -39,6 +42,9 @@ function computeVillageDistance(x, y, column, row) {
 
 /** Returns `{ x, y, radius }` for a cell of the village grid; a negative `radius` means that it has no lake. */
 export function getLake(column, row) {
+  if (column === 0 && row === -1) {
+    return DEMO_LAKE;
+  }
   return {
     x: VILLAGE_GRID_OFFSET.x + (column + 0.5) * VILLAGE_SPACING_M + getJitter(column, row, 6, 900),
     y: VILLAGE_GRID_OFFSET.y + (row + 0.5) * VILLAGE_SPACING_M + getJitter(column, row, 7, 900),
@@ -51,6 +57,7 @@ export function sampleTerrain(x, y) {
   const column = Math.floor((x - VILLAGE_GRID_OFFSET.x) / VILLAGE_SPACING_M);
   const row = Math.floor((y - VILLAGE_GRID_OFFSET.y) / VILLAGE_SPACING_M);
   const edgeNoise = sampleFractalNoise(x, y, 520, 10);
+  const patchNoise = sampleFractalNoise(x, y, 210, 13);
   const wetness = sampleFractalNoise(x, y, 1100, 11);
   const villageDistance = computeVillageDistance(x, y, column, row);
   const valleyDistance = Math.abs(y - getValleyY(Math.round((y - RIVER_OFFSET_M) / RIVER_SPACING_M), x));
@@ -60,13 +67,18 @@ export function sampleTerrain(x, y) {
   const valley = 170 + 110 * edgeNoise - valleyDistance;
   const fieldRadius = 520 + 330 * edgeNoise + 500 * Math.max(0, sampleNoise(x / 5000, y / 5000, 12));
   const farmland = fieldRadius - villageDistance;
-  const glade = 260 * (-edgeNoise - 0.56);
-  const marsh = Math.min(Math.max(600 * (wetness - 0.4), water + 60 + 300 * wetness), -farmland - 100);
+  const glade = 120 * (-patchNoise - 0.2 * edgeNoise - 0.55);
+  const marsh = Math.min(
+    Math.max(600 * (wetness - 0.42), water + 50 + 300 * wetness) + 50 * patchNoise,
+    -farmland - 100
+  );
+  const forest = -Math.max(water, marsh, farmland, valley, glade);
   return {
     water,
     marsh,
     farmland,
+    heath: Math.min(120 * (patchNoise - 0.36), forest),
     meadow: Math.max(valley, Math.min(glade, -farmland)),
-    forest: -Math.max(water, marsh, farmland, valley, glade)
+    forest
   };
 }

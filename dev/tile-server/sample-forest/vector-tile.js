@@ -14,6 +14,7 @@ const SAMPLE_COUNT = CELL_COUNT + 2 * MARGIN_CELL_COUNT;
 
 const LAND_COVERS = [
   { name: 'forest', layer: 'land' },
+  { name: 'heath', layer: 'land' },
   { name: 'meadow', layer: 'land' },
   { name: 'marsh', layer: 'land' },
   { name: 'water', layer: 'water_polygons' }

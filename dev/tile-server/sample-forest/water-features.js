@@ -32,10 +32,20 @@ function createRiverFeatures(column, riverIndex, hasDetails) {
   ];
 }
 
-function createLakeLabels(column, row) {
+/** Returns the label of a cell's lake and the stream that feeds it. */
+function createLakeFeatures(column, row) {
   const point = getLake(column, row);
+  const points = sampleCurve(110, fraction => ({
+    x: point.x - 1000 * fraction + 45 * sampleFractalNoise(fraction, column, 0.12, 65),
+    y: point.y - 620 * fraction + 110 * sampleFractalNoise(fraction, row, 0.2, 66)
+  }));
   const attributes = getNameAttributes('lake', column, row);
-  return point.radius > 0 ? [{ layer: 'water_polygons_labels', kind: 'water', attributes, point }] : [];
+  return point.radius > 0
+    ? [
+        { layer: 'water_polygons_labels', kind: 'water', attributes, point },
+        { layer: 'water_lines', kind: 'stream', widthM: 2.5, points }
+      ]
+    : [];
 }
 
 export function createWaterFeatures(extent, hasDetails) {
@@ -43,6 +53,6 @@ export function createWaterFeatures(extent, hasDetails) {
     ...mapCells(extent, { cellSize: RIVER_SPACING_M, margin: 1200 }, (column, row) =>
       createRiverFeatures(column, row, hasDetails)
     ),
-    ...(hasDetails ? mapCells(extent, { cellSize: VILLAGE_SPACING_M, margin: 0 }, createLakeLabels) : [])
+    ...(hasDetails ? mapCells(extent, { cellSize: VILLAGE_SPACING_M, margin: 1000 }, createLakeFeatures) : [])
   ];
 }
