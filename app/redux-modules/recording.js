@@ -4,8 +4,9 @@ import { EMPTY_TRACK_LINE } from 'helpers/track/track-line';
 const initialState = {
   track: null,
   line: EMPTY_TRACK_LINE,
-  // The open sheet: 'save' after Stop, or 'restore' when the app starts with an unfinished track.
-  prompt: null,
+  isSaveSheetOpen: false,
+  // `{ interruptionSec }` from a launch with an unfinished track until the user continues or finishes it.
+  restoreOffer: null,
   hasUnsavedChanges: false,
   interruptionSec: null,
   isScreenLockHintShown: false
@@ -21,10 +22,13 @@ export const recordingSlice = createSlice({
     recordingEnded: () => initialState,
     /** Opens the save sheet. Recording continues beneath it, so an accidental Stop loses nothing. */
     requestStop(state) {
-      state.prompt = state.track && 'save';
+      state.isSaveSheetOpen = state.track !== null;
     },
-    dismissRecordingPrompt(state) {
-      state.prompt = null;
+    cancelStop(state) {
+      state.isSaveSheetOpen = false;
+    },
+    dismissRestoreOffer(state) {
+      state.restoreOffer = null;
     },
     dismissInterruptionNotice(state) {
       state.interruptionSec = null;
@@ -39,7 +43,8 @@ export const {
   recordingChanged,
   recordingEnded,
   requestStop,
-  dismissRecordingPrompt,
+  cancelStop,
+  dismissRestoreOffer,
   dismissInterruptionNotice,
   dismissScreenLockHint
 } = recordingSlice.actions;
@@ -55,7 +60,8 @@ export const finishRecording = createAction('recording/finishRecording');
 export const selectActiveTrack = state => state.recording.track;
 export const selectIsRecording = state => state.recording.track?.state === 'recording';
 export const selectActiveTrackLine = state => state.recording.line;
-export const selectRecordingPrompt = state => state.recording.prompt;
+export const selectIsSaveSheetOpen = state => state.recording.isSaveSheetOpen;
+export const selectRestoreOffer = state => state.recording.restoreOffer;
 export const selectHasUnsavedChanges = state => state.recording.hasUnsavedChanges;
 export const selectInterruptionSec = state => state.recording.interruptionSec;
 export const selectIsScreenLockHintShown = state => state.recording.isScreenLockHintShown;

@@ -1,3 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Notice } from 'components/common/notice';
+import { TOUCH_LOCK_ICON } from 'components/tracks/touch-lock';
+import { describeInterruption } from 'helpers/track/describe-interruption';
+import {
+  dismissInterruptionNotice,
+  dismissScreenLockHint,
+  selectHasUnsavedChanges,
+  selectInterruptionSec,
+  selectIsScreenLockHintShown
+} from 'redux-modules/recording';
+
+/** Shows the most urgent of the recording's notices. */
 export function RecordingNoticeContainer() {
-  return null;
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const hasUnsavedChanges = useSelector(selectHasUnsavedChanges);
+  const interruptionSec = useSelector(selectInterruptionSec);
+  const isHintShown = useSelector(selectIsScreenLockHintShown);
+
+  if (hasUnsavedChanges) {
+    return <Notice tone="danger" text={t('recording.unsaved')} />;
+  }
+  if (interruptionSec !== null) {
+    return (
+      <Notice
+        tone="warning"
+        icon="timer-pause-outline"
+        text={describeInterruption(interruptionSec, t)}
+        onDismiss={() => dispatch(dismissInterruptionNotice())}
+      />
+    );
+  }
+  return (
+    isHintShown && (
+      <Notice
+        icon={TOUCH_LOCK_ICON}
+        text={t('recording.screenLockHint')}
+        onDismiss={() => dispatch(dismissScreenLockHint())}
+      />
+    )
+  );
 }

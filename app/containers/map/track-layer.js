@@ -1,3 +1,19 @@
+import { useSelector } from 'react-redux';
+import { TrackLayers } from 'components/tracks/track-layers';
+import { selectActiveTrackLine } from 'redux-modules/recording';
+import { selectIsReturnActive } from 'redux-modules/return-path';
+import { selectSelectedTrackLine } from 'redux-modules/tracks';
+
 export function TrackLayerContainer() {
-  return null;
+  const activeLine = useSelector(selectActiveTrackLine);
+  const selectedLine = useSelector(selectSelectedTrackLine);
+  const isReturnActive = useSelector(selectIsReturnActive);
+  return (
+    <>
+      {selectedLine?.start && (
+        <TrackLayers id="track-selected" line={selectedLine} isMuted={isReturnActive || activeLine.start !== null} />
+      )}
+      {activeLine.start && <TrackLayers id="track-active" line={activeLine} isMuted={isReturnActive} />}
+    </>
+  );
 }

@@ -1,3 +1,19 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { ActiveTrackPanel, FinishedTrackPanel } from 'components/tracks/track-panel';
+import { selectActiveTrack } from 'redux-modules/recording';
+import { selectIsReturnActive } from 'redux-modules/return-path';
+import { closeTrack, selectSelectedTrack } from 'redux-modules/tracks';
+
 export function TrackPanelContainer() {
-  return null;
+  const dispatch = useDispatch();
+  const activeTrack = useSelector(selectActiveTrack);
+  const selectedTrack = useSelector(selectSelectedTrack);
+  const isReturnActive = useSelector(selectIsReturnActive);
+  if (isReturnActive) {
+    return null;
+  }
+  if (selectedTrack) {
+    return <FinishedTrackPanel track={selectedTrack} onClose={() => dispatch(closeTrack())} />;
+  }
+  return activeTrack && <ActiveTrackPanel track={activeTrack} />;
 }

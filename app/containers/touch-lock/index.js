@@ -1,3 +1,20 @@
-export function TouchLockContainer() {
-  return null;
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { TouchLock } from 'components/tracks/touch-lock';
+import { selectActiveTrack, selectIsRecording, selectIsSaveSheetOpen } from 'redux-modules/recording';
+import { useWarnings } from './use-warnings';
+
+export function TouchLockContainer({ onClose }) {
+  const track = useSelector(selectActiveTrack);
+  const warnings = useWarnings();
+  // The "Stop track" shortcut opens the save sheet on the map beneath.
+  const isStopping = useSelector(state => selectIsSaveSheetOpen(state) || !selectIsRecording(state));
+
+  useEffect(() => {
+    if (isStopping) {
+      onClose();
+    }
+  }, [isStopping, onClose]);
+
+  return track && <TouchLock track={track} warnings={warnings} onExit={onClose} />;
 }

@@ -12,7 +12,7 @@ export const EMPTY_TRACK_LINE = { start: null, tail: [], tiers: [EMPTY_TIER, EMP
 const toCoordinates = ({ lat, lon }) => [lon, lat];
 
 /** Returns the comma-separated LineString features of `points`: none across a pause, `isGap` across a signal gap. */
-export function serializeLineFeatures(points) {
+function serializeLineFeatures(points) {
   const features = [];
   let feature = null;
   for (let index = 1; index < points.length; index += 1) {
@@ -54,4 +54,9 @@ export function extendTrackLine(line, point) {
 
 export function createTrackLine(points) {
   return points.reduce(extendTrackLine, EMPTY_TRACK_LINE);
+}
+
+/** Returns the comma-separated features of each map source; only the tail is serialised here. */
+export function serializeLineSources(line) {
+  return [serializeLineFeatures(line.tail), ...line.tiers.map(tier => tier.featuresJson)];
 }

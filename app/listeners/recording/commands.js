@@ -4,6 +4,7 @@ import { selectIsLocationDenied } from 'redux-modules/location';
 import { followPosition } from 'redux-modules/map';
 import { showMessage } from 'redux-modules/messages';
 import {
+  dismissRestoreOffer,
   finishRecording,
   pauseRecording,
   recordingChanged,
@@ -30,7 +31,7 @@ export function registerCommandListeners(startListening) {
         recorder = createRecorder(track, 'paused', listenerApi);
         const interruptionSec =
           track.state === 'recording' ? Math.max(0, platform.clock.getWallTimeMs() - track.updatedAt) / 1000 : null;
-        listenerApi.dispatch(recordingChanged({ prompt: 'restore', interruptionSec }));
+        listenerApi.dispatch(recordingChanged({ restoreOffer: { interruptionSec } }));
       }
     }
   });
@@ -67,7 +68,7 @@ export function registerCommandListeners(startListening) {
     effect(action, { dispatch, getState }) {
       if (selectActiveTrack(getState())?.state === 'paused') {
         recorder.resumeTrack();
-        dispatch(recordingChanged({ prompt: null, interruptionSec: null }));
+        dispatch(dismissRestoreOffer());
         dispatch(followPosition());
       }
     }

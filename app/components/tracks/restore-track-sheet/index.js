@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from 'components/common/button';
+import { Sheet } from 'components/common/sheet';
+import { Text } from 'components/common/text';
+import { TrackStats } from 'components/tracks/track-stats';
+import { describeInterruption } from 'helpers/track/describe-interruption';
+
+/** Shown at launch for an unfinished track. `interruptionSec` is null when it had been paused. */
+export function RestoreTrackSheet({ track, interruptionSec, onContinue, onFinish, onDismiss }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('recording.restoreTitle')} onDismiss={onDismiss}>
+      <Text>
+        {t('recording.restoreBody')} {interruptionSec !== null && describeInterruption(interruptionSec, t)}
+      </Text>
+      <TrackStats track={track} />
+      <Button label={t('common.continue')} onPress={onContinue} />
+      <Button variant="secondary" label={t('recording.finish')} onPress={onFinish} />
+    </Sheet>
+  );
+}

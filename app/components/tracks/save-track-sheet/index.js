@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from 'components/common/button';
+import { Sheet } from 'components/common/sheet';
+import { TextField } from 'components/common/text-field';
+import { DeleteTrackSheet } from 'components/tracks/delete-track-sheet';
+import { TrackStats } from 'components/tracks/track-stats';
+import { getDefaultTrackName } from 'helpers/track/get-default-track-name';
+
+const MAX_NAME_LENGTH = 80;
+
+export function SaveTrackSheet({ track, onSave, onDiscard, onDismiss }) {
+  const { t } = useTranslation();
+  const defaultName = getDefaultTrackName(track, t);
+  const [name, setName] = useState(defaultName);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  if (isConfirmingDiscard) {
+    return (
+      <DeleteTrackSheet
+        name={name.trim() || defaultName}
+        onConfirm={onDiscard}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
+  return (
+    <Sheet title={t('recording.saveTitle')} onDismiss={onDismiss}>
+      <TrackStats track={track} />
+      <TextField
+        label={t('recording.name')}
+        value={name}
+        placeholder={defaultName}
+        maxLength={MAX_NAME_LENGTH}
+        selectTextOnFocus
+        enterKeyHint="done"
+        onChangeText={setName}
+        onSubmitEditing={() => onSave(name)}
+      />
+      <Button label={t('common.save')} onPress={() => onSave(name)} />
+      <Button variant="text" label={t('recording.discard')} onPress={() => setIsConfirmingDiscard(true)} />
+    </Sheet>
+  );
+}
