@@ -1,1 +1,36 @@
-export function connectAutoWalk() {}
+import { selectActiveTrack, selectIsSaveSheetOpen, selectRestoreOffer } from 'redux-modules/recording';
+import { selectReturnRoute } from 'redux-modules/return-path';
+import { playWalk, walkBack } from './walk-commands';
+
+const selectIsAwaitingAnswer = state => selectIsSaveSheetOpen(state) || selectRestoreOffer(state) !== null;
+
+/**
+ * Makes the simulated walker follow the app while `isAutoWalkEnabled`: Record starts the walk, Return walks the guide
+ * line, and the end of either stops it. The walker also waits while the app asks whether to continue or save a track.
+ */
+export function connectAutoWalk(device) {
+  const { deviceState, gps } = device;
+  const { store } = device.app;
+
+  function watchState(selector, onChange) {
+    let previousValue = selector(store.getState());
+    store.subscribe(() => {
+      const value = selector(store.getState());
+      if (value !== previousValue) {
+        previousValue = value;
+        onChange(value);
+      }
+    });
+  }
+
+  const isEnabled = () => deviceState.get('isAutoWalkEnabled', true);
+  const stopWalking = () => gps.playRoute([]);
+
+  watchState(selectReturnRoute, route => isEnabled() && (route ? walkBack(device) : stopWalking()));
+  watchState(
+    state => selectActiveTrack(state)?.id,
+    trackId => isEnabled() && !selectReturnRoute(store.getState()) && (trackId ? playWalk(device) : stopWalking())
+  );
+  watchState(selectIsAwaitingAnswer, gps.setRouteSuspended);
+  gps.setRouteSuspended(selectIsAwaitingAnswer(store.getState()));
+}

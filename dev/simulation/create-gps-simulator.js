@@ -1,10 +1,14 @@
+import { WALK_START } from './built-in-walk';
+import { SIMULATED_ACCURACY_M } from './create-routes';
+
 const TICK_INTERVAL_MS = 250;
 const FIX_INTERVAL_MS = 1000;
 const WEAK_ACCURACY_M = 120;
 const APPROXIMATE_ACCURACY_M = 2000;
 
-/** A forest near Valozhyn, outside every radiation zone. */
-const DEFAULT_POSITION = { lat: 54.3, lon: 26.9, accuracyM: 8 };
+const DEFAULT_POSITION = { ...WALK_START, accuracyM: SIMULATED_ACCURACY_M };
+
+export const DEFAULT_REPLAY_SPEED = 10;
 
 /**
  * The simulated GPS receiver. A route is an array of `{ elapsedSec, lat, lon, accuracyM }`. The position and the
@@ -13,6 +17,7 @@ const DEFAULT_POSITION = { lat: 54.3, lon: 26.9, accuracyM: 8 };
 export function createGpsSimulator({ deviceState, clock }) {
   const watchers = new Set();
   let route = JSON.parse(localStorage.getItem('gps-route')) ?? [];
+  let isRouteSuspended = false;
   let lastFixTimeMs = clock.getWallTimeMs();
 
   const getPosition = () => deviceState.get('position', DEFAULT_POSITION);
@@ -50,15 +55,15 @@ export function createGpsSimulator({ deviceState, clock }) {
   }
 
   function playRoute(fixes) {
+    localStorage.setItem('gps-route', JSON.stringify(fixes));
     route = fixes;
-    localStorage.setItem('gps-route', JSON.stringify(route));
     deviceState.set('routeIndex', 0);
   }
 
   function advanceSimulation() {
     let index = deviceState.get('routeIndex', 0);
-    if (index < route.length) {
-      clock.advanceWallTime(TICK_INTERVAL_MS * (deviceState.get('replaySpeed', 10) - 1));
+    if (index < route.length && !isRouteSuspended) {
+      clock.advanceWallTime(TICK_INTERVAL_MS * (deviceState.get('replaySpeed', DEFAULT_REPLAY_SPEED) - 1));
       // A fix can make the app start another route, so the index is read again after each one.
       while (index < route.length && getFixTimeMs(route, index) <= clock.getWallTimeMs()) {
         deviceState.set('routeIndex', index + 1);
@@ -79,6 +84,11 @@ export function createGpsSimulator({ deviceState, clock }) {
   return {
     getPosition,
     playRoute,
+    getRouteLength: () => route.length,
+    /** A suspended route keeps its progress, and the receiver stands still at real speed. */
+    setRouteSuspended(isSuspended) {
+      isRouteSuspended = isSuspended;
+    },
     /** Emits a whole route at once. */
     feedRoute: fixes => fixes.forEach((fix, index) => emitFix(fix, getFixTimeMs(fixes, index))),
     jumpTo(position) {

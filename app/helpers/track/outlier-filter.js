@@ -44,21 +44,16 @@ function isConfirmed(candidates, durationMs) {
   return candidates.length >= CONFIRMATION_FIX_COUNT && candidates.at(-1).fix.t - candidates[0].fix.t >= durationMs;
 }
 
-/** Returns the candidates to accept once the jump at `jumpIndex` has lasted `durationMs`, or null. */
-function confirmJump({ lastFix, candidates }, jumpIndex, durationMs) {
+/** Returns the candidates from a jump that has lasted `durationMs`, or null. Earlier ones were a wrong first position. */
+function confirmJump(candidates, jumpIndex, durationMs) {
   const jumpCandidates = candidates.slice(jumpIndex);
-  if (!isConfirmed(jumpCandidates, durationMs)) {
-    return null;
-  }
-  // With no accepted fix, whatever preceded the jump was a wrong first position.
-  return lastFix ? candidates : jumpCandidates;
+  return isConfirmed(jumpCandidates, durationMs) ? jumpCandidates : null;
 }
 
-function selectAcceptedCandidates(filter) {
-  const { lastFix, candidates } = filter;
+function selectAcceptedCandidates({ lastFix, candidates }) {
   const jumpIndex = findJumpIndex(candidates);
   if (jumpIndex >= 0) {
-    return confirmJump(filter, jumpIndex, JUMP_CONFIRMATION_MS);
+    return confirmJump(candidates, jumpIndex, JUMP_CONFIRMATION_MS);
   }
   const isContinuous = lastFix && !isSignalGap(lastFix, candidates[0].fix);
   return isContinuous || isConfirmed(candidates, ACQUISITION_CONFIRMATION_MS) ? candidates : null;
@@ -80,10 +75,9 @@ export function applyOutlierFilter({ lastFix, candidates }, fix) {
 }
 
 /** Returns the plausible candidates' fixes, for when no later fix will confirm them. */
-export function flushOutlierFilter(filter) {
-  const { candidates } = filter;
+export function flushOutlierFilter({ candidates }) {
   const jumpIndex = findJumpIndex(candidates);
   const plausibleCandidates =
-    jumpIndex < 0 ? candidates : (confirmJump(filter, jumpIndex, 0) ?? candidates.slice(0, jumpIndex));
+    jumpIndex < 0 ? candidates : (confirmJump(candidates, jumpIndex, 0) ?? candidates.slice(0, jumpIndex));
   return plausibleCandidates.map(candidate => candidate.fix);
 }

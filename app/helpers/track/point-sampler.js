@@ -12,7 +12,7 @@ const MAX_GAP_DISTANCE_M = 1000;
 const MIN_MOVING_SPEED_MPS = 0.3;
 
 /** The user counts as walking for this long after a step. */
-const WALKING_TIMEOUT_MS = 20000;
+const WALKING_TIMEOUT_MS = 60000;
 
 /** `lastFix` is null at the start of a segment. */
 export function createSampler({ lastPoint, lastFix }) {
@@ -38,9 +38,9 @@ function restartAtFix(sampler, fix, pointOptions) {
 
 /** Returns `{ sampler, steps }` that end the line at the last fix, which the held position trails while walking. */
 export function closeSampler(sampler) {
-  const { lastFix, lastPoint, positionFilter } = sampler;
+  const { lastFix, positionFilter } = sampler;
   const hold = positionFilter?.hold;
-  const isTrailing = hold?.isAfterStep && lastFix.t > lastPoint.t && lastFix.t - hold.startTime <= WALKING_TIMEOUT_MS;
+  const isTrailing = hold?.isAfterStep && lastFix.t - hold.startTime <= WALKING_TIMEOUT_MS;
   return isTrailing ? appendPoint(sampler, lastFix) : { sampler, steps: [] };
 }
 

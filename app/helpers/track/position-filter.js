@@ -1,4 +1,5 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
+import { interpolatePosition } from './interpolate-position';
 
 /** Process noise of the Kalman filter: how far a walker moves per second. */
 const WALKING_SPEED_MPS = 1.5;
@@ -9,11 +10,6 @@ export const DRIFT_ACCURACY_RATIO = 2;
 
 const MIN_STEP_M = 5;
 const MAX_STEP_M = 50;
-
-const interpolatePosition = (from, to, fraction) => ({
-  lat: from.lat + (to.lat - from.lat) * fraction,
-  lon: from.lon + (to.lon - from.lon) * fraction
-});
 
 function createHold(position, startTime, isAfterStep) {
   return { position, startTime, isAfterStep, mean: position, sampleCount: 1 };
@@ -34,9 +30,9 @@ function computeDriftRadiusM(accuracyM, durationMs) {
 function updateHold(hold, estimate, { accuracyM, t }) {
   const durationMs = t - hold.startTime;
   const radiusM = computeDriftRadiusM(accuracyM, hold.isAfterStep ? durationMs : Infinity);
-  // The held position is one noisy sample; once a stop outlasts the drift, its mean is the better reference.
-  const references = durationMs > DRIFT_TIME_CONSTANT_MS ? [hold.position, hold.mean] : [hold.position];
-  if (references.every(reference => computeDistance(reference, estimate) >= radiusM)) {
+  // The held position is one noisy sample, so the mean since then must agree. It trails a steady walker by half.
+  const meanRadiusM = durationMs > DRIFT_TIME_CONSTANT_MS ? radiusM : radiusM / 2;
+  if (computeDistance(hold.position, estimate) >= radiusM && computeDistance(hold.mean, estimate) >= meanRadiusM) {
     return createHold(estimate, t, true);
   }
   const sampleCount = hold.sampleCount + 1;

@@ -46,3 +46,8 @@ export function closeSegment(builder) {
     steps: [...flushed.steps, ...steps]
   };
 }
+
+/** Tests whether the next point starts a new segment. */
+export function isSegmentClosed(builder) {
+  return builder.sampler.lastFix === null;
+}

@@ -1,7 +1,7 @@
 import { getTrackDurationMs } from 'helpers/track/get-track-duration';
 import { createStopDetector, detectDeparture, detectStop } from 'helpers/track/stop-detector';
 import { summarizeTrack } from 'helpers/track/summarize-track';
-import { addFix, closeSegment, createTrackBuilder } from 'helpers/track/track-builder';
+import { addFix, closeSegment, createTrackBuilder, isSegmentClosed } from 'helpers/track/track-builder';
 import { createTrackLine, extendTrackLine } from 'helpers/track/track-line';
 import { waypointsChanged } from 'redux-modules/events';
 import { reportError } from 'redux-modules/messages';
@@ -17,7 +17,7 @@ function restoreRecorderState(database, track) {
   const points = listTrackPoints(database, track.id);
   const mark = readLastPromisingMark(database, track.id);
   return {
-    builder: createTrackBuilder({ lastPoint: points.at(-1), isNewSegment: track.state === 'paused' }),
+    builder: createTrackBuilder({ lastPoint: points.at(-1), isNewSegment: track.isSegmentClosed }),
     stopDetector: points.filter(point => point.t > mark?.createdAt).reduce(detectDeparture, createStopDetector(mark)),
     line: createTrackLine(points)
   };
@@ -81,7 +81,8 @@ export function createRecorder(storedTrack, initialState, { dispatch, getState, 
     setState(state);
     steps.forEach(addStep);
     const { id, distanceM, movingSec, durationMs, updatedAt } = track;
-    writeQueue.addWrite(() => updateTrack(database, { id, state, distanceM, movingSec, durationMs, updatedAt }));
+    const row = { id, state, distanceM, movingSec, durationMs, updatedAt, isSegmentClosed: isSegmentClosed(builder) };
+    writeQueue.addWrite(() => updateTrack(database, row));
     const isSaved = saveChanges();
     dispatch(recordingChanged({ track, line, hasUnsavedChanges: !isSaved }));
     if (isSaved && hasUnpublishedMark) {

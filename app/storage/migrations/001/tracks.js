@@ -1,5 +1,6 @@
 export const TRACK_STATEMENTS = [
   // durationMs is the time outside pauses up to wall time updatedAt.
+  // isSegmentClosed is set from a pause until the next point, which starts a new segment.
   `CREATE TABLE tracks (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
@@ -10,6 +11,7 @@ export const TRACK_STATEMENTS = [
     movingSec INTEGER NOT NULL DEFAULT 0,
     durationMs INTEGER NOT NULL DEFAULT 0,
     updatedAt INTEGER NOT NULL DEFAULT 0,
+    isSegmentClosed INTEGER NOT NULL DEFAULT 0,
     thumbnailPath TEXT NOT NULL DEFAULT '',
     isAwaitingReturn INTEGER NOT NULL DEFAULT 0
   )`,

@@ -1,0 +1,154 @@
+import { computeDistance } from 'helpers/geo/compute-distance';
+import { getTrackDurationSec } from 'helpers/track/get-track-duration';
+import { showTabs } from 'redux-modules/app';
+import { selectMessage } from 'redux-modules/messages';
+import {
+  finishRecording,
+  pauseRecording,
+  requestStop,
+  resumeRecording,
+  selectActiveTrack,
+  selectHasUnsavedChanges,
+  selectInterruptionSec,
+  selectIsScreenLockHintShown,
+  selectRestoreOffer,
+  startRecording
+} from 'redux-modules/recording';
+import { selectSelectedTrack } from 'redux-modules/tracks';
+import { offsetPosition } from '../support/routes';
+import { createTestDevice, flushPromises } from '../support/test-device';
+import { feedLegs, TRACK_START } from '../support/tracks';
+
+const listPoints = ({ database }) => database.execute('SELECT * FROM track_points ORDER BY seq');
+
+function sumStoredDistanceM(app) {
+  return listPoints(app).reduce(
+    (sum, point, index, points) =>
+      sum + (points[index - 1]?.segment === point.segment ? computeDistance(points[index - 1], point) : 0),
+    0
+  );
+}
+
+/** Saves the track and returns it, after checking that its distance is that of its stored points. */
+function finishTrack(app, name) {
+  app.store.dispatch(finishRecording(name));
+  const track = selectSelectedTrack(app.store.getState());
+  expect(track.distanceM).toBeCloseTo(sumStoredDistanceM(app), 6);
+  return track;
+}
+
+async function startWalk() {
+  const device = createTestDevice();
+  const app = await device.launchApp();
+  app.store.dispatch(startRecording());
+  await flushPromises();
+  return { device, app, position: feedLegs(app, TRACK_START, { northM: 200 }) };
+}
+
+describe('recording', () => {
+  it('excludes a pause from the distance and the duration', async () => {
+    const { app, position } = await startWalk();
+    app.store.dispatch(pauseRecording());
+    const resumePosition = feedLegs(app, position, { eastM: 100 });
+    app.store.dispatch(resumeRecording());
+    feedLegs(app, resumePosition, { northM: 100 }, { durationSec: 50 });
+    const track = finishTrack(app, '  Pine ridge ');
+    expect(track.name).toBe('Pine ridge');
+    expect(track.distanceM).toBeCloseTo(300, 0);
+    expect(getTrackDurationSec(track)).toBe(353);
+    expect(track.movingSec).toBeLessThan(325);
+    expect(listPoints(app).at(-1).segment).toBe(1);
+  });
+
+  it('keeps one active track, and the screen awake only while it records', async () => {
+    const { device, app } = await startWalk();
+    app.store.dispatch(startRecording());
+    expect(app.database.execute('SELECT id FROM tracks')).toHaveLength(1);
+    device.deviceState.set('isKeptAwake', false);
+    await app.store.dispatch(showTabs());
+    expect(device.deviceState.get('isKeptAwake')).toBe(true);
+    app.store.dispatch(pauseRecording());
+    expect(device.deviceState.get('isKeptAwake')).toBe(false);
+  });
+
+  it('saves a track without points under its default name', async () => {
+    const app = await createTestDevice().launchApp();
+    app.store.dispatch(startRecording());
+    expect(finishTrack(app, ' ').name).toMatch(/walk$/);
+  });
+
+  it.each(['INSERT INTO track_points', 'UPDATE tracks', 'COMMIT'])(
+    'keeps every committed point after a kill at %s under the save sheet, and continues across the gap',
+    async writeKind => {
+      const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+      const { device, app, position } = await startWalk();
+      app.store.dispatch(requestStop());
+      const expectedPoints = listPoints(app);
+      app.platform.faults.setFaultSelector(kind => (kind === writeKind ? 'kill' : null));
+      const restartPosition = feedLegs(app, position, { northM: 300 });
+      consoleError.mockRestore();
+
+      const restartedApp = await device.launchApp();
+      expect(selectRestoreOffer(restartedApp.store.getState()).interruptionSec).toBeGreaterThanOrEqual(300);
+      feedLegs(restartedApp, restartPosition, { durationSec: 20 });
+      expect(listPoints(restartedApp)).toEqual(expectedPoints);
+
+      restartedApp.store.dispatch(resumeRecording());
+      feedLegs(restartedApp, restartPosition, { northM: 100 });
+      const track = finishTrack(restartedApp);
+      expect(track.distanceM).toBeCloseTo(600, 0);
+      expect(getTrackDurationSec(track)).toBe(624);
+      expect(listPoints(restartedApp).filter(point => point.isAfterGap)).toHaveLength(1);
+    }
+  );
+
+  it('finishes a killed track a day later without that day in its duration', async () => {
+    const { device, app } = await startWalk();
+    app.platform.clock.advanceWallTime(86400000);
+    expect(getTrackDurationSec(finishTrack(await device.launchApp()))).toBeLessThanOrEqual(201);
+  });
+
+  it('resumes a track that was killed while paused in a new segment', async () => {
+    const { device, app, position } = await startWalk();
+    app.store.dispatch(pauseRecording());
+    const restartedApp = await device.launchApp();
+    expect(selectRestoreOffer(restartedApp.store.getState())).toEqual({ interruptionSec: null });
+    restartedApp.store.dispatch(resumeRecording());
+    // A second kill, before the new segment has a point.
+    const finalApp = await device.launchApp();
+    finalApp.store.dispatch(resumeRecording());
+    finalApp.platform.clock.advanceWallTime(100000);
+    feedLegs(finalApp, offsetPosition(position, { eastM: 100 }), { northM: 100 });
+    expect(finishTrack(finalApp).distanceM).toBeCloseTo(300, 0);
+  });
+
+  it('warns once while the disk is full, refuses to finish, and stores every point when space returns', async () => {
+    const { device, app, position } = await startWalk();
+    app.platform.faults.setFaultSelector(() => 'diskFull');
+    const nextPosition = feedLegs(app, position, { northM: 300 });
+    expect(selectHasUnsavedChanges(app.store.getState())).toBe(true);
+    expect(device.deviceState.get('vibrationCount')).toBe(1);
+    app.store.dispatch(finishRecording());
+    expect(selectMessage(app.store.getState()).key).toBe('errors.storageFull');
+    expect(selectActiveTrack(app.store.getState()).state).toBe('recording');
+
+    app.platform.faults.setFaultSelector(() => null);
+    feedLegs(app, nextPosition, { northM: 100 });
+    expect(selectHasUnsavedChanges(app.store.getState())).toBe(false);
+    expect(finishTrack(app).distanceM).toBeCloseTo(600, 0);
+    expect(listPoints(app).every((point, index) => point.seq === index)).toBe(true);
+  });
+
+  it('shows the screen lock hint for the first recording only, and reports an interruption', async () => {
+    const { device, app } = await startWalk();
+    expect(selectIsScreenLockHintShown(app.store.getState())).toBe(true);
+    finishTrack(app);
+    app.store.dispatch(startRecording());
+    await flushPromises();
+    expect(selectIsScreenLockHintShown(app.store.getState())).toBe(false);
+    device.deviceState.set('isBackgrounded', true);
+    app.platform.clock.advanceWallTime(420000);
+    device.deviceState.set('isBackgrounded', false);
+    expect(selectInterruptionSec(app.store.getState())).toBe(420);
+  });
+});
