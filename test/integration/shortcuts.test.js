@@ -77,6 +77,7 @@ describe('Stop track', () => {
   it('opens the save sheet on the map for the track of a killed process', async () => {
     const { device } = await launchApp({ pendingShortcut: 'startTrack' });
     device.killApp();
+    await flushPromises();
     const app = await launchApp({ device, pendingShortcut: 'stopTrack' });
     expect(selectRecordingPrompt(app.store.getState())).toBe('save');
     expect(app.router.selectedTab).toBe(SCREENS.map);
