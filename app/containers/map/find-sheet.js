@@ -1,3 +1,58 @@
-export function FindSheetContainer() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from 'components/common/button';
+import { Sheet } from 'components/common/sheet';
+import { FindCard } from 'components/finds/find-card';
+import { SCREENS } from 'config/screens';
+import { FindRowContainer } from 'containers/finds/find-row';
+import { FindThumbnailContainer } from 'containers/finds/find-thumbnail';
+import { getFindName } from 'helpers/finds/get-find-name';
+import { useRouter } from 'hooks/use-router';
+import { editFind } from 'redux-modules/find-editor/open-editor';
+import { selectSpeciesById } from 'redux-modules/species';
+
+/** The sheet is not virtualised, so it renders rows in batches. */
+const ROW_BATCH_SIZE = 20;
+
+/** The card of one find. With several `previews`, which share a position, it lists them first. */
+export function FindSheetContainer({ previews, onDismiss }) {
+  const { t, i18n } = useTranslation();
+  const dispatch = useDispatch();
+  const router = useRouter();
+  const speciesById = useSelector(selectSpeciesById);
+  const [chosenPreview, setChosenPreview] = useState(null);
+  const [rowCount, setRowCount] = useState(ROW_BATCH_SIZE);
+  const preview = previews.length === 1 ? previews[0] : chosenPreview;
+
+  function openEditor() {
+    onDismiss();
+    dispatch(editFind(preview.id));
+  }
+
+  function openSms() {
+    onDismiss();
+    router.pushScreen(SCREENS.sms, { findId: preview.id });
+  }
+
+  return preview ? (
+    <Sheet title={getFindName(preview, speciesById, i18n.language)} onDismiss={onDismiss}>
+      <FindCard
+        preview={preview}
+        species={speciesById[preview.speciesId]}
+        thumbnail={<FindThumbnailContainer preview={preview} size={112} />}
+        onOpen={openEditor}
+        onSendSms={openSms}
+      />
+    </Sheet>
+  ) : (
+    <Sheet title={t('finds.countAtPosition', { count: previews.length })} isPadded={false} onDismiss={onDismiss}>
+      {previews.slice(0, rowCount).map(rowPreview => (
+        <FindRowContainer key={rowPreview.id} preview={rowPreview} onPress={setChosenPreview} />
+      ))}
+      {rowCount < previews.length && (
+        <Button variant="text" label={t('finds.showMore')} onPress={() => setRowCount(rowCount + ROW_BATCH_SIZE)} />
+      )}
+    </Sheet>
+  );
 }

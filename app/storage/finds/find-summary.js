@@ -6,7 +6,7 @@ const SEASON_WINDOW_MS = 120 * millisecondsInDay;
 
 /** Returns the `finds` row with the latest `foundAt`, or null. */
 export function readLastFind(database) {
-  return database.queryRow('SELECT * FROM finds ORDER BY foundAt DESC, id DESC LIMIT 1');
+  return database.queryRow('SELECT * FROM finds ORDER BY foundAt DESC, rowid DESC LIMIT 1');
 }
 
 /** Counts the ordinary finds of the season that contains `nowMs`; a winter spans two years. Reads no other season. */

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from 'components/common/icon';
+import { Text } from 'components/common/text';
+import { useFormatters } from 'hooks/use-formatters';
+import styles from './styles';
+
+/** A find's date and weight, and a lock when it is secret. */
+export function FindDetails({ preview: { foundAt, utcOffsetMinutes, weightGrams, isSecret }, isCompact }) {
+  const { t } = useTranslation();
+  const { formatDate, formatWeight } = useFormatters();
+  return (
+    <>
+      <View style={isCompact && styles.line}>
+        <Text variant={isCompact ? 'caption' : 'body'} color="secondaryText">
+          {formatDate(foundAt, utcOffsetMinutes)}
+        </Text>
+        {weightGrams !== null && <Text variant={isCompact ? 'strong' : 'headline'}>{formatWeight(weightGrams)}</Text>}
+      </View>
+      {isSecret && (
+        <View style={styles.secret}>
+          <Icon name="lock" color="find" size={16} />
+          <Text variant="caption" color="find">
+            {t('finds.secret')}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { clearUnmatchedFilters } from 'helpers/finds/find-filters';
+import { appStarted, findsChanged, secretsLocked } from 'redux-modules/events';
+import {
+  changeFindFilters,
+  findListLoaded,
+  loadMoreFinds,
+  selectDownloadedBounds,
+  selectFilterValues,
+  selectFindFilters,
+  selectHasMoreFinds,
+  selectLoadedPreviews
+} from 'redux-modules/find-list';
+import { listFilteredPreviews } from 'storage/finds/find-previews';
+import { readFilterValues, readFindTotals, writeFilterArea } from 'storage/finds/find-totals';
+
+const PAGE_SIZE = 20;
+
+/** Reads the totals and the first `rowCount` rows. The known total lets the index scan stop at the last match. */
+function readFindList(database, filters, rowCount) {
+  const totals = readFindTotals(database, filters);
+  const previews = listFilteredPreviews(database, filters, { limit: Math.min(rowCount, totals.findCount) });
+  return { filters, totals, previews };
+}
+
+/** Reloads as many rows as were loaded, which keeps the scroll position. Clears a filter that no find has any more. */
+function reloadFindList({ dispatch, getState, extra: { database } }) {
+  dispatch(findListLoaded({ filterValues: readFilterValues(database) }));
+  const filters = clearUnmatchedFilters(selectFindFilters(getState()), selectFilterValues(getState()));
+  const rowCount = Math.max(selectLoadedPreviews(getState()).length, PAGE_SIZE);
+  dispatch(findListLoaded(readFindList(database, filters, rowCount)));
+}
+
+export function registerFindListListeners(startListening) {
+  startListening({
+    predicate: (action, state, previousState) =>
+      selectDownloadedBounds(state) !== selectDownloadedBounds(previousState),
+    effect(action, listenerApi) {
+      writeFilterArea(listenerApi.extra.database, selectDownloadedBounds(listenerApi.getState()));
+      reloadFindList(listenerApi);
+    }
+  });
+
+  startListening({
+    matcher: isAnyOf(appStarted, findsChanged, secretsLocked),
+    effect: (action, listenerApi) => reloadFindList(listenerApi)
+  });
+
+  startListening({
+    actionCreator: changeFindFilters,
+    effect({ payload: changes }, { dispatch, getState, extra: { database } }) {
+      dispatch(findListLoaded(readFindList(database, { ...selectFindFilters(getState()), ...changes }, PAGE_SIZE)));
+    }
+  });
+
+  startListening({
+    actionCreator: loadMoreFinds,
+    effect(action, { dispatch, getState, extra: { database } }) {
+      if (selectHasMoreFinds(getState())) {
+        const previews = selectLoadedPreviews(getState());
+        const page = listFilteredPreviews(database, selectFindFilters(getState()), {
+          after: previews.at(-1),
+          limit: PAGE_SIZE
+        });
+        dispatch(findListLoaded({ previews: previews.concat(page) }));
+      }
+    }
+  });
+}
