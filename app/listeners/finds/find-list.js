@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { clearUnmatchedFilters } from 'helpers/finds/find-filters';
+import { clearUnmatchedFilters, FILTER_NAMES } from 'helpers/finds/find-filters';
 import { appStarted, findsChanged, secretsLocked } from 'redux-modules/events';
 import {
   changeFindFilters,
@@ -16,19 +16,23 @@ import { readFilterValues, readFindTotals, writeFilterArea } from 'storage/finds
 
 const PAGE_SIZE = 20;
 
-/** Reads the totals and the first `rowCount` rows. The known total lets the index scan stop at the last match. */
-function readFindList(database, filters, rowCount) {
+/** Loads the filter values, the totals and the first `rowCount` rows. */
+function loadFindList({ dispatch, extra: { database } }, filters, rowCount) {
   const totals = readFindTotals(database, filters);
+  // The known total lets the index scan stop at the last match.
   const previews = listFilteredPreviews(database, filters, { limit: Math.min(rowCount, totals.findCount) });
-  return { filters, totals, previews };
+  dispatch(findListLoaded({ filters, filterValues: readFilterValues(database), totals, previews }));
 }
 
 /** Reloads as many rows as were loaded, which keeps the scroll position. Clears a filter that no find has any more. */
-function reloadFindList({ dispatch, getState, extra: { database } }) {
-  dispatch(findListLoaded({ filterValues: readFilterValues(database) }));
-  const filters = clearUnmatchedFilters(selectFindFilters(getState()), selectFilterValues(getState()));
-  const rowCount = Math.max(selectLoadedPreviews(getState()).length, PAGE_SIZE);
-  dispatch(findListLoaded(readFindList(database, filters, rowCount)));
+function reloadFindList(listenerApi) {
+  const { getState } = listenerApi;
+  const filters = selectFindFilters(getState());
+  loadFindList(listenerApi, filters, Math.max(selectLoadedPreviews(getState()).length, PAGE_SIZE));
+  const matchedFilters = clearUnmatchedFilters(filters, selectFilterValues(getState()));
+  if (FILTER_NAMES.some(name => matchedFilters[name] !== filters[name])) {
+    loadFindList(listenerApi, matchedFilters, PAGE_SIZE);
+  }
 }
 
 export function registerFindListListeners(startListening) {
@@ -48,9 +52,8 @@ export function registerFindListListeners(startListening) {
 
   startListening({
     actionCreator: changeFindFilters,
-    effect({ payload: changes }, { dispatch, getState, extra: { database } }) {
-      dispatch(findListLoaded(readFindList(database, { ...selectFindFilters(getState()), ...changes }, PAGE_SIZE)));
-    }
+    effect: ({ payload: changes }, listenerApi) =>
+      loadFindList(listenerApi, { ...selectFindFilters(listenerApi.getState()), ...changes }, PAGE_SIZE)
   });
 
   startListening({
