@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from 'components/common/icon-button';
+import { Text } from 'components/common/text';
+import { DirectionDial } from 'components/return-path/direction-dial';
+import { DistanceReadout } from 'components/return-path/distance-readout';
+import { ShortestWaySwitch } from 'components/return-path/shortest-way-switch';
+import { useFormatters } from 'hooks/use-formatters';
+import styles from './styles';
+
+function GuidanceBanner({ guidance, headingDeg, hasCompass }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  if (guidance.isOffRoute) {
+    return (
+      <View role="alert" style={[styles.banner, styles.offRouteBanner]}>
+        <Text variant="strong" color="onAccent" isCentered>
+          {t('returnPath.notes.offRoute', { distance: formatDistance(guidance.offsetM) })}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    !hasCompass && (
+      <View style={styles.banner}>
+        <Text variant="caption" isCentered>
+          {t(headingDeg === null ? 'returnPath.notes.noHeading' : 'returnPath.notes.course')}
+        </Text>
+      </View>
+    )
+  );
+}
+
+/** `guidance` is null before the first fix, and `headingDeg` is null while the direction that the user faces is unknown. */
+export function ReturnPanel({ guidance, isCurrent, headingDeg, hasCompass, isShortest, onShortestChange, onEnd }) {
+  const { t } = useTranslation();
+  return (
+    <View role="region" aria-label={t('returnPath.title')} style={styles.panel}>
+      {isCurrent && <GuidanceBanner guidance={guidance} headingDeg={headingDeg} hasCompass={hasCompass} />}
+      <View style={styles.main}>
+        <DirectionDial
+          bearingDeg={isCurrent ? guidance.bearingDeg : null}
+          headingDeg={headingDeg}
+          isOffRoute={guidance?.isOffRoute}
+        />
+        {guidance ? (
+          <DistanceReadout
+            distanceM={isShortest ? guidance.shortestDistanceM : guidance.fullDistanceM}
+            startDistanceM={guidance.startDistanceM}
+            startBearingDeg={guidance.startBearingDeg}
+            headingDeg={headingDeg}
+            isCurrent={isCurrent}
+          />
+        ) : (
+          <Text variant="title" style={styles.text}>
+            {t('returnPath.title')}
+          </Text>
+        )}
+      </View>
+      <View style={styles.footer}>
+        {isCurrent ? (
+          <ShortestWaySwitch
+            shortestDistanceM={guidance.shortestDistanceM}
+            fullDistanceM={guidance.fullDistanceM}
+            value={isShortest}
+            onChange={onShortestChange}
+          />
+        ) : (
+          <Text role="status" variant="caption" color="warning" style={styles.text}>
+            {t(guidance ? 'returnPath.notes.stale' : 'returnPath.notes.noFix')}
+          </Text>
+        )}
+        <IconButton icon="close" label={t('returnPath.end')} onPress={onEnd} />
+      </View>
+    </View>
+  );
+}
