@@ -2,7 +2,7 @@ import { SCREENS } from 'config/screens';
 import { SHORTCUT_TIMEOUT_MS } from 'listeners/shortcuts';
 import { acceptDisclaimer, screenAppeared, showTabs } from 'redux-modules/app';
 import { selectMessage } from 'redux-modules/messages';
-import { pauseRecording, selectActiveTrack, selectRecordingPrompt } from 'redux-modules/recording';
+import { pauseRecording, selectActiveTrack, selectIsSaveSheetOpen } from 'redux-modules/recording';
 import { triggerShortcut } from '../../dev/stand-ins/shortcuts';
 import { createTestDevice, flushPromises } from '../support/test-device';
 
@@ -79,7 +79,7 @@ describe('Stop track', () => {
     device.killApp();
     await flushPromises();
     const app = await launchApp({ device, pendingShortcut: 'stopTrack' });
-    expect(selectRecordingPrompt(app.store.getState())).toBe('save');
+    expect(selectIsSaveSheetOpen(app.store.getState())).toBe(true);
     expect(app.router.selectedTab).toBe(SCREENS.map);
   });
 });
