@@ -1,5 +1,5 @@
 import { SCREENS } from 'config/screens';
-import { navigatorOptions } from 'config/theme';
+import { colors, navigatorOptions } from 'config/theme';
 import { createTabsLayout, TABS, TABS_LAYOUT_ID } from 'screens/tabs';
 
 /** The system back action does not pop the screen; it may handle the action with `useHardwareBack`. */
@@ -7,7 +7,11 @@ const MANUAL_BACK_OPTIONS = { popGesture: false, hardwareBackButton: { popStackO
 
 const OPTIONS_BY_SCREEN = {
   [SCREENS.findEditor]: MANUAL_BACK_OPTIONS,
-  [SCREENS.touchLock]: { ...MANUAL_BACK_OPTIONS, statusBar: { visible: false } }
+  [SCREENS.touchLock]: {
+    ...MANUAL_BACK_OPTIONS,
+    statusBar: { visible: false },
+    navigationBar: { backgroundColor: colors.touchLockBackground }
+  }
 };
 
 const findTab = screenName => TABS.find(tab => tab.screenName === screenName);

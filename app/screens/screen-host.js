@@ -1,37 +1,39 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Portal } from 'react-native-paper';
+import { useSelector } from 'react-redux';
 import { ErrorBoundary } from 'components/common/error-boundary';
 import { MessageContainer } from 'containers/message';
+import { ScreenVisibilityContext } from 'hooks/use-is-screen-visible';
 import { usePlatform } from 'hooks/use-platform';
+import { selectActiveScreenName } from 'redux-modules/app';
 
 /** Renders a screen's container with its error boundary and messages, and gives it `onClose(result)`. */
-export function ScreenHost({ Container, screenName, onResult, ...props }) {
+export function ScreenHost({ Container, screenName, componentId, onResult, ...props }) {
   const { navigation } = usePlatform();
-  const closeRef = useRef(null);
-  const { componentId } = props;
+  const isVisible = useSelector(state => selectActiveScreenName(state) === screenName);
+  const [closeRequest, setCloseRequest] = useState(null);
+  const handledRequestRef = useRef(null);
+  const closeScreen = useCallback((result = null) => setCloseRequest(request => request ?? { result }), []);
 
-  const closeScreen = useCallback(
-    async (result = null) => {
-      if (!closeRef.current) {
-        closeRef.current = { result };
-        await navigation.pop(componentId);
-        onResult(result);
-      }
-    },
-    [navigation, componentId, onResult]
-  );
+  // `pop` removes the top of the stack, so a covered screen waits until it is on top.
+  useEffect(() => {
+    if (closeRequest && isVisible && !handledRequestRef.current) {
+      handledRequestRef.current = closeRequest;
+      navigation.pop(componentId).finally(() => onResult(closeRequest.result));
+    }
+  }, [closeRequest, isVisible, navigation, componentId, onResult]);
 
   // The system back action pops the screen without `closeScreen`.
-  useEffect(() => () => onResult?.(closeRef.current?.result ?? null), [onResult]);
+  useEffect(() => () => onResult?.(handledRequestRef.current?.result ?? null), [onResult]);
 
   return (
-    <>
-      <ErrorBoundary onBack={onResult && (() => closeScreen())}>
+    <ScreenVisibilityContext value={isVisible}>
+      <ErrorBoundary onBack={onResult && closeScreen}>
         <Portal.Host>
           <Container {...props} onClose={closeScreen} />
         </Portal.Host>
       </ErrorBoundary>
-      <MessageContainer screenName={screenName} />
-    </>
+      {isVisible && <MessageContainer />}
+    </ScreenVisibilityContext>
   );
 }

@@ -2,16 +2,14 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Toast } from 'components/common/toast';
-import { selectActiveScreenName } from 'redux-modules/app';
 import { dismissMessage, selectMessage } from 'redux-modules/messages';
 
 const MESSAGE_DURATION_MS = 6000;
 
-/** Shows the current message while `screenName` is the visible screen. */
-export function MessageContainer({ screenName }) {
+export function MessageContainer() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const message = useSelector(state => (selectActiveScreenName(state) === screenName ? selectMessage(state) : null));
+  const message = useSelector(selectMessage);
 
   useEffect(() => {
     if (message) {

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from 'components/common/icon-button';
 import { Text } from 'components/common/text';
 import { Touchable } from 'components/common/touchable';
+import { useIsScreenVisible } from 'hooks/use-is-screen-visible';
 import styles from './styles';
 
 const SLIDE_DISTANCE = 120;
@@ -59,10 +60,12 @@ function SheetCard({ title, isPadded, onDismiss, children }) {
  */
 export function Sheet({ isPadded = true, onDismiss, ...props }) {
   const { t } = useTranslation();
+  const isScreenVisible = useIsScreenVisible();
   return (
     <Portal>
       <Modal
-        visible
+        // A visible Modal consumes Android's back action, also from under another screen.
+        visible={isScreenVisible}
         onDismiss={() => onDismiss()}
         overlayAccessibilityLabel={t('common.dismissSheet')}
         style={styles.modal}
