@@ -9,3 +9,8 @@ export function writeGeoJson(fileName, geojson) {
   writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), text);
   console.log(`Wrote ${fileName}: ${Math.round(Buffer.byteLength(text) / 1000)} kB`);
 }
+
+/** Writes data that is only drawn as one JSON string, which the app hands to the map without parsing or serialising. */
+export function writeSerializedGeoJson(fileName, geojson) {
+  writeGeoJson(fileName, JSON.stringify(geojson));
+}

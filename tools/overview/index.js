@@ -1,5 +1,5 @@
 import { polygon } from '@turf/turf';
-import { writeGeoJson } from '../geodata/write-geojson';
+import { writeGeoJson, writeSerializedGeoJson } from '../geodata/write-geojson';
 import { buildBorder } from './build-border';
 import { buildFeatures } from './build-features';
 import { buildLabels } from './build-labels';
@@ -14,21 +14,22 @@ async function buildOverview([packageDirectory, naturalEarthDirectory]) {
   const [borderRing, ...waterRings] = readLandRings(packageDirectory);
   const border = buildBorder(polygon([borderRing]));
   const oblasts = extractOblasts(await readLayer('cultural/ne_10m_admin_1_states_provinces_lakes'));
-  const outputs = {
-    'overview-border.json': border,
-    'overview-oblasts.json': buildOblastLookupAreas(oblasts, border),
-    'overview-labels.json': buildLabels({ border, geoNames: readGeoNames(packageDirectory) }),
-    'overview-features.json': buildFeatures({
-      border,
-      waterRings,
-      oblastBoundaries: buildOblastBoundaries(oblasts),
-      urbanAreas: await readLayer('cultural/ne_10m_urban_areas'),
-      rivers: await readLayer('physical/ne_10m_rivers_lake_centerlines'),
-      roads: await readLayer('cultural/ne_10m_roads'),
-      railways: await readLayer('cultural/ne_10m_railroads')
-    })
-  };
-  Object.entries(outputs).forEach(([fileName, geojson]) => writeGeoJson(fileName, geojson));
+  const oblastLookupAreas = buildOblastLookupAreas(oblasts, border);
+  const labels = buildLabels({ border, geoNames: readGeoNames(packageDirectory) });
+  const features = buildFeatures({
+    border,
+    waterRings,
+    oblastBoundaries: buildOblastBoundaries(oblasts),
+    urbanAreas: await readLayer('cultural/ne_10m_urban_areas'),
+    rivers: await readLayer('physical/ne_10m_rivers_lake_centerlines'),
+    roads: await readLayer('cultural/ne_10m_roads'),
+    railways: await readLayer('cultural/ne_10m_railroads')
+  });
+
+  writeGeoJson('overview-border.json', border);
+  writeGeoJson('overview-oblasts.json', oblastLookupAreas);
+  writeGeoJson('overview-labels.json', labels);
+  writeSerializedGeoJson('overview-features.json', features);
 }
 
 buildOverview(process.argv.slice(2)).catch(error => {

@@ -1,6 +1,6 @@
 import border from 'assets/data/overview-border.json';
 import labels from 'assets/data/overview-labels.json';
-import { writeGeoJson } from '../geodata/write-geojson';
+import { writeGeoJson, writeSerializedGeoJson } from '../geodata/write-geojson';
 import { buildContours } from './build-contours';
 import { buildOutlines } from './build-outlines';
 import { buildZones } from './build-zones';
@@ -28,7 +28,7 @@ function buildZoneFiles(inputDirectory) {
     throw new Error(`${failureCount} of ${checks.length} requirements are not met; no file was written`);
   }
   writeGeoJson('radiation-zones.json', zones);
-  writeGeoJson('radiation-zone-outlines.json', buildOutlines(contours, coverage));
+  writeSerializedGeoJson('radiation-zone-outlines.json', buildOutlines(contours, coverage));
 }
 
 try {

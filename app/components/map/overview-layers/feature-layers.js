@@ -1,0 +1,57 @@
+import { interpolateByZoom, matchKinds } from 'helpers/map/scheme-layers';
+import { OVERVIEW_COLORS } from './colors';
+
+/** The geometry is off by up to about 2 km, which would mislead a walker, so it has faded out at this zoom. */
+export const FADE_OUT_ZOOM = 14;
+
+const FADING_OPACITY = interpolateByZoom(FADE_OUT_ZOOM - 2, 1, FADE_OUT_ZOOM, 0);
+
+function createFillLayer(kind, color) {
+  return {
+    id: `overview-${kind}`,
+    type: 'fill',
+    maxzoom: FADE_OUT_ZOOM,
+    filter: matchKinds([kind]),
+    paint: { 'fill-color': color, 'fill-opacity': FADING_OPACITY }
+  };
+}
+
+function createLineLayer(kind, { name = kind, color, widthStops, dashes, minzoom = 0 }) {
+  return {
+    id: `overview-${name}`,
+    type: 'line',
+    minzoom,
+    maxzoom: FADE_OUT_ZOOM,
+    filter: matchKinds([kind]),
+    layout: { 'line-join': 'round', 'line-cap': dashes ? 'butt' : 'round' },
+    paint: {
+      'line-color': color,
+      'line-width': interpolateByZoom(...widthStops),
+      'line-opacity': FADING_OPACITY,
+      ...(dashes && { 'line-dasharray': dashes })
+    }
+  };
+}
+
+const { land, urban, water, river, boundary, railway, road, roadCasing } = OVERVIEW_COLORS;
+
+/** Bottom to top. */
+export const FEATURE_LAYERS = [
+  { id: 'overview-land', type: 'fill', filter: matchKinds(['land']), paint: { 'fill-color': land } },
+  createFillLayer('urban', urban),
+  createFillLayer('lake', water),
+  createLineLayer('river', { color: river, widthStops: [4, 0.7, 8, 1.8, 12, 5] }),
+  createLineLayer('oblastBoundary', { color: boundary, widthStops: [4, 0.6, 10, 1.4], dashes: [4, 2, 1, 2] }),
+  createLineLayer('railway', { color: railway, widthStops: [7, 0.4, 9, 1.2, 10, 2.4, 12, 3.4], minzoom: 7 }),
+  createLineLayer('railway', {
+    name: 'railwayDashes',
+    color: road,
+    widthStops: [10, 1.2, 12, 2],
+    dashes: [6, 6],
+    minzoom: 10
+  }),
+  createLineLayer('road', { name: 'roadCasing', color: roadCasing, widthStops: [5.5, 0.4, 7, 2, 12, 6], minzoom: 5.5 }),
+  createLineLayer('highway', { name: 'highwayCasing', color: roadCasing, widthStops: [4.5, 0.5, 7, 3.2, 12, 8] }),
+  createLineLayer('road', { color: road, widthStops: [6, 0, 7, 1.1, 12, 4.2], minzoom: 6 }),
+  createLineLayer('highway', { color: road, widthStops: [5, 0, 7, 2, 12, 6], minzoom: 5 })
+];

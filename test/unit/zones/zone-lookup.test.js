@@ -1,0 +1,111 @@
+import bboxPolygon from '@turf/bbox-polygon';
+import outlinesJson from 'assets/data/radiation-zone-outlines.json';
+import zoneCollection from 'assets/data/radiation-zones.json';
+import { createPolygonSearch } from 'helpers/geo/create-polygon-search';
+import { findOblastId, OBLASTS } from 'helpers/geo/find-oblast';
+import { findNearbyLevel } from 'helpers/zones/find-nearby-level';
+import { findZone } from 'helpers/zones/find-zone';
+import { getZoneStatus } from 'helpers/zones/get-zone-status';
+import { getHighestZone, isWarningLevel, ZONE_LEVELS } from 'helpers/zones/zone-levels';
+import { SAMPLE_POSITIONS } from '../../../dev/simulation/sample-positions';
+import { createPositionsInBelarus, findZoneWithoutIndex } from '../../support/zones';
+
+const findStatus = position => getZoneStatus(position, findZone(position));
+
+describe('radiation-zones.json', () => {
+  const zones = zoneCollection.features.map(feature => feature.properties);
+
+  it('is under 500 kB and gives each zone a unique id, three names, a level and a source date', () => {
+    expect(Buffer.byteLength(JSON.stringify(zoneCollection))).toBeLessThan(500000);
+    expect(new Set(zones.map(zone => zone.id)).size).toBe(zones.length);
+    expect(new Set(zones.map(zone => zone.level))).toEqual(new Set(ZONE_LEVELS));
+    zones.forEach(zone =>
+      expect(zone).toMatchObject({
+        name: { ru: expect.stringMatching(/[а-я]/), be: expect.stringMatching(/[а-я]/), en: expect.any(String) },
+        sourceDate: expect.stringMatching(/^\d{4}-\d\d-\d\d$/)
+      })
+    );
+  });
+
+  it('has the level of each outline beside that outline', () => {
+    JSON.parse(outlinesJson).features.forEach(({ geometry, properties }) => {
+      const vertices = geometry.coordinates.flat().filter((vertex, index) => index % 20 === 0);
+      const levels = vertices.map(([lon, lat]) => findNearbyLevel({ lat, lon }, 30));
+      expect(new Set(levels)).toEqual(new Set([properties.level]));
+    });
+  });
+});
+
+describe('findZone', () => {
+  it('returns the same zone as a search without the index', () => {
+    const positions = createPositionsInBelarus(300);
+    expect(positions.map(findZone)).toEqual(positions.map(findZoneWithoutIndex));
+  });
+
+  it('names a zone after the nearest town and marks uninhabited land as an estimate', () => {
+    expect(findZone({ lat: 52.43, lon: 30.98 })).toMatchObject({
+      name: { ru: 'Гомель', be: 'Гомель', en: 'Gomel' },
+      sourceDate: '2010-02-01',
+      isEstimate: false
+    });
+    expect(findZone({ lat: 51.7, lon: 27.35 })).toMatchObject({ sourceDate: '2006-01-01', isEstimate: true });
+  });
+
+  it('selects the highest level among overlapping polygons', () => {
+    const features = ['low', 'high', 'elevated'].map(level => bboxPolygon([0, 0, 2, 2], { properties: { level } }));
+    expect(getHighestZone(createPolygonSearch(features)({ lat: 1, lon: 1 }))).toEqual({ level: 'high' });
+  });
+});
+
+describe('getZoneStatus', () => {
+  it.each(['clear', ...ZONE_LEVELS])('returns %s at its sample position', status => {
+    expect(findStatus(SAMPLE_POSITIONS[status])).toBe(status);
+  });
+
+  it.each([
+    ['Novozybkov, Russia', SAMPLE_POSITIONS.abroad],
+    ['Zlynka, Russia', { lat: 52.37, lon: 31.74 }],
+    ['Terespol, Poland', { lat: 52.075, lon: 23.616 }],
+    ['Dieveniškės, Lithuania', { lat: 54.195, lon: 25.625 }],
+    ['Piedruja, Latvia', { lat: 55.798, lon: 27.447 }],
+    ['Ovruch, Ukraine', { lat: 51.32, lon: 28.8 }]
+  ])('returns noData and no oblast near %s', (name, position) => {
+    expect(findStatus(position)).toBe('noData');
+    expect(findOblastId(position)).toBeNull();
+  });
+
+  it.each([
+    ['the Chernobyl plant', { lat: 51.389, lon: 30.099 }],
+    ['the Russian exclave Sankovo-Medvezhye', { lat: 52.48, lon: 31.56 }]
+  ])('returns prohibited at %s', (name, position) => {
+    expect(findStatus(position)).toBe('prohibited');
+  });
+
+  it('returns unknown when position is null', () => {
+    expect(getZoneStatus(null, null)).toBe('unknown');
+  });
+});
+
+describe('isWarningLevel', () => {
+  it('is true from elevated upwards', () => {
+    expect([undefined, null, ...ZONE_LEVELS].filter(isWarningLevel)).toEqual(['elevated', 'high', 'prohibited']);
+  });
+});
+
+describe('findOblastId', () => {
+  it.each([
+    ['brest', 52.09, 23.69],
+    ['vitebsk', 55.19, 30.2],
+    ['gomel', 52.43, 30.98],
+    ['grodno', 53.68, 23.83],
+    ['minsk', 53.9, 27.56],
+    ['mogilev', 53.9, 30.34]
+  ])('returns %s at its centre', (oblastId, lat, lon) => {
+    expect(findOblastId({ lat, lon })).toBe(oblastId);
+  });
+
+  it('returns an id from OBLASTS everywhere in Belarus', () => {
+    const oblastIds = createPositionsInBelarus(500).map(findOblastId);
+    expect(new Set(oblastIds)).toEqual(new Set(OBLASTS.map(oblast => oblast.id)));
+  });
+});
