@@ -17,7 +17,9 @@ export const recordingSlice = createSlice({
   name: 'recording',
   initialState,
   reducers: {
-    recordingChanged: (state, { payload }) => ({ ...state, ...payload }),
+    recordingChanged(state, { payload }) {
+      Object.assign(state, payload);
+    },
     /** Payload: the id of the saved or discarded track. */
     recordingEnded: () => initialState,
     /** Opens the save sheet. Recording continues beneath it, so an accidental Stop loses nothing. */

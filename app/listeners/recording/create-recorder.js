@@ -78,11 +78,13 @@ export function createRecorder(storedTrack, initialState, { dispatch, getState, 
   }
 
   function commitSteps(state, steps) {
+    // Assigning `state` rewrites its index, which would add a page to every point's commit.
+    const stateColumn = state === track.state ? {} : { state };
     setState(state);
     steps.forEach(addStep);
     const { id, distanceM, movingSec, durationMs, updatedAt } = track;
-    const row = { id, state, distanceM, movingSec, durationMs, updatedAt, isSegmentClosed: isSegmentClosed(builder) };
-    writeQueue.addWrite(() => updateTrack(database, row));
+    const row = { id, distanceM, movingSec, durationMs, updatedAt, isSegmentClosed: isSegmentClosed(builder) };
+    writeQueue.addWrite(() => updateTrack(database, { ...row, ...stateColumn }));
     const isSaved = saveChanges();
     dispatch(recordingChanged({ track, line, hasUnsavedChanges: !isSaved }));
     if (isSaved && hasUnpublishedMark) {
