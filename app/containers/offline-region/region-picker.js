@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { RegionPicker } from 'components/region/region-picker';
 import { PositionLayerContainer } from 'containers/map/position-layer';
-import { getPickerViewport } from 'helpers/map/get-picker-viewport';
+import { getInitialSelection } from 'helpers/map/get-initial-selection';
 import { usePlatform } from 'hooks/use-platform';
 import { selectIsForeground } from 'redux-modules/app';
 import { selectViewport } from 'redux-modules/map';
@@ -14,7 +14,7 @@ export function RegionPickerContainer({ initialBbox, ...props }) {
   const store = useStore();
   const { config, files } = usePlatform();
   const isForeground = useSelector(selectIsForeground);
-  const [initialViewport] = useState(() => getPickerViewport(initialBbox, selectViewport(store.getState())));
+  const [initialSelection] = useState(() => getInitialSelection(initialBbox, selectViewport(store.getState())));
   const [freeBytes, setFreeBytes] = useState(Infinity);
 
   // Measured again on each return to the app, because the user may have left to free some space.
@@ -25,7 +25,7 @@ export function RegionPickerContainer({ initialBbox, ...props }) {
   }, [dispatch, files, isForeground]);
 
   return (
-    <RegionPicker {...props} config={config} freeBytes={freeBytes} initialViewport={initialViewport}>
+    <RegionPicker {...props} config={config} freeBytes={freeBytes} initialSelection={initialSelection}>
       <PositionLayerContainer />
     </RegionPicker>
   );

@@ -12,8 +12,6 @@ const VIEW_MARGIN = 28;
 const BOTTOM_MARGIN = 80;
 const MIN_FRAME_SIZE = 64;
 
-export const INITIAL_FRAME = { left: -105, top: -105, right: 105, bottom: 105 };
-
 const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 function constrainEdges([start, end], min, max) {
@@ -46,4 +44,17 @@ export function getFrameBbox(frame, { center, zoom }) {
     return [clamp(lon, -MAX_LONGITUDE, MAX_LONGITUDE), clamp(lat, -MAX_LATITUDE, MAX_LATITUDE)];
   }
   return [...unprojectPoint(frame.left, frame.bottom), ...unprojectPoint(frame.right, frame.top)];
+}
+
+/** The inverse of `getFrameBbox`. */
+export function getBboxFrame([west, south, east, north], { center, zoom }) {
+  const [centerX, centerY] = pointToTileFraction(...center, zoom);
+  const [minX, minY] = pointToTileFraction(west, north, zoom);
+  const [maxX, maxY] = pointToTileFraction(east, south, zoom);
+  return {
+    left: (minX - centerX) * TILE_SIZE,
+    top: (minY - centerY) * TILE_SIZE,
+    right: (maxX - centerX) * TILE_SIZE,
+    bottom: (maxY - centerY) * TILE_SIZE
+  };
 }

@@ -1,9 +1,10 @@
 import { pointToTileFraction } from '@mapbox/tilebelt';
+import { WALK_START } from '../../simulation/built-in-walk';
 
-// The sample forest is a function of `{ x, y }`: Web Mercator metres at 54° N, east and south of the demo's position.
+// The sample forest is a function of `{ x, y }`: Web Mercator metres at 54° N, east and south of `WALK_START`.
 
 const WORLD_SIZE_M = 23555000;
-const [ORIGIN_X, ORIGIN_Y] = pointToTileFraction(26.9, 54.3, 0);
+const [ORIGIN_X, ORIGIN_Y] = pointToTileFraction(WALK_START.lon, WALK_START.lat, 0);
 
 /** Forest compartments and fields follow one grid, turned by this angle. */
 const GRID_ANGLE_RAD = 0.3;

@@ -8,7 +8,7 @@ const VILLAGE_GRID_OFFSET = { x: -750, y: 950 };
 const RIVER_OFFSET_M = 1650;
 
 /** In view from the built-in walk. */
-const DEMO_LAKE = { x: 370, y: -150, radius: 115 };
+const DEMO_LAKE = { x: 520, y: 230, radius: 105 };
 
 const getJitter = (column, row, seed, rangeM) => (hashCell(column, row, seed) - 0.5) * rangeM;
 const computeLength = (x, y) => Math.sqrt(x * x + y * y);

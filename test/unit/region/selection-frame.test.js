@@ -1,4 +1,4 @@
-import { getPickerViewport } from 'helpers/map/get-picker-viewport';
+import { getInitialSelection } from 'helpers/map/get-initial-selection';
 import { constrainFrame, getFrameBbox, moveCorner } from 'helpers/map/selection-frame';
 
 const FRAME = { left: -100, top: -100, right: 100, bottom: 100 };
@@ -20,8 +20,14 @@ it('moves one corner, and stops it before the opposite corner and the edge of th
   expect(constrainFrame(enlargedFrame, { width: 360, height: 400 })).toEqual({ ...FRAME, right: 152, bottom: 120 });
 });
 
+it('restores the frame of a previous bbox', () => {
+  const bbox = [26.5, 53.8, 27.1, 53.95];
+  const { frame, viewport } = getInitialSelection(bbox, null);
+  expect(getFrameBbox(frame, viewport)).toEqual(bbox.map(degrees => expect.closeTo(degrees, 6)));
+});
+
 it('opens the picker at the same centre for map positions a kilometre apart', () => {
-  expect(getPickerViewport(undefined, { center: [26.9123, 54.3045] })).toEqual(
-    getPickerViewport(undefined, { center: [26.9, 54.298] })
+  expect(getInitialSelection(undefined, { center: [26.9123, 54.3045] })).toEqual(
+    getInitialSelection(undefined, { center: [26.9, 54.298] })
   );
 });

@@ -7,15 +7,15 @@ import { Text } from 'components/common/text';
 import { RegionMap } from 'components/region/region-map';
 import { SelectionFrame } from 'components/region/selection-frame';
 import { useRegionFormatters } from 'components/region/use-region-formatters';
-import { getFrameBbox, INITIAL_FRAME } from 'helpers/map/selection-frame';
+import { getFrameBbox } from 'helpers/map/selection-frame';
 import { planDownload } from 'helpers/tiles/plan-download';
 
 /** The Offline Region screen while an area is chosen. `region` is the ready region or null; `children` are layers. */
-export function RegionPicker({ region, mapStyle, initialViewport, config, freeBytes, onDownload, onBack, children }) {
+export function RegionPicker({ region, mapStyle, initialSelection, config, freeBytes, onDownload, onBack, children }) {
   const { t } = useTranslation();
   const { formatArea, formatSize } = useRegionFormatters();
-  const [viewport, setViewport] = useState(initialViewport);
-  const [frame, setFrame] = useState(INITIAL_FRAME);
+  const [viewport, setViewport] = useState(initialSelection.viewport);
+  const [frame, setFrame] = useState(initialSelection.frame);
   const bbox = getFrameBbox(frame, viewport);
   const { areaKm2, estimatedBytes, exceededLimit, sources } = planDownload({ bbox, config, freeBytes });
 
@@ -49,7 +49,7 @@ export function RegionPicker({ region, mapStyle, initialViewport, config, freeBy
       <RegionMap
         region={region}
         mapStyle={mapStyle}
-        initialViewState={initialViewport}
+        initialViewState={initialSelection.viewport}
         onViewportChange={setViewport}
         overlay={<SelectionFrame frame={frame} isInvalid={Boolean(exceededLimit)} onChange={setFrame} />}
       >

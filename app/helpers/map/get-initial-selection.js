@@ -1,0 +1,29 @@
+import { BELARUS_BOUNDS, ZOOM_LEVELS } from 'config/map';
+import { REGION_ZOOMS } from 'helpers/tiles/plan-download';
+import { getBboxFrame } from './selection-frame';
+
+/** The main map may be centred on a secret find, which the centre of a stored region must not reveal. */
+const CENTER_STEP_DEG = 0.05;
+
+const INITIAL_FRAME = { left: -105, top: -105, right: 105, bottom: 105 };
+
+const getBboxCenter = ([west, south, east, north]) => [(west + east) / 2, (south + north) / 2];
+
+function restoreSelection(bbox) {
+  const center = getBboxCenter(bbox);
+  const { right, bottom } = getBboxFrame(bbox, { center, zoom: 0 });
+  const zoom = Math.min(Math.log2(INITIAL_FRAME.right / Math.max(right, bottom)), ZOOM_LEVELS.walk);
+  return { viewport: { center, zoom }, frame: getBboxFrame(bbox, { center, zoom }) };
+}
+
+/** Returns the `{ viewport, frame }` with which the area picker opens. Both arguments may be missing. */
+export function getInitialSelection(initialBbox, mapViewport) {
+  if (initialBbox) {
+    return restoreSelection(initialBbox);
+  }
+  const center = mapViewport?.center.map(degrees => Math.round(degrees / CENTER_STEP_DEG) * CENTER_STEP_DEG);
+  return {
+    viewport: { center: center ?? getBboxCenter(BELARUS_BOUNDS), zoom: REGION_ZOOMS.min },
+    frame: INITIAL_FRAME
+  };
+}
