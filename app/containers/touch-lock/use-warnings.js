@@ -1,14 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { isWarningLevel } from 'helpers/zones/zone-levels';
+import { useFormatters } from 'hooks/use-formatters';
 import { selectLocationStatus } from 'redux-modules/location';
 import { selectHasUnsavedChanges } from 'redux-modules/recording';
+import { selectGuidance, selectIsGuidanceCurrent } from 'redux-modules/return-path';
+import { selectEntryWarningLevel, selectZoneStatus } from 'redux-modules/zones';
 
 /** Returns the texts that explain a vibration or a stalled distance while the map is covered. */
 export function useWarnings() {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const zoneLevel = useSelector(state => selectEntryWarningLevel(state) ?? selectZoneStatus(state));
+  const guidance = useSelector(state => (selectIsGuidanceCurrent(state) ? selectGuidance(state) : null));
   const locationStatus = useSelector(selectLocationStatus);
   const hasUnsavedChanges = useSelector(selectHasUnsavedChanges);
   return [
+    isWarningLevel(zoneLevel) && t(`zones.entryWarnings.${zoneLevel}`),
+    guidance?.isOffRoute && t('returnPath.notes.offRoute', { distance: formatDistance(guidance.offsetM) }),
     locationStatus !== 'good' && t(`location.notices.${locationStatus}`),
     hasUnsavedChanges && t('recording.unsaved')
   ].filter(Boolean);

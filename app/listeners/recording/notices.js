@@ -3,6 +3,7 @@ import { MAX_FIX_INTERVAL_MS } from 'helpers/track/signal-gap';
 import { appBackgrounded, appForegrounded } from 'redux-modules/events';
 import {
   dismissInterruptionNotice,
+  dismissScreenLockHint,
   recordingChanged,
   selectIsRecording,
   startRecording
@@ -10,6 +11,7 @@ import {
 import { readFlag, writeFlag } from 'storage/flags';
 
 const SCREEN_LOCK_HINT_FLAG = 'screenLockHintShown';
+const SCREEN_LOCK_HINT_MS = 30000;
 
 /** A shorter time in the background misses no fix. */
 const MIN_INTERRUPTION_MS = 2000;
@@ -22,12 +24,14 @@ export function registerNoticeListeners(startListening) {
 
   startListening({
     actionCreator: startRecording,
-    async effect(action, { dispatch, getState, pause, extra }) {
+    async effect(action, { delay, dispatch, getState, pause, extra }) {
       const { keyValueStorage } = extra.platform;
       if (!(await pause(readFlag(keyValueStorage, SCREEN_LOCK_HINT_FLAG))) && selectIsRecording(getState())) {
         dispatch(recordingChanged({ isScreenLockHintShown: true }));
         // If the flag is not written, the next recording only repeats the hint.
         await Promise.allSettled([writeFlag(keyValueStorage, SCREEN_LOCK_HINT_FLAG)]);
+        await delay(SCREEN_LOCK_HINT_MS);
+        dispatch(dismissScreenLockHint());
       }
     }
   });
