@@ -62,6 +62,19 @@ describe('find markers', () => {
     expect(listSheetIds()).toEqual([distantFind.id]);
   });
 
+  it('removes the marker and the open card of a deleted find', async () => {
+    const find = createFind(POSITION);
+    const { database, dispatch, getState, getMarkers } = await launchMap([find]);
+    dispatch(openFindMarker(getMarkers()[0]));
+    expect(selectMapSheet(getState())).toMatchObject({ type: 'find' });
+
+    deleteFind(database, find.id);
+    dispatch(findsChanged());
+
+    expect(getMarkers()).toEqual([]);
+    expect(selectMapSheet(getState())).toBeNull();
+  });
+
   it('queries again only when the viewport leaves the loaded range', async () => {
     const { getMarkers, showPosition } = await launchMap([createFind(POSITION), createFind({ lat: 54.1, lon: 26.5 })]);
     showPosition(POSITION, 15);

@@ -3,7 +3,7 @@ import { BELARUS_BOUNDS, ZOOM_LEVELS } from 'config/map';
 import { containsCellRange, getCellRange } from 'helpers/finds/marker-grid';
 import { appStarted, findsChanged, secretsLocked } from 'redux-modules/events';
 import { findCellsLoaded, selectCellRange } from 'redux-modules/find-markers';
-import { selectViewport, viewportChanged } from 'redux-modules/map';
+import { closeMapSheet, selectMapSheet, selectViewport, viewportChanged } from 'redux-modules/map';
 import { listFindCells } from 'storage/finds/find-cells';
 
 /** What the map shows until it reports a viewport. */
@@ -23,5 +23,11 @@ export function registerFindMarkerListeners(startListening) {
         dispatch(findCellsLoaded({ cellRange, cells: listFindCells(database, cellRange) }));
       }
     }
+  });
+
+  // The card stays open while the Finds tab edits or deletes its find.
+  startListening({
+    predicate: (action, state) => findsChanged.match(action) && selectMapSheet(state)?.type === 'find',
+    effect: (action, { dispatch }) => dispatch(closeMapSheet())
   });
 }

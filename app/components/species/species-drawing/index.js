@@ -14,7 +14,11 @@ const SHARED_COLORS = {
   cutWood: '#D9BF94'
 };
 
-const NEUTRAL_DRAWING = { shape: 'convex', colors: { cap: '#B9C4AB', underside: '#DCE3D2', stem: '#F1F4EB' } };
+/** Uncoloured, so that it suggests no species. */
+const NEUTRAL_DRAWING = {
+  shape: 'convex',
+  colors: { cap: colors.accentSurface, underside: colors.accentSurface, stem: colors.accentSurface }
+};
 
 function getPaintProps({ strokeWidth, isOutlined }, color) {
   return strokeWidth

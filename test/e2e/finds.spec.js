@@ -1,0 +1,106 @@
+import { expect, test } from './support/fixtures';
+import { insertFinds } from './support/insert-finds';
+
+test('combines the species, region and season-or-year filters', async ({ app, page }) => {
+  const rows = app.screen.getByTestId('find-row');
+  const totals = app.screen.getByTestId('find-totals');
+  async function chooseFilter(filterName, choiceName) {
+    await app.screen.getByRole('button', { name: filterName }).click();
+    await app.screen.getByRole('radio', { name: choiceName }).click();
+  }
+  await app.launch();
+  await app.openTab('Finds');
+  await expect(app.screen.getByText('No finds yet')).toBeVisible();
+  await insertFinds(page, [
+    ...Array.from({ length: 24 }, () => ({})),
+    { speciesId: 'cantharellus_cibarius', weightGrams: 250, foundAt: Date.UTC(2025, 6, 1), season: 'summer' },
+    // Already 1 September in the browser's time zone.
+    {
+      weightGrams: 450,
+      foundAt: Date.UTC(2024, 7, 31, 22),
+      utcOffsetMinutes: 0,
+      season: 'summer',
+      year: 2024,
+      lat: 52.2,
+      lon: 24.4,
+      oblastId: 'brest'
+    }
+  ]);
+  await expect(totals).toHaveText(/26 finds.*Total 3.1\skg/);
+  await expect(async () => {
+    await app.screen.getByTestId('find-list').evaluate(list => (list.scrollTop = list.scrollHeight));
+    await expect(rows.last()).toContainText('31 August 2024', { timeout: 500 });
+  }).toPass();
+
+  await chooseFilter('Season', 'Summer');
+  await expect(rows).toHaveText([/Chanterelle.*250\sg/, /Cep.*450\sg/]);
+  await chooseFilter('Species', 'Cep');
+  await expect(totals).toHaveText(/1 find.*Total 450\sg/);
+  await chooseFilter('Region', 'Minsk oblast');
+  await expect(app.screen.getByText('No matching finds')).toBeVisible();
+  await chooseFilter('Season', '2025');
+  await expect(totals).toHaveText(/24 finds.*Total 2.4\skg/);
+  await chooseFilter('Region', 'Brest oblast');
+  await app.getButton('Reset filters').click();
+  await expect(totals).toContainText('26 finds');
+});
+
+test('expands a cluster and opens the card of one of two finds at the same position', async ({ app, page }) => {
+  const listMarkerCounts = async () =>
+    [...new Set((await app.getRenderedFeatures('finds')).map(marker => marker.findCount))].sort();
+  await app.launch();
+  await app.waitForPosition();
+  const position = await app.getPosition();
+  const { lat, lon } = position;
+  await insertFinds(page, [
+    { lat, lon },
+    { lat, lon, speciesId: 'suillus_luteus', weightGrams: 700 },
+    { lat, lon: lon + 0.002 }
+  ]);
+  await expect.poll(listMarkerCounts).toEqual([3]);
+
+  await app.pressMap(position);
+  await expect.poll(listMarkerCounts).toEqual([1, 2]);
+  await app.pressMap(position);
+  await app.screen.getByRole('dialog', { name: '2 finds at this spot' }).getByText('Slippery jack').click();
+  await expect(app.screen.getByRole('dialog', { name: 'Slippery jack' })).toContainText(/12 September 2025.*700\sg/);
+  await app.getButton('Open').click();
+  await expect(app.screen.getByRole('textbox', { name: 'Weight' })).toHaveValue('700');
+});
+
+test('picks a listed species by search and a custom name', async ({ app }) => {
+  const searchField = app.screen.getByRole('textbox', { name: 'Search or type a name' });
+  await app.launch();
+  await app.waitForPosition();
+  await app.openTab('Finds');
+  await app.getButton('Add find').click();
+
+  await app.screen.getByTestId('species-row').click();
+  await searchField.fill('БЛЕДНАЯ');
+  await app.screen.getByRole('button', { name: /^Deathcap.*Deadly poisonous/ }).click();
+  await expect(searchField).toBeHidden();
+  await expect(app.screen.getByText('Deathcap')).toBeVisible();
+
+  await app.screen.getByTestId('species-row').click();
+  await searchField.fill('x'.repeat(81));
+  await expect(app.screen.getByText('Shorten the name to 80 characters.')).toBeVisible();
+  await expect(app.getButton('Use this name')).toBeHidden();
+  await searchField.fill(' Lurid  bolete ');
+  await app.getButton('Use this name').click();
+  await app.getButton('Save').click();
+  await expect(app.screen.getByTestId('find-row')).toContainText('Lurid bolete');
+});
+
+test('shares the Mushroom of the day and changes it at midnight', async ({ app, page }) => {
+  await page.clock.setFixedTime(new Date('2026-09-12T23:59:58+03:00'));
+  await app.launch();
+  await app.openTab('Settings');
+  await app.getButton('Share').click();
+  const [, name] = /^My mushroom today: (.+) \(/.exec(await app.getDeviceValue('sharedText'));
+  await expect(app.screen.getByText(name, { exact: true })).toBeVisible();
+
+  await page.clock.setFixedTime(new Date('2026-09-13T00:00:00+03:00'));
+
+  await expect(app.screen.getByText(name, { exact: true })).toBeHidden();
+  await expect(app.screen.getByText('Which mushroom are you today?')).toBeVisible();
+});
