@@ -2,7 +2,7 @@ import { findsChanged, secretsLocked } from 'redux-modules/events';
 import { openFindMarker, selectFindMarkers } from 'redux-modules/find-markers';
 import { closeMapSheet, selectCameraTarget, selectMapSheet, viewportChanged } from 'redux-modules/map';
 import { secretFindsLoaded } from 'redux-modules/secrets';
-import { writeFind } from 'storage/finds/find-repository';
+import { deleteFind, writeFind } from 'storage/finds/find-repository';
 import { generateFinds } from '../benchmarks/generate-finds';
 import { createFind } from '../support/finds';
 import { createTestDevice } from '../support/test-device';

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Chip } from 'components/common/chip';
-import { Stack } from 'components/common/stack';
 import { FILTER_NAMES } from 'helpers/finds/find-filters';
 import { FilterSheet } from './filter-sheet';
+import styles from './styles';
 
 /** One chip for each filter. `choices` is the result of `listFilterChoices`; `onChange` receives the changed filter. */
 export function FindFilters({ filters, choices, onChange }) {
@@ -16,7 +17,7 @@ export function FindFilters({ filters, choices, onChange }) {
   }
 
   return (
-    <Stack isRow isPadded>
+    <View style={styles.chips}>
       {FILTER_NAMES.map(name => {
         const title = t(`finds.filterNames.${name}`);
         const choice = choices[name].find(({ value }) => value === filters[name]);
@@ -40,6 +41,6 @@ export function FindFilters({ filters, choices, onChange }) {
           onDismiss={() => setOpenFilterName(null)}
         />
       )}
-    </Stack>
+    </View>
   );
 }
