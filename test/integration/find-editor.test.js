@@ -4,6 +4,7 @@ import { discardDraft, editDraft, persistDraft } from 'redux-modules/find-editor
 import { deleteEditedFind, saveDraft } from 'redux-modules/find-editor/save';
 import { selectMessage } from 'redux-modules/messages';
 import { selectActiveTrack, startRecording } from 'redux-modules/recording';
+import { disableProtection } from 'redux-modules/secrets/protection';
 import { lockSecrets } from 'redux-modules/secrets/session';
 import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
 import {
@@ -166,6 +167,16 @@ describe('editor of a secret find', () => {
     await leaveApp();
     expect(selectEditor(app.store.getState())).toMatchObject({ isCovered: true, draft: null });
     await app.store.dispatch(persistDraft());
+  });
+
+  it('keeps the media of the open find when protection is turned on from its editor', async () => {
+    const findId = await saveNewFind(app, { isSecret: true, photo: 'photo' });
+    await app.store.dispatch(disableProtection());
+    await openSavedFind(app, findId);
+    await protectSecrets(app);
+    await app.store.dispatch(saveDraft());
+    expect((await readStoredFind(app, findId)).contents).toEqual(['photo']);
+    await expectJournalIntegrity(app);
   });
 
   it('replaces the plaintext draft as soon as the secret switch is turned on', async () => {

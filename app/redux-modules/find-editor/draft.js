@@ -1,6 +1,6 @@
 import { isDraftSecret } from 'helpers/find-form/draft';
 import { draftEdited, editorChanged, editorClosed, selectDraft, selectEditor } from 'redux-modules/find-editor';
-import { reportError } from 'redux-modules/messages';
+import { reportError, showMessage } from 'redux-modules/messages';
 import { selectIsLocked } from 'redux-modules/secrets';
 import { deleteDocument, listDrafts } from 'storage/documents/document-repository';
 import { storeDraft } from 'storage/documents/draft-storage';
@@ -35,6 +35,23 @@ export function editDraft(changes) {
   };
 }
 
+/** Points the open draft's attachments at their new files. The first entry of `storedAttachments` for an id wins. */
+export function updateAttachmentFiles(storedAttachments) {
+  return (dispatch, getState, { draftSession }) => {
+    const draft = dispatch(getCurrentDraft());
+    if (!draft) {
+      return;
+    }
+    const attachments = draft.attachments
+      .map(attachment => storedAttachments.find(({ id }) => id === attachment.id) ?? attachment)
+      .filter(({ id, filePath }) => filePath || draftSession.unsavedMedia.has(id));
+    dispatch(replaceDraft({ ...draft, attachments }, updatedDraft => editorChanged({ draft: updatedDraft })));
+    if (attachments.length < draft.attachments.length) {
+      dispatch(showMessage({ key: 'errors.storageFull' }));
+    }
+  };
+}
+
 /** Writes the open draft to disk, so that it survives a kill. A failure is reported and leaves it in memory. */
 export function persistDraft() {
   return (dispatch, getState, dependencies) =>
@@ -44,14 +61,8 @@ export function persistDraft() {
         const draft = dispatch(getCurrentDraft());
         if (draft) {
           const storedAttachments = await storeDraft(dependencies, draft, writeFile);
-          const latestDraft = dispatch(getCurrentDraft());
-          const attachments = latestDraft.attachments
-            .map(
-              attachment =>
-                storedAttachments.find(({ id }) => id === attachment.id) ?? { ...attachment, filePath: null }
-            )
-            .filter(({ id, filePath }) => filePath || dependencies.draftSession.unsavedMedia.has(id));
-          dispatch(replaceDraft({ ...latestDraft, attachments }, storedDraft => editorChanged({ draft: storedDraft })));
+          const unwrittenAttachments = draft.attachments.map(attachment => ({ ...attachment, filePath: null }));
+          dispatch(updateAttachmentFiles([...storedAttachments, ...unwrittenAttachments]));
         }
       })
       .catch(error => dispatch(reportError(error)));

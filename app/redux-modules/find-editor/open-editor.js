@@ -74,7 +74,7 @@ function runEditor(findId, newDraft = null) {
       if (dispatch(getCurrentDraft())?.isModified) {
         await dispatch(persistDraft());
       }
-      await mediaStore.runWrite(() => dispatch(closeEditor()));
+      await mediaStore.runWrite(() => dispatch(closeEditor())).catch(error => dispatch(reportError(error)));
     }
     return isSaved;
   };

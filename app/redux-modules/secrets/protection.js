@@ -1,4 +1,5 @@
 import { generateKeyPair } from 'helpers/encryption/hpke';
+import { updateAttachmentFiles } from 'redux-modules/find-editor/draft';
 import { showMessage } from 'redux-modules/messages';
 import { protectionChanged } from 'redux-modules/secrets';
 import { runBiometricPrompt } from 'redux-modules/secrets/biometric-prompt';
@@ -31,10 +32,27 @@ function removeUnusedSlots() {
   return (dispatch, getState, { database, keychainSlots }) => keychainSlots.removeUnusedSlots(readProtection(database));
 }
 
+/** The store and the open draft change inside the write queue, so the next write sees the converted files. */
+function switchProtection({ publicKey, isBiometricsEnabled, writeProtection }) {
+  return (dispatch, getState, dependencies) =>
+    dependencies.mediaStore.runWrite(async writeFile => {
+      dispatch(
+        updateAttachmentFiles(await convertSecretDocuments(dependencies, { publicKey, writeFile, writeProtection }))
+      );
+      dispatch(
+        protectionChanged({
+          isProtected: publicKey !== null,
+          isBiometricsEnabled,
+          isPasscodeMissing: false,
+          lockoutEndMs: null
+        })
+      );
+    });
+}
+
 /** Creates the key and its slots, encrypts every secret find, and unlocks. */
 export function enableProtection({ passcode, recoveryCode, isBiometricsRequested }) {
-  return async (dispatch, getState, dependencies) => {
-    const { database, keychainSlots } = dependencies;
+  return async (dispatch, getState, { database, keychainSlots }) => {
     if (readProtection(database)) {
       throw new Error('protection is already on; a new key would overwrite the slots of the current one');
     }
@@ -42,29 +60,22 @@ export function enableProtection({ passcode, recoveryCode, isBiometricsRequested
     const recoverySlot = await createRecoverySlot(privateKey, recoveryCode);
     await keychainSlots.writePasscodeSlot(0, passcode, privateKey);
     const isBiometricsEnabled = isBiometricsRequested && (await dispatch(writeBiometricSlot(privateKey)));
-    await convertSecretDocuments(dependencies, publicKey, () => {
+    function writeProtection() {
       insertProtection(database, { publicKey, recoverySlot, passcodeSlotIndex: 0, isBiometricsEnabled });
       assertRecoverySlotStored(database, recoverySlot);
-    });
-    dispatch(protectionChanged({ isProtected: true, isBiometricsEnabled }));
+    }
+    await dispatch(switchProtection({ publicKey, isBiometricsEnabled, writeProtection }));
     await dispatch(startSession(privateKey));
   };
 }
 
 /** Decrypts every secret find and discards the key. The finds stay marked as secret. */
 export function disableProtection() {
-  return async (dispatch, getState, dependencies) => {
-    dependencies.vault.assertOpen();
-    await convertSecretDocuments(dependencies, null, () => deleteProtection(dependencies.database));
-    dependencies.vault.close();
-    dispatch(
-      protectionChanged({
-        isProtected: false,
-        isBiometricsEnabled: false,
-        isPasscodeMissing: false,
-        lockoutEndMs: null
-      })
-    );
+  return async (dispatch, getState, { database, vault }) => {
+    vault.assertOpen();
+    const writeProtection = () => deleteProtection(database);
+    await dispatch(switchProtection({ publicKey: null, isBiometricsEnabled: false, writeProtection }));
+    vault.close();
     await dispatch(revealSecretFinds());
     await dispatch(removeUnusedSlots());
   };
