@@ -128,7 +128,8 @@ body {
     display: block;
     padding: 8px 0;
     border-radius: 0 6px 6px 0;
-    font-size: 10px;
+    font-size: 9px;
+    line-height: 1;
     writing-mode: vertical-rl;
   }
 }

@@ -1,6 +1,7 @@
 export const colors = {
   accent: '#3F6B2A',
   accentSurface: '#E6EEDD',
+  accentTrack: '#9DB88A',
   onAccent: '#FFFFFF',
   find: '#8A4B22',
   track: '#1F5FBF',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { DeviceContext } from './controls';
+import { DemoSection } from './demo-section';
 import { GpsSection } from './gps-section';
 import { OutboxSection } from './outbox-section';
 import { PermissionsSection } from './permissions-section';
@@ -16,6 +17,7 @@ export function DevicePanel({ device }) {
       </button>
       <div className={isOpen ? 'panel-body open' : 'panel-body'}>
         <h1>Simulated device</h1>
+        <DemoSection />
         <GpsSection />
         <PhoneSection />
         <PermissionsSection />

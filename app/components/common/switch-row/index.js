@@ -1,5 +1,8 @@
 import { Switch } from 'react-native-paper';
 import { Row } from 'components/common/row';
+import { colors } from 'config/theme';
+
+const TRACK_COLORS = { true: colors.accentTrack, false: colors.outline };
 
 /** The whole row toggles; assistive technology sees only the switch. */
 export function SwitchRow({ value, onChange, ...props }) {
@@ -10,7 +13,15 @@ export function SwitchRow({ value, onChange, ...props }) {
       accessible={false}
       tabIndex={-1}
       onPress={() => onChange(!value)}
-      accessory={<Switch aria-label={props.title} disabled={props.disabled} value={value} onValueChange={onChange} />}
+      accessory={
+        <Switch
+          trackColor={TRACK_COLORS}
+          aria-label={props.title}
+          disabled={props.disabled}
+          value={value}
+          onValueChange={onChange}
+        />
+      }
     />
   );
 }
