@@ -5,6 +5,8 @@ test('acceptance 1: the first run shows the position and the empty finds list', 
   await app.getButton('I understand and accept').click();
   await app.getButton('Allow location').click();
   await expect.poll(() => app.getRenderedFeatures('position')).not.toEqual([]);
+  await app.openTab('Finds');
+  await expect(app.screen.getByText('No finds yet')).toBeVisible();
 });
 
 test('disables the location buttons and offers a link when location is denied', async ({ app }) => {

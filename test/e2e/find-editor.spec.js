@@ -1,0 +1,76 @@
+import { SAMPLE_POSITIONS } from '../../dev/simulation/sample-positions';
+import { expect, test } from './support/fixtures';
+import { choosePhoto } from './support/photos';
+
+async function openNewFind(app, deviceValues) {
+  await app.launch({ position: SAMPLE_POSITIONS.clear, ...deviceValues });
+  await app.waitForPosition();
+  await app.getButton('Add find').click();
+}
+
+test('acceptance 2: a find with a species, a photo and 450 g appears on the map and in the list', async ({
+  app,
+  page
+}) => {
+  await openNewFind(app);
+  await app.screen.getByText('Choose species').click();
+  await app.screen.getByRole('textbox').fill('boletus ed');
+  await app.screen.getByText('Boletus edulis').click();
+  await choosePhoto(page, app.getButton('Camera'));
+  await expect(app.getButton('Photo 1')).toBeVisible();
+  await app.screen.getByLabel('Weight, g').fill('450 g');
+  await app.getButton('Save').click();
+  await expect.poll(() => app.getRenderedFeatures('find')).not.toEqual([]);
+
+  await app.openTab('Finds');
+  const [{ foundAt }] = await app.querySql('SELECT foundAt FROM finds');
+  expect(Math.abs(Date.now() - foundAt)).toBeLessThan(3600000);
+  const row = app.screen.getByRole('button', { name: /450\sg/ });
+  await expect(row).toContainText(
+    new Date(foundAt).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'Europe/Minsk' })
+  );
+  await expect(row.getByTestId('find-photo')).toBeVisible();
+
+  await row.click();
+  await app.getButton('Delete find').click();
+  await app.getButton('Delete').click();
+  await expect(app.screen.getByText('No finds yet')).toBeVisible();
+});
+
+test('acceptance 9: a find inside a high zone warns and can still be saved', async ({ app }) => {
+  await openNewFind(app, { position: SAMPLE_POSITIONS.high });
+  await app.getButton('Unknown mushroom').click();
+  await app.getButton('Save').click();
+  await expect(app.screen.getByRole('dialog')).toContainText(/high/i);
+  expect(await app.querySql('SELECT id FROM finds')).toEqual([]);
+  await app.getButton('Save anyway').click();
+  await expect(app.screen.getByText('Find saved.')).toBeVisible();
+  expect(await app.querySql('SELECT customSpeciesName FROM finds')).toEqual([
+    { customSpeciesName: 'Unknown mushroom' }
+  ]);
+});
+
+test('keeps typed text through errors, a denied camera and a kill, and asks before discarding it', async ({
+  app,
+  page
+}) => {
+  await openNewFind(app, { 'permission.camera': 'blocked' });
+  await app.screen.getByLabel('Weight, g').fill('60 kg');
+  await app.screen.getByLabel('Latitude').fill('53,9 27,5');
+  await app.getButton('Save').click();
+  await expect(app.screen.getByRole('alert')).toHaveText([/Choose a species/, /from 0 to 50,000/]);
+  await expect(app.screen.getByLabel('Longitude')).toHaveValue('27.5');
+
+  await app.getButton('Camera').click();
+  await expect(app.screen.getByText('Camera access is off')).toBeVisible();
+  await choosePhoto(page, app.getButton('Gallery'));
+  await expect.poll(() => app.querySql('SELECT filePath FROM document_files')).toHaveLength(1);
+  await app.relaunch();
+  await expect(app.screen.getByLabel('Weight, g')).toHaveValue('60 kg');
+  await expect(app.screen.getByTestId('find-photo')).toBeVisible();
+
+  await page.evaluate(() => window.device.pressHardwareBack());
+  await app.getButton('Discard').click();
+  await expect(app.getButton('Add find')).toBeVisible();
+  expect(await app.querySql('SELECT findId FROM documents')).toEqual([]);
+});
