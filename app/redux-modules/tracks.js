@@ -3,7 +3,7 @@ import { SCREENS } from 'config/screens';
 import { computeTrackBounds } from 'helpers/track/compute-track-bounds';
 import { createTrackLine } from 'helpers/track/track-line';
 import { findsChanged, secretsLocked } from 'redux-modules/events';
-import { moveCamera } from 'redux-modules/map';
+import { closeMapSheet, followPosition, moveCamera } from 'redux-modules/map';
 import { reportError } from 'redux-modules/messages';
 import { selectIsLocked } from 'redux-modules/secrets';
 import { listTrackPoints } from 'storage/tracks/track-points';
@@ -77,7 +77,11 @@ export function refreshTracks() {
     const { list, selection } = getState().tracks;
     if (selection) {
       const track = readFinishedTrack(database, selection.track.id, getVisibilityOptions(getState(), platform.clock));
-      dispatch(track ? trackSelected({ ...selection, track }) : closeTrack());
+      // The camera and an open waypoint would still show where a track that has become hidden lies.
+      const actions = track
+        ? [trackSelected({ ...selection, track })]
+        : [closeTrack(), closeMapSheet(), followPosition()];
+      actions.forEach(action => dispatch(action));
     }
     if (list) {
       dispatch(loadTrackList({ count: Math.max(list.length, TRACK_PAGE_SIZE) }));

@@ -38,8 +38,8 @@ function WalkFileInput() {
   return (
     <>
       <label>
-        GPX or CSV file
-        <input type="file" accept=".gpx,.csv,.tsv,.txt" onChange={loadFile} />
+        GPX/CSV
+        <input aria-label="GPX or CSV file" type="file" accept=".gpx,.csv,.tsv,.txt" onChange={loadFile} />
       </label>
       {errorMessage && <pre role="alert">{errorMessage}</pre>}
       {fileName && (

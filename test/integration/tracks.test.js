@@ -1,5 +1,5 @@
 import { findsChanged, secretsLocked, secretsUnlocked } from 'redux-modules/events';
-import { viewportChanged } from 'redux-modules/map';
+import { selectCameraTarget, viewportChanged } from 'redux-modules/map';
 import { selectMessage } from 'redux-modules/messages';
 import { finishRecording, selectActiveTrack, startRecording } from 'redux-modules/recording';
 import {
@@ -146,6 +146,7 @@ describe('while secret finds are locked', () => {
     app.platform.clock.advanceWallTime(1);
     await jest.advanceTimersByTimeAsync(60000);
     expect(selectSelectedTrack(app.store.getState())).toBeNull();
+    expect(selectCameraTarget(app.store.getState()).bounds).toBeUndefined();
     app.platform.clock.advanceWallTime(-RETURN_WINDOW_MS);
     app.store.dispatch(loadTrackList());
     expect(listTrackIds(app)).toEqual([]);

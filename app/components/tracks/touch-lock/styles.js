@@ -5,7 +5,7 @@ export default StyleSheet.create({
   screen: { flex: 1, paddingHorizontal: spacing.xl, backgroundColor: colors.touchLockBackground },
   content: { flex: 1, justifyContent: 'center', gap: spacing.md },
   number: { fontVariant: ['tabular-nums'] },
-  warning: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   warningText: { flexShrink: 1 },
   button: {
     minHeight: 88,
