@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { isWithinBounds } from 'helpers/geo/is-within-bounds';
 import { MAX_CONCURRENT_REQUESTS } from 'helpers/tiles/fetch-source-tiles';
 import { viewportChanged } from 'redux-modules/map';
 import {
@@ -12,7 +13,9 @@ import {
 } from 'redux-modules/region';
 import { updateSetting } from 'redux-modules/settings';
 import { MAX_BATCH_TILE_COUNT } from 'storage/regions/tile-archive';
+import { installDemoRegion } from '../../dev/demo/install-demo-region';
 import { runRegionDownload } from '../../dev/demo/run-region-download';
+import { BUILT_IN_WALK } from '../../dev/simulation/built-in-walk';
 import { FIXED_TILES } from '../fakes/tile-source';
 import {
   BBOX_A,
@@ -138,4 +141,13 @@ it('shows the notice outside the region, and again after a dismissal once the ma
   expect(getNoticeAt([27.1, 54.3])).toBeNull();
   expect(getNoticeAt([26.9, 54.3])).toBeNull();
   expect(getNoticeAt([27, 54.3])).toBe('outside');
+});
+
+it('installs a demo region that contains the built-in walk', async () => {
+  const { app, tileSource } = await launchWithTileSource();
+  await installDemoRegion({ app });
+  const { bbox } = selectReadyRegion(app.store.getState());
+  expect(BUILT_IN_WALK.filter(fix => !isWithinBounds(fix, bbox))).toEqual([]);
+  tileSource.setInterceptor(() => 'refusing');
+  await expect(installDemoRegion({ app })).rejects.toThrow('refused');
 });
