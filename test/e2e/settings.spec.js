@@ -1,0 +1,86 @@
+import { expect, test } from './support/fixtures';
+
+const listTexts = messages =>
+  Object.values(messages).flatMap(value => (typeof value === 'string' ? value : listTexts(value)));
+
+async function loadTexts(page, language) {
+  return new Set(listTexts(await page.evaluate(code => window.device.app.i18n.getResourceBundle(code), language)));
+}
+
+/** Returns each line of text and each accessible name of the visible screen. */
+const readScreenTexts = app =>
+  app.screen.evaluate(screen => [
+    ...screen.innerText.split('\n'),
+    ...[...screen.querySelectorAll('[aria-label]:not(canvas)')].map(element => element.ariaLabel)
+  ]);
+
+test('acceptance 12: switching to Belarusian translates every screen at once', async ({ app, page }) => {
+  await app.launch();
+  const englishTexts = await loadTexts(page, 'en');
+  const belarusianTexts = await loadTexts(page, 'be');
+  const translateKey = key => page.evaluate(name => window.device.app.i18n.t(name, { lng: 'be' }), key);
+  const pressButton = async key =>
+    app.screen
+      .getByRole('button', { name: await translateKey(key) })
+      .first()
+      .click();
+
+  async function expectBelarusianScreen(visibleKey) {
+    await expect(app.screen.getByText(await translateKey(visibleKey), { exact: true }).first()).toBeVisible();
+    const texts = await readScreenTexts(app);
+    expect(texts.filter(text => englishTexts.has(text) && !belarusianTexts.has(text))).toEqual([]);
+  }
+
+  // Each tab is mounted in English first.
+  for (const name of ['Finds', 'Tracks', 'Settings']) {
+    await app.openTab(name);
+  }
+  await app.screen.getByRole('radio', { name: 'Беларуская' }).click();
+  await expect(page.getByRole('tab')).toHaveText(['Карта', 'Знаходкі', 'Трэкі', 'Налады']);
+  await expect(app.screen.getByText('10 хвілін')).toBeVisible();
+
+  for (const [buttonKey, visibleKey] of [
+    ['secrets.settings.protect', 'secrets.title'],
+    ['settings.offlineMap', 'region.download'],
+    ['about.title', 'disclaimer.title']
+  ]) {
+    await pressButton(buttonKey);
+    await expectBelarusianScreen(visibleKey);
+    await pressButton('common.back');
+    await expectBelarusianScreen('settings.language');
+  }
+
+  await app.openTab('Трэкі');
+  await expectBelarusianScreen('tabs.tracks');
+  await app.openTab('Знаходкі');
+  await expectBelarusianScreen('tabs.finds');
+  await app.openTab('Карта');
+  await expectBelarusianScreen('map.addFind');
+  await pressButton('sms.sendMyPosition');
+  await expectBelarusianScreen('sms.title');
+  await pressButton('common.back');
+  await app.waitForPosition();
+  await pressButton('map.addFind');
+  await expectBelarusianScreen('editor.newTitle');
+  await pressButton('editor.chooseSpecies');
+  await expectBelarusianScreen('speciesPicker.title');
+});
+
+test('keeps the stop duration within 5..30 minutes and stores each setting', async ({ app }) => {
+  await app.launch();
+  await app.openTab('Settings');
+  await app.getButton('Shorter stop').click();
+  await expect(app.getButton('Shorter stop')).toBeDisabled();
+  for (const stopMinutes of [10, 15, 20, 25, 30]) {
+    await app.getButton('Longer stop').click();
+    await expect(app.screen.getByText(`${stopMinutes} minutes`, { exact: true })).toBeVisible();
+  }
+  await expect(app.getButton('Longer stop')).toBeDisabled();
+  await app.screen.getByRole('switch', { name: 'Radiation zones on the map' }).click();
+  await app.screen.getByRole('radio', { name: 'Русский' }).click();
+
+  await app.relaunch();
+  await app.openTab('Настройки');
+  await expect(app.screen.getByText('30 минут', { exact: true })).toBeVisible();
+  await expect(app.screen.getByRole('switch', { name: 'Зоны радиации на карте' })).not.toBeChecked();
+});
