@@ -1,4 +1,4 @@
-import { area, flatten, getCoords, multiPoint, multiPolygon, point, polygon } from '@turf/turf';
+import { multiPoint, point } from '@turf/turf';
 import { getLevelRank } from 'helpers/zones/zone-levels';
 import { bufferFeature, simplifyGeometry, unitePolygons } from '../geodata/geometry-operations';
 
@@ -11,7 +11,6 @@ const AREA_MARGINS_KM = [0, 2, 3];
 const CLOSING_RADIUS_KM = 10;
 const LOW_MARGIN_KM = 5;
 const TOLERANCE_KM = 0.06;
-const MIN_HOLE_AREA_M2 = 1e6;
 
 /** The memory use of one buffer operation is quadratic in the number of overlapping discs. */
 const BATCH_SIZE = 25;
@@ -29,25 +28,19 @@ function buildContour(level, { settlements, uninhabitedAreas }) {
   const coordinates = settlements.filter(isIncluded).map(({ lat, lon }) => [lon, lat]);
   const dilatedDiscs = unitePolygons([
     ...bufferInBatches(coordinates, SETTLEMENT_RADII_KM[level] + CLOSING_RADIUS_KM),
-    ...uninhabitedAreas.filter(isIncluded).map(circle => {
-      const radiusKm = circle.radiusKm + AREA_MARGINS_KM[getRankExcess(circle)];
-      return bufferFeature(point([circle.lon, circle.lat]), radiusKm + CLOSING_RADIUS_KM);
+    ...uninhabitedAreas.filter(isIncluded).map(area => {
+      const radiusKm = area.radiusKm + AREA_MARGINS_KM[getRankExcess(area)];
+      return bufferFeature(point([area.lon, area.lat]), radiusKm + CLOSING_RADIUS_KM);
     })
   ]);
   return simplifyGeometry(bufferFeature(dilatedDiscs, -CLOSING_RADIUS_KM), TOLERANCE_KM);
-}
-
-/** A hole smaller than the error of the inputs would report "no known contamination" amid contaminated ground. */
-function fillSmallHoles(contour) {
-  const isLargeRing = ring => area(polygon([ring])) >= MIN_HOLE_AREA_M2;
-  return multiPolygon(flatten(contour).features.map(part => getCoords(part).filter(isLargeRing)));
 }
 
 /** Returns, by level, the polygon of all ground at that level or above; null when there is none. */
 export function buildContours(sources) {
   const elevated = buildContour('elevated', sources);
   return {
-    low: elevated && fillSmallHoles(simplifyGeometry(bufferFeature(elevated, LOW_MARGIN_KM), TOLERANCE_KM)),
+    low: simplifyGeometry(bufferFeature(elevated, LOW_MARGIN_KM), TOLERANCE_KM),
     elevated,
     high: buildContour('high', sources),
     prohibited: buildContour('prohibited', sources)
