@@ -1,7 +1,7 @@
 import { SAMPLE_POSITIONS } from '../../dev/simulation/sample-positions';
 import { expect, test } from './support/fixtures';
 
-test('names the zone at the position, warns on entry, explains a tapped zone and hides the layer', async ({
+test('names the zone at the position, explains a tapped zone, hides the layer and warns on entry and on saving', async ({
   app,
   page,
   baseURL
@@ -34,7 +34,6 @@ test('names the zone at the position, warns on entry, explains a tapped zone and
   await expect
     .poll(() => app.getRenderedFeatures('zones'))
     .toContainEqual(expect.objectContaining({ id: 'yelsk-high' }));
-  await page.waitForFunction(() => document.querySelector('[data-testid="map"]').map.loaded());
   await app.pressMap(SAMPLE_POSITIONS.high);
   await expect(dialog).toContainText(/Yelsk.*High level.*Gathering is forbidden here.*1 February 2010/);
   await closeDialog();
@@ -45,6 +44,14 @@ test('names the zone at the position, warns on entry, explains a tapped zone and
   await expect.poll(() => app.getRenderedFeatures('zone')).toEqual([]);
   await closeDialog();
   await expect(chip).toContainText('High level');
+
+  await app.getButton('Add find').click();
+  await app.screen.getByText('Choose species').click();
+  await app.screen.getByRole('textbox').fill('imleria');
+  await app.screen.getByText('Imleria badia').click();
+  await app.getButton('Save').click();
+  await expect(dialog).toContainText(/High level.*highest caesium uptake/);
+  await app.getButton('Save anyway').click();
 
   await app.setDeviceValue('gpsSignal', 'disabled');
   await expect(chip).toContainText('Position unknown');

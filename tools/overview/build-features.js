@@ -18,11 +18,10 @@ import { extractRuns } from '../geodata/extract-runs';
 import { RIVER_NAMES } from './place-names';
 
 const MIN_LAKE_AREA_M2 = 1e6;
-const LAKE_TOLERANCE_KM = 0.06;
-const TOLERANCE_KM = 0.25;
+const TOLERANCE_KM = 0.1;
 
-function createFeature(shape, properties, toleranceKm = TOLERANCE_KM) {
-  return truncate(feature(simplifyGeometry(shape, toleranceKm).geometry, properties), { precision: 3 });
+function createFeature(shape, properties) {
+  return truncate(feature(simplifyGeometry(shape, TOLERANCE_KM).geometry, properties), { precision: 3 });
 }
 
 /** Keeps the segments with an end inside `border`. The map's mask hides the parts that extend beyond it. */
@@ -35,9 +34,13 @@ function clipLines(lines, border) {
   );
 }
 
+function smoothPolygons(polygons) {
+  return multiPolygon(polygonSmooth(featureCollection(polygons), { iterations: 2 }).features.map(getCoords));
+}
+
 function buildLakes(waterRings) {
   const lakes = waterRings.map(ring => polygon([ring])).filter(lake => area(lake) >= MIN_LAKE_AREA_M2);
-  return multiPolygon(polygonSmooth(featureCollection(lakes), { iterations: 2 }).features.map(getCoords));
+  return smoothPolygons(lakes);
 }
 
 /** Returns the areas and lines of the overview map; `kind` selects a feature's layer. */
@@ -46,8 +49,8 @@ export function buildFeatures({ border, waterRings, oblastBoundaries, urbanAreas
   const domesticUrbanAreas = urbanAreas.filter(urbanArea => booleanPointInPolygon(centroid(urbanArea), border));
   return featureCollection([
     createFeature(bboxPolygon(BELARUS_BOUNDS), { kind: 'land' }),
-    createFeature(multiPolygon(domesticUrbanAreas.map(getCoords)), { kind: 'urban' }),
-    createFeature(buildLakes(waterRings), { kind: 'lake' }, LAKE_TOLERANCE_KM),
+    createFeature(smoothPolygons(domesticUrbanAreas), { kind: 'urban' }),
+    createFeature(buildLakes(waterRings), { kind: 'lake' }),
     ...Object.entries(RIVER_NAMES).map(([sourceName, names]) => {
       const riverParts = rivers.filter(river => river.properties.name === sourceName);
       return createFeature(clipLines(riverParts, border), { kind: 'river', ...names });

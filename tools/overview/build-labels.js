@@ -21,7 +21,7 @@ function getTownRank({ featureCode, population }) {
   return featureCode === 'PPLA2' || population >= MIN_TOWN_POPULATION ? 2 : 3;
 }
 
-/** GeoNames does not tag its alternate names with a language here, so town-names.csv selects and names the towns. */
+/** cities500.txt does not give the language of an alternate name, so town-names.csv selects and names the towns. */
 function buildTowns(geoNames) {
   const validators = { geonameId: geonameId => geoNames.has(geonameId), ru: Boolean, be: Boolean, en: Boolean };
   return readCsv(path.join(__dirname, 'town-names.csv'), validators)

@@ -3,13 +3,13 @@ import { SCHEME_COLORS } from 'helpers/map/scheme-layers';
 /** Yellow, orange and red are left to the zones. */
 export const OVERVIEW_COLORS = {
   land: '#EBF0DE',
-  urban: '#DDD6C8',
+  urban: '#E0DCCF',
   water: SCHEME_COLORS.water,
-  river: '#7DB5D9',
+  river: '#6CAFDB',
   waterLabel: '#1D5478',
   railway: '#9A9A8E',
   road: '#FFFFFF',
-  roadCasing: '#B3AC97',
+  roadCasing: '#A79F88',
   boundary: '#7C8274',
   abroad: '#8F8B8C',
   halo: 'rgba(255, 255, 255, 0.85)'

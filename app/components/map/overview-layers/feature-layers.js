@@ -40,9 +40,9 @@ export const FEATURE_LAYERS = [
   { id: 'overview-land', type: 'fill', filter: matchKinds(['land']), paint: { 'fill-color': land } },
   createFillLayer('urban', urban),
   createFillLayer('lake', water),
-  createLineLayer('river', { color: river, widthStops: [4, 0.7, 8, 1.8, 12, 5] }),
-  createLineLayer('oblastBoundary', { color: boundary, widthStops: [4, 0.6, 10, 1.4], dashes: [4, 2, 1, 2] }),
-  createLineLayer('railway', { color: railway, widthStops: [7, 0.4, 9, 1.2, 10, 2.4, 12, 3.4], minzoom: 7 }),
+  createLineLayer('river', { color: river, widthStops: [4, 0.8, 6, 1.4, 8, 2.6, 12, 6] }),
+  createLineLayer('oblastBoundary', { color: boundary, widthStops: [4, 0.7, 7, 1.1, 10, 1.5], dashes: [4, 2, 1, 2] }),
+  createLineLayer('railway', { color: railway, widthStops: [8, 0.6, 9, 1, 10, 2.4, 12, 3.4], minzoom: 8 }),
   createLineLayer('railway', {
     name: 'railwayDashes',
     color: road,
@@ -50,8 +50,17 @@ export const FEATURE_LAYERS = [
     dashes: [6, 6],
     minzoom: 10
   }),
-  createLineLayer('road', { name: 'roadCasing', color: roadCasing, widthStops: [5.5, 0.4, 7, 2, 12, 6], minzoom: 5.5 }),
-  createLineLayer('highway', { name: 'highwayCasing', color: roadCasing, widthStops: [4.5, 0.5, 7, 3.2, 12, 8] }),
-  createLineLayer('road', { color: road, widthStops: [6, 0, 7, 1.1, 12, 4.2], minzoom: 6 }),
-  createLineLayer('highway', { color: road, widthStops: [5, 0, 7, 2, 12, 6], minzoom: 5 })
+  createLineLayer('road', {
+    name: 'roadCasing',
+    color: roadCasing,
+    widthStops: [5.5, 0.6, 7, 2.4, 9, 4, 12, 7],
+    minzoom: 5.5
+  }),
+  createLineLayer('highway', {
+    name: 'highwayCasing',
+    color: roadCasing,
+    widthStops: [4.5, 0.6, 7, 3.8, 9, 5.6, 12, 9]
+  }),
+  createLineLayer('road', { color: road, widthStops: [6, 0, 7, 1.3, 9, 2.4, 12, 5], minzoom: 6 }),
+  createLineLayer('highway', { color: road, widthStops: [5, 0, 7, 2.4, 9, 3.8, 12, 7], minzoom: 5 })
 ];

@@ -9,7 +9,7 @@ export const ZONE_FILL_LAYER = {
   beforeId: LAYER_ANCHORS.zones,
   paint: {
     'fill-color': LEVEL_COLOR,
-    'fill-opacity': ['interpolate', ['linear'], ['zoom'], 5, 0.68, 8, 0.52, 11, 0.3, 14, 0.16],
+    'fill-opacity': ['interpolate', ['linear'], ['zoom'], 5, 0.68, 7, 0.5, 9, 0.34, 14, 0.16],
     // Antialiasing would draw a hairline between neighbouring zones of one level.
     'fill-antialias': false
   }
