@@ -1,10 +1,13 @@
 import { createAppStateAdapter } from './app-state';
 import { createAudioAdapter } from './audio';
+import { createCameraPreview } from './camera-preview';
+import { createClassifierAdapter } from './classifier';
 import { createCompassAdapter } from './compass';
 import { createContactsAdapter } from './contacts';
 import { createDatabaseAdapter } from './database';
 import { createFilesAdapter } from './files';
 import { createHttpAdapter } from './http';
+import { createImageDecoderAdapter } from './image-decoder';
 import { createImagePickerAdapter } from './image-picker';
 import { createKeychainAdapter } from './keychain';
 import { createLocationAdapter } from './location';
@@ -37,6 +40,9 @@ export function createPlatform(libraries) {
     device: { getLanguageCodes: () => libraries.getLocales().map(locale => locale.languageCode) },
     keychain: createKeychainAdapter(libraries.Keychain),
     imagePicker: createImagePickerAdapter(libraries),
+    imageDecoder: createImageDecoderAdapter(libraries),
+    classifier: createClassifierAdapter(libraries),
+    CameraPreview: createCameraPreview(libraries.VisionCamera),
     audio: createAudioAdapter(libraries),
     contacts: createContactsAdapter(libraries),
     sms: createSmsAdapter(libraries),

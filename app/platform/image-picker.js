@@ -15,6 +15,15 @@ const TEMPORARY_FILE_PATTERN = /^(rn_image_picker_lib_temp_|[0-9A-F-]{36}\.\w+$)
 const ROTATIONS_DEG = { 3: 180, 4: 180, 5: 90, 6: 90, 7: 270, 8: 270 };
 const MIRRORED_ORIENTATIONS = [2, 4, 5, 7];
 
+/** Encodes a react-native-nitro-image `Image` as a JPEG. It always resizes, which applies the orientation on iOS. */
+export async function encodeImage(image) {
+  const scale = Math.min(1, PHOTO_MAX_SIZE_PX / Math.max(image.width, image.height));
+  const [width, height] = [image.width, image.height].map(sizePx => Math.max(1, Math.round(sizePx * scale)));
+  const resizedImage = await image.resizeAsync(width, height);
+  const { buffer } = await resizedImage.toEncodedImageDataAsync('jpg', PHOTO_QUALITY * 100);
+  return { bytes: new Uint8Array(buffer), width, height };
+}
+
 /** `Images` is react-native-nitro-image's factory. The caller requests the camera permission first. */
 export function createImagePickerAdapter({ ImagePicker, Images, FileSystem, Base64, os }) {
   let activePickCount = 0;
@@ -32,12 +41,7 @@ export function createImagePickerAdapter({ ImagePicker, Images, FileSystem, Base
 
   /** The picker keeps PNG and GIF, and returns the original with its EXIF location when its own resize fails. */
   async function encodePhoto({ uri }) {
-    const image = await loadUprightImage(decodeURIComponent(uri.replace('file://', '')));
-    const scale = Math.min(1, PHOTO_MAX_SIZE_PX / Math.max(image.width, image.height));
-    const [width, height] = [image.width, image.height].map(sizePx => Math.max(1, Math.round(sizePx * scale)));
-    const resizedImage = await image.resizeAsync(width, height);
-    const { buffer } = await resizedImage.toEncodedImageDataAsync('jpg', PHOTO_QUALITY * 100);
-    return { bytes: new Uint8Array(buffer), width, height };
+    return encodeImage(await loadUprightImage(decodeURIComponent(uri.replace('file://', ''))));
   }
 
   /** Does nothing during a pick: Android's camera backgrounds and locks the app while it writes one of these files. */

@@ -6,6 +6,7 @@ import { AppState, Linking, NativeEventEmitter, NativeModules, Platform, Vibrati
 import CompassHeading from 'react-native-compass-heading';
 import Config from 'react-native-config';
 import Contacts from 'react-native-contacts';
+import { loadTensorflowModel } from 'react-native-fast-tflite';
 import Geolocation from 'react-native-geolocation-service';
 import * as ImagePicker from 'react-native-image-picker';
 import * as Keychain from 'react-native-keychain';
@@ -18,6 +19,7 @@ import * as Permissions from 'react-native-permissions';
 import * as Base64 from 'react-native-quick-base64';
 import { install as installCrypto } from 'react-native-quick-crypto';
 import Share from 'react-native-share';
+import * as VisionCamera from 'react-native-vision-camera';
 import { createPlatform } from './create-platform';
 
 /** Returns the phone's platform object. This is the one file that imports native libraries. */
@@ -43,10 +45,12 @@ export function createNativePlatform() {
     Share,
     Sound,
     Vibration,
+    VisionCamera,
     createAsyncStorage,
     fetch,
     getLocales,
     installCrypto,
+    loadTensorflowModel,
     openSqlite,
     os: Platform.OS,
     osVersion: Platform.Version

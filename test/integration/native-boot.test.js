@@ -11,6 +11,7 @@ import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
 import { startApp } from '../../app/main';
 import { createNavigationStandIn } from '../../dev/stand-ins/navigation';
 import { triggerShortcut } from '../../dev/stand-ins/shortcuts';
+import { createFakePlatform } from '../fakes';
 import { createFind } from '../support/finds';
 import { createStraightRoute } from '../support/routes';
 import { protectSecrets } from '../support/secrets';
@@ -64,4 +65,11 @@ it.each(['android', 'ios'])('onboards, records and unlocks through the %s adapte
   expect(selectSecretFinds(store.getState())).toMatchObject([{ notes: secretFind.notes }]);
   expect(errorSpy).not.toHaveBeenCalled();
   expect([globalThis.TextDecoder, globalThis.structuredClone]).toEqual([undefined, undefined]);
+});
+
+it('gives the phone every platform member that the other tests rely on', () => {
+  const device = createTestDevice();
+  const { faults, ...expectedMembers } = createFakePlatform(device);
+  const platform = createPlatform(createFakeLibraries(device, 'android'));
+  expect(Object.keys(platform)).toEqual(expect.arrayContaining(Object.keys(expectedMembers)));
 });

@@ -43,6 +43,7 @@ export function createFakeLibraries({ directory, deviceState }, os) {
     // React's test renderer draws a string type as a host component.
     MapLibre: Object.fromEntries(MAP_COMPONENT_NAMES.map(name => [name, `MapLibre${name}`])),
     Permissions: createFakePermissions(context),
+    VisionCamera: {},
     createAsyncStorage: databaseName => ({
       getItem: async key => deviceState.get(`${databaseName}:${key}`),
       setItem: async (key, value) => deviceState.set(`${databaseName}:${key}`, value)
