@@ -1,7 +1,7 @@
 /** [west, south, east, north] */
 export const BELARUS_BOUNDS = [23.17, 51.25, 32.78, 56.18];
 
-export const ZOOM_LEVELS = { min: 4, district: 10, walk: 15, max: 18 };
+export const ZOOM_LEVELS = { min: 4, district: 8, walk: 15, max: 18 };
 
 /** The one bundled glyph stack. Every symbol layer must set it as `text-font`. */
 export const MAP_FONT = ['NotoSans'];

@@ -1,15 +1,12 @@
-import { useState } from 'react';
-import { useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { MapCamera } from 'components/map/map-camera';
 import { selectLastPosition } from 'redux-modules/location';
-import { selectCameraTarget, selectViewport } from 'redux-modules/map';
+import { selectCameraTarget } from 'redux-modules/map';
 import { selectIsReturnActive } from 'redux-modules/return-path';
 
 const RETURN_PANEL_HEIGHT = 160;
 
-export function MapCameraContainer({ isMapLoaded }) {
-  const store = useStore();
-  const [initialViewport] = useState(() => selectViewport(store.getState()));
+export function MapCameraContainer({ initialViewport, isMapLoaded }) {
   const target = useSelector(selectCameraTarget);
   const position = useSelector(selectLastPosition);
   const isReturnActive = useSelector(selectIsReturnActive);

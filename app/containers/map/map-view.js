@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { BaseMap } from 'components/map/base-map';
 import { OverviewLayers } from 'components/map/overview-layers';
-import { openMapSheet, releaseCamera, viewportChanged } from 'redux-modules/map';
+import { openMapSheet, releaseCamera, selectViewport, viewportChanged } from 'redux-modules/map';
 import { FindLayerContainer } from './find-layer';
 import { MapCameraContainer } from './map-camera';
 import { PositionLayerContainer } from './position-layer';
@@ -14,6 +14,9 @@ import { ZoneLayerContainer } from './zone-layer';
 
 export function MapViewContainer() {
   const dispatch = useDispatch();
+  const store = useStore();
+  // Read before the map mounts: it reports a viewport at 0°, 0° until its camera exists.
+  const [initialViewport] = useState(() => selectViewport(store.getState()));
   const [isMapLoaded, setIsMapLoaded] = useState(false);
 
   function openPointSheet({ nativeEvent }) {
@@ -31,7 +34,7 @@ export function MapViewContainer() {
       }
       onLongPress={openPointSheet}
     >
-      <MapCameraContainer isMapLoaded={isMapLoaded} />
+      <MapCameraContainer initialViewport={initialViewport} isMapLoaded={isMapLoaded} />
       <OverviewLayers />
       <RegionLayersContainer />
       <ZoneLayerContainer />

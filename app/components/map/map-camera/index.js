@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { BELARUS_BOUNDS, ZOOM_LEVELS } from 'config/map';
 import { useMapComponents } from 'hooks/use-platform';
 
-const COUNTRY_VIEW_STATE = { bounds: BELARUS_BOUNDS };
+const COUNTRY_VIEW_STATE = { bounds: BELARUS_BOUNDS, padding: { top: 0, right: 8, bottom: 0, left: 8 } };
 
 /** Keeps fitted bounds clear of the controls over the map. */
 const BOUNDS_PADDING = { top: 130, right: 64, bottom: 200, left: 32 };
