@@ -133,10 +133,10 @@ it.each([
   let app = firstApp;
 
   for (let faultStep = 1; selectReadyRegion(app.store.getState()).id === regionA.id; faultStep += 1) {
-    // A step is a run of writes of one kind.
+    // A step is a run of writes of one kind. Writes after the download has ended belong to other areas.
     const steps = [];
     app.platform.faults.setFaultSelector(kind =>
-      kind !== steps.at(-1) && steps.push(kind) === faultStep ? fault : null
+      selectDownload(app.store.getState()) && kind !== steps.at(-1) && steps.push(kind) === faultStep ? fault : null
     );
     await runRegionDownload(app.store, BBOX_B);
     app = await relaunchApp();
