@@ -1,3 +1,4 @@
+import { selectCameraTarget } from 'redux-modules/map';
 import { dismissMessage, selectMessage } from 'redux-modules/messages';
 import { finishRecording, selectActiveTrack, startRecording } from 'redux-modules/recording';
 import {
@@ -54,7 +55,9 @@ it('waits for a fix, vibrates off the line, and ends on arrival', async () => {
   startLoopReturn({ isAwaitingReturn: true });
   expect(select(selectReturnRoute).at(-1)).toMatchObject(LOOP_TRACK[0]);
   expect(select(selectGuidance)).toBeNull();
+  expect(select(selectCameraTarget).bounds).toHaveLength(4);
   walkThrough('0,200 70,200');
+  expect(select(selectCameraTarget).isFollowing).toBe(true);
   expect(select(selectGuidance).isOffRoute).toBe(true);
   expect(getVibrationCount()).toBe(1);
   walkThrough('70,200 0,15');

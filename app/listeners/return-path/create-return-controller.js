@@ -1,15 +1,17 @@
 import { addToCourseHistory, estimateCourse } from 'helpers/return-path/estimate-course';
 import { advanceSession, createSession, setSessionMode } from 'helpers/return-path/return-session';
 import { listRoutePositions } from 'helpers/return-path/route-geometry';
+import { computeTrackBounds } from 'helpers/track/compute-track-bounds';
 import { selectCurrentPosition } from 'redux-modules/location';
-import { followPosition } from 'redux-modules/map';
+import { followPosition, moveCamera } from 'redux-modules/map';
 import { reportError, showMessage } from 'redux-modules/messages';
 import {
   endReturn,
   guidanceUpdated,
   returnArrived,
   returnRouteChanged,
-  returnSuspended
+  returnSuspended,
+  selectGuidance
 } from 'redux-modules/return-path';
 import { getVisibilityOptions, markTrackReturned } from 'redux-modules/tracks';
 import { deleteActiveReturn, readActiveReturn, writeActiveReturn } from 'storage/return-path';
@@ -69,6 +71,9 @@ export function createReturnController() {
       dispatch(returnRouteChanged({ route: listRoutePositions(session), isShortest: session.navigation.isShortest }));
     }
     if (result.guidance) {
+      if (!selectGuidance(getState())) {
+        dispatch(followPosition());
+      }
       dispatch(guidanceUpdated({ ...result.guidance, courseDeg: estimateCourse(courseHistory) }));
     }
     if (result.isAlertDue) {
@@ -83,6 +88,10 @@ export function createReturnController() {
       return;
     }
     if (!isTrackVisible(extra.database, record.trackId, getVisibilityOptions(getState(), extra.platform.clock))) {
+      if (session) {
+        // The camera target may hold the track's bounds.
+        dispatch(followPosition());
+      }
       session = null;
       dispatch(returnSuspended());
     } else if (!session) {
@@ -91,7 +100,7 @@ export function createReturnController() {
   }
 
   function loadSession(listenerApi) {
-    const { dispatch, extra } = listenerApi;
+    const { dispatch, getState, extra } = listenerApi;
     const points = listTrackPoints(extra.database, record.trackId).filter(({ seq }) => seq <= record.lastSeq);
     if (points.length === 0) {
       dispatch(endReturn());
@@ -99,7 +108,9 @@ export function createReturnController() {
       return;
     }
     record = { ...record, lastSeq: points.at(-1).seq };
-    dispatch(followPosition());
+    if (!selectCurrentPosition(getState())) {
+      dispatch(moveCamera({ bounds: computeTrackBounds(points) }));
+    }
     applySession(createSession(points, record), listenerApi);
   }
 

@@ -112,6 +112,7 @@ describe('matching', () => {
 
   it.each([
     ['at the first pass of the crossing', 1110, '0,300', 1100],
+    ['just beyond the search window', 300, '0,195', 195],
     ['further on', 1110, '0,150', 150],
     ['far behind', 100, '-250,300', 1350]
   ])('resumes from saved progress when the user is %s', (name, fullRemainingM, position, expectedM) => {
@@ -141,6 +142,14 @@ describe('shortest way', () => {
     expect(walker.walk('100,300')[0]).toMatchObject({ ...distances, direction: 'w' });
     walker.session = setSessionMode(walker.session, false);
     expect(walker.walk('100,300')[0]).toMatchObject({ ...distances, direction: 'e' });
+  });
+
+  it('keeps its route after an outlier on a loop that it cut out', () => {
+    const walker = createWalker(LOOP_TRACK, { isShortest: true });
+    walker.walk('-300,300 -200,300');
+    const { route } = walker.session.navigation;
+    ['200,500', '-200,300'].forEach(walker.walk);
+    expect(walker.session.navigation.route).toBe(route);
   });
 
   it('reroutes without a warning when the user enters a loop that it cut out', () => {

@@ -30,7 +30,7 @@ export function DirectionDial({ bearingDeg, headingDeg, isOffRoute }) {
       {headingDeg === null ? (
         <>
           <Icon name="compass-outline" color="onAccent" />
-          <Text variant="headline" color="onAccent">
+          <Text variant="title" color="onAccent">
             {t(`returnPath.points.${point}`)}
           </Text>
         </>

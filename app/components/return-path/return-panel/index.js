@@ -5,6 +5,7 @@ import { Text } from 'components/common/text';
 import { DirectionDial } from 'components/return-path/direction-dial';
 import { DistanceReadout } from 'components/return-path/distance-readout';
 import { ShortestWaySwitch } from 'components/return-path/shortest-way-switch';
+import { getCompassPoint } from 'helpers/return-path/bearings';
 import { useFormatters } from 'hooks/use-formatters';
 import styles from './styles';
 
@@ -20,11 +21,12 @@ function GuidanceBanner({ guidance, headingDeg, hasCompass }) {
       </View>
     );
   }
+  const direction = t(`returnPath.directions.${getCompassPoint(guidance.bearingDeg)}`);
   return (
     !hasCompass && (
       <View style={styles.banner}>
         <Text variant="caption" isCentered>
-          {t(headingDeg === null ? 'returnPath.notes.noHeading' : 'returnPath.notes.course')}
+          {t(headingDeg === null ? 'returnPath.notes.noHeading' : 'returnPath.notes.course', { direction })}
         </Text>
       </View>
     )

@@ -16,6 +16,7 @@ export default StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.md,
+    paddingBottom: 2,
     borderTopWidth: 1,
     borderTopColor: colors.border
   },

@@ -3,8 +3,11 @@ import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { Text } from 'components/common/text';
 import { Touchable } from 'components/common/touchable';
+import { colors } from 'config/theme';
 import { useFormatters } from 'hooks/use-formatters';
 import styles from './styles';
+
+const TRACK_COLORS = { true: colors.accentTrack, false: colors.outline };
 
 /** A denser `SwitchRow`, since every point of its height covers the map. */
 export function ShortestWaySwitch({ shortestDistanceM, fullDistanceM, value, onChange }) {
@@ -12,7 +15,7 @@ export function ShortestWaySwitch({ shortestDistanceM, fullDistanceM, value, onC
   const { formatDistance } = useFormatters();
   return (
     <View style={styles.row}>
-      <Switch aria-label={t('returnPath.shortest')} value={value} onValueChange={onChange} />
+      <Switch aria-label={t('returnPath.shortest')} trackColor={TRACK_COLORS} value={value} onValueChange={onChange} />
       <Touchable role="none" accessible={false} tabIndex={-1} style={styles.texts} onPress={() => onChange(!value)}>
         <Text variant="caption" style={styles.title}>
           {t('returnPath.shortest')}
