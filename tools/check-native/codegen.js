@@ -7,7 +7,7 @@ import { runReactNative } from './run-command';
 export function checkCodegen({ outputDirectory }) {
   const specificationNames = listDependencyNames()
     .map(name => readJson(`node_modules/${name}/package.json`).codegenConfig)
-    .filter(config => config && !config.includesGeneratedCode)
+    .filter(config => config?.name && !config.includesGeneratedCode)
     .map(config => config.name);
   return ['android', 'ios'].flatMap(platform => {
     const outputPath = path.join(outputDirectory, `codegen-${platform}`);
