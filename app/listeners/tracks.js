@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { computeDistance } from 'helpers/geo/compute-distance';
+import { ARRIVAL_DISTANCE_M } from 'helpers/return-path/return-session';
 import {
   appForegrounded,
   appStarted,
@@ -14,7 +15,6 @@ import { selectIsReturnActive } from 'redux-modules/return-path';
 import { markTrackReturned, refreshTracks, trackDeleted, trackVisibilityChanged } from 'redux-modules/tracks';
 import { listTracksAwaitingReturn } from 'storage/tracks/track-visibility';
 
-const ARRIVAL_DISTANCE_M = 20;
 const EXPIRY_CHECK_INTERVAL_MS = 60000;
 
 /** Ends a track's time as the way back when the user reaches its start, or at its deadline. Both are permanent. */
