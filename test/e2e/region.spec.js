@@ -146,9 +146,11 @@ test('updates the estimate as the frame changes, refuses an area over a limit, c
   const { violations } = await new AxeBuilder({ page }).include('[data-testid=top-screen]').analyze();
   expect(violations.filter(violation => ['serious', 'critical'].includes(violation.impact))).toEqual([]);
 
-  await app.screen
-    .getByLabel('Top left corner of the frame')
-    .dragTo(app.screen.getByLabel('Bottom right corner of the frame'), { steps: 3, force: true });
+  // The drag ends past the opposite corner, so the frame stops at its minimum size.
+  await app.screen.getByLabel('Top left corner of the frame').hover();
+  await page.mouse.down();
+  await page.mouse.move(350, 450, { steps: 12 });
+  await page.mouse.up();
   await expect(app.screen.getByText(/^53\d\skm² · about\s\d+\sMB$/)).toBeVisible();
   await app.setDeviceValue('tileServer', 'stalled');
   await app.getButton('Download').click();

@@ -16,6 +16,10 @@ export function MapView({ mapStyle, testID, dragPan = true, children, ...handler
   const containerRef = useRef(null);
   const [context, setContext] = useState(null);
   const emitEvent = useEffectEvent((handlerName, nativeEvent) => handlers[handlerName]?.({ nativeEvent }));
+  // Until the camera has mounted, a resize would report the default viewport at 0°, 0°.
+  const emitRegionEvent = useEffectEvent(
+    (handlerName, event) => context && emitEvent(handlerName, getViewState(context.map, event))
+  );
 
   useEffect(() => {
     const container = containerRef.current;
@@ -32,9 +36,9 @@ export function MapView({ mapStyle, testID, dragPan = true, children, ...handler
     resizeObserver.observe(container);
     const pressHandlers = new Map();
     listenForPresses(map, pressHandlers, (handlerName, nativeEvent) => emitEvent(handlerName, nativeEvent));
-    map.on('movestart', event => emitEvent('onRegionWillChange', getViewState(map, event)));
-    map.on('move', event => emitEvent('onRegionIsChanging', getViewState(map, event)));
-    map.on('moveend', event => emitEvent('onRegionDidChange', getViewState(map, event)));
+    map.on('movestart', event => emitRegionEvent('onRegionWillChange', event));
+    map.on('move', event => emitRegionEvent('onRegionIsChanging', event));
+    map.on('moveend', event => emitRegionEvent('onRegionDidChange', event));
     map.once('style.load', () => {
       setContext({ map, pressHandlers });
       emitEvent('onDidFinishLoadingStyle', null);

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from 'components/common/icon-button';
@@ -17,6 +17,7 @@ import styles from './styles';
 export function RegionMap({ region, mapStyle, initialViewState, onViewportChange, overlay, children }) {
   const { t } = useTranslation();
   const { Camera } = useMapComponents();
+  const [isMapLoaded, setIsMapLoaded] = useState(false);
   const cameraRef = useRef(null);
   const zoomRef = useRef(initialViewState.zoom);
 
@@ -29,7 +30,12 @@ export function RegionMap({ region, mapStyle, initialViewState, onViewportChange
 
   return (
     <View style={styles.container}>
-      <BaseMap testID="region-map" onRegionIsChanging={reportViewport} onRegionDidChange={reportViewport}>
+      <BaseMap
+        testID="region-map"
+        onDidFinishLoadingStyle={() => setIsMapLoaded(true)}
+        onRegionIsChanging={reportViewport}
+        onRegionDidChange={reportViewport}
+      >
         <Camera
           ref={cameraRef}
           initialViewState={initialViewState}
@@ -44,7 +50,7 @@ export function RegionMap({ region, mapStyle, initialViewState, onViewportChange
         <Attribution region={region} mapStyle={mapStyle} />
       </View>
       {overlay}
-      {onViewportChange && (
+      {onViewportChange && isMapLoaded && (
         <View style={styles.zoomButtons}>
           <IconButton isFloating icon="minus" label={t('region.zoomOut')} onPress={() => changeZoom(-1)} />
           <IconButton isFloating icon="plus" label={t('region.zoomIn')} onPress={() => changeZoom(1)} />
