@@ -1,0 +1,36 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { compileFunction } from 'node:vm';
+import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
+
+const WASM_DIRECTORY = path.join(path.dirname(require.resolve('@litertjs/core/package.json')), 'wasm');
+
+/** LiteRT.js loads its Emscripten script through the Web Worker globals, which Node lacks. */
+function installWorkerGlobals() {
+  globalThis.self = globalThis;
+  globalThis.importScripts = scriptPath => {
+    const source = `${readFileSync(scriptPath, 'utf8')}\nreturn ModuleFactory;`;
+    globalThis.ModuleFactory = compileFunction(source, ['require', '__dirname'])(require, WASM_DIRECTORY);
+  };
+}
+
+/**
+ * Loads a single-input, single-output `.tflite` file into LiteRT.js. Call it once per process.
+ * @param {string} modelPath
+ * @returns {Promise<(input: Float32Array) => Promise<Float32Array>>} Runs one inference.
+ */
+export async function loadModel(modelPath) {
+  installWorkerGlobals();
+  await loadLiteRt(WASM_DIRECTORY);
+  const model = await loadAndCompile(new Uint8Array(readFileSync(modelPath)), { accelerator: 'wasm' });
+  const inputShape = Array.from(model.getInputDetails()[0].shape);
+
+  return async function runModel(input) {
+    const inputTensor = new Tensor(input, inputShape);
+    const [outputTensor] = await model.run(inputTensor);
+    const output = Float32Array.from(outputTensor.toTypedArray());
+    inputTensor.delete();
+    outputTensor.delete();
+    return output;
+  };
+}
