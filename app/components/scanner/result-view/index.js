@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from 'components/common/button';
+import { LoadingState } from 'components/common/loading-state';
+import { Screen } from 'components/common/screen';
+import { CandidateRow } from 'components/scanner/candidate-row';
+import { DeadlyWarning } from 'components/scanner/deadly-warning';
+import { PhotoSummary } from 'components/scanner/photo-summary';
+import { ReferenceNotice } from 'components/scanner/reference-notice';
+import styles from './styles';
+
+/**
+ * `result` is a `ScanResult`, absent while the classifier runs and when it `hasFailed`. The deadly warning comes first
+ * and the reference notice is in the tray, so that neither needs scrolling.
+ */
+export function ResultView({
+  photoUri,
+  result,
+  hasFailed,
+  selectedCandidate,
+  speciesById,
+  onSelect,
+  onConfirm,
+  onChooseManually,
+  onRetry,
+  onRetake,
+  onBack
+}) {
+  const { t } = useTranslation();
+  const status = result?.verdict ?? (hasFailed ? 'failed' : 'pending');
+  const retakeButton = status !== 'pending' && (
+    <Button
+      variant="text"
+      icon="camera-retake-outline"
+      label={t('scanner.retake')}
+      style={styles.button}
+      onPress={onRetake}
+    />
+  );
+  const tray = (
+    <>
+      <ReferenceNotice />
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          label={t('scanner.chooseManually')}
+          style={[styles.button, styles.secondaryButton]}
+          onPress={onChooseManually}
+        />
+        <Button
+          label={hasFailed ? t('common.retry') : t('scanner.confirm')}
+          disabled={status === 'pending'}
+          style={[styles.button, styles.primaryButton]}
+          onPress={hasFailed ? onRetry : onConfirm}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen title={t('scanner.title')} actions={retakeButton} tray={tray} onBack={onBack}>
+      {result?.deadlySpeciesIds.length > 0 && (
+        <DeadlyWarning deadlySpecies={result.deadlySpeciesIds.map(id => speciesById[id])} />
+      )}
+      <PhotoSummary photoUri={photoUri} status={status} />
+      {status === 'pending' && <LoadingState />}
+      {result && (
+        <View role="radiogroup" aria-label={t('scanner.candidates')}>
+          {result.candidates.map(candidate => (
+            <CandidateRow
+              key={candidate.speciesId}
+              species={speciesById[candidate.speciesId]}
+              confidence={candidate.confidence}
+              isSelected={candidate === selectedCandidate}
+              onPress={() => onSelect(candidate)}
+            />
+          ))}
+        </View>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { CaptureView } from 'components/scanner/capture-view';
+import { usePlatform } from 'hooks/use-platform';
+import { selectIsForeground } from 'redux-modules/app';
+
+/** `onScan` receives a function that resolves to the photo. The camera is released while the app is backgrounded. */
+export function CaptureContainer({ permissionStatus, onScan, ...props }) {
+  const { CameraPreview, imagePicker, permissions } = usePlatform();
+  const canRunCamera = useSelector(selectIsForeground) && permissionStatus === 'granted';
+  const cameraRef = useRef(null);
+  const [previewStatus, setPreviewStatus] = useState('starting');
+  if (!canRunCamera && previewStatus !== 'starting') {
+    setPreviewStatus('starting');
+  }
+
+  async function pickGalleryPhoto() {
+    const [photo] = await imagePicker.pickPhotos({ source: 'gallery', maxCount: 1 });
+    return photo;
+  }
+
+  return (
+    <CaptureView
+      {...props}
+      cameraStatus={['denied', 'blocked'].includes(permissionStatus) ? 'denied' : previewStatus}
+      renderPreview={style =>
+        canRunCamera && (
+          <CameraPreview
+            ref={cameraRef}
+            style={style}
+            onReady={() => setPreviewStatus('ready')}
+            onError={() => setPreviewStatus('failed')}
+          />
+        )
+      }
+      onCapture={() => onScan(() => cameraRef.current.capturePhoto())}
+      onOpenGallery={() => onScan(pickGalleryPhoto)}
+      onOpenSettings={permissions.openSettings}
+      onRetryCamera={() => setPreviewStatus('starting')}
+    />
+  );
+}
