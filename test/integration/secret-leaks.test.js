@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { SCREENS } from 'config/screens';
 import { selectDraft } from 'redux-modules/find-editor';
 import { addVoiceNote } from 'redux-modules/find-editor/attachments';
@@ -9,13 +9,15 @@ import { finishRecording, startRecording } from 'redux-modules/recording';
 import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
 import { openSmsScreen } from 'redux-modules/sms';
 import { playVoiceNote } from 'redux-modules/voice-notes';
-import { attachPhoto, openNewFind, openSavedFind } from '../support/finds';
+import { attachPhoto, createPhoto, openNewFind, openSavedFind, readStoredFind } from '../support/finds';
 import { renderApp, runStep } from '../support/rendered-app';
+import { createScannablePhoto, openScanner, pressText, scanGalleryPhotos } from '../support/scanner';
 import { backgroundAndReturn, protectSecrets, readDiskBytes } from '../support/secrets';
 import { createTestDevice } from '../support/test-device';
 import { feedLegs, TRACK_START } from '../support/tracks';
 import { createViewport } from '../support/viewports';
 import { saveVoiceWaypoint } from '../support/voice-waypoints';
+import { waitForState } from '../support/wait-for-state';
 
 const FIND_POSITION = { lat: 54.30137137, lon: 26.90173173 };
 const WAYPOINT_POSITION = { lat: 54.30159159, lon: 26.9018 };
@@ -38,8 +40,18 @@ const MARKERS = {
   waypoint: ['54.30159', encodeDouble(WAYPOINT_POSITION.lat)]
 };
 
+const SCAN_CONTENT = 'MARKER-SCANNED-JPEG';
+const SCAN_PROBABILITIES = { amanita_virosa: 0.737373, amanita_citrina: 0.262627 };
+
+/** The species list is public, so a candidate is recognised by its confidence. */
+const SCAN_MARKERS = {
+  photo: [SCAN_CONTENT, Buffer.from(SCAN_CONTENT).toString('base64'), JSON.stringify(createPhoto(SCAN_CONTENT).bytes)],
+  candidate: ['"74%"', '0.73737'],
+  warning: ['deadly-warning']
+};
+
 /** Returns the names of the markers found in each place where a secret could leak. */
-function searchMarkers(device, app) {
+function searchMarkers(device, app, markers = MARKERS) {
   const contents = {
     renderedTree: JSON.stringify(screen.toJSON(), (key, value) => (key === '_owner' ? undefined : value)),
     mapSources: JSON.stringify(screen.UNSAFE_queryAllByType('GeoJSONSource').map(source => source.props.data)),
@@ -48,12 +60,12 @@ function searchMarkers(device, app) {
     widgetSummary: JSON.stringify(device.deviceState.get('widgetSummary'))
   };
   const listMarkerNames = content =>
-    Object.keys(MARKERS).filter(name => MARKERS[name].some(marker => Buffer.from(content).includes(marker)));
+    Object.keys(markers).filter(name => markers[name].some(marker => Buffer.from(content).includes(marker)));
   return Object.fromEntries(Object.entries(contents).map(([name, content]) => [name, listMarkerNames(content)]));
 }
 
 async function pressSave(app) {
-  await runStep(() => fireEvent.press(screen.getByText('Save')));
+  await pressText('Save');
   await runStep(() => app.mediaStore.drainDeletionQueue());
 }
 
@@ -149,5 +161,39 @@ describe('marker search', () => {
 
     await runStep(() => app.store.dispatch(unlockWithBiometrics()));
     expect(searchMarkers(device, app).store).toEqual(['species', 'notes', 'coordinates', 'track', 'waypoint']);
+  });
+
+  it('finds nothing of a scan while its editor is covered, and keeps the photo for the unlock', async () => {
+    const noMarkers = { renderedTree: [], mapSources: [], store: [], disk: [], widgetSummary: [] };
+    const searchScanMarkers = () => searchMarkers(device, app, SCAN_MARKERS);
+    const findId = await runStep(() => openNewFind(app, FIND_POSITION));
+    await runStep(() => app.store.dispatch(editDraft({ speciesId: 'boletus_edulis', isSecret: true })));
+    await pressSave(app);
+    await runStep(() => openSavedFind(app, findId));
+    await openScanner(app);
+
+    // Android's gallery backgrounds the app, so the photo arrives after the lock.
+    let resolvePicker;
+    device.deviceState.set('scanProbabilities', SCAN_PROBABILITIES);
+    await scanGalleryPhotos(app, new Promise(resolve => (resolvePicker = resolve)));
+    await runStep(() => backgroundAndReturn(app));
+    await runStep(() => resolvePicker([createScannablePhoto(SCAN_CONTENT)]));
+    expect(searchScanMarkers()).toEqual(noMarkers);
+    expect(screen.UNSAFE_queryByType('CameraPreview')).toBeNull();
+
+    await runStep(() => app.store.dispatch(unlockWithBiometrics()));
+    expect(searchScanMarkers()).toEqual({ ...noMarkers, renderedTree: Object.keys(SCAN_MARKERS) });
+    await runStep(() => backgroundAndReturn(app));
+    expect(searchScanMarkers()).toEqual(noMarkers);
+    expect(screen.queryByText(/Destroying angel|Amanita/, { includeHiddenElements: true })).toBeNull();
+
+    await runStep(() => app.store.dispatch(unlockWithBiometrics()));
+    await pressText('Confirm');
+    await runStep(() => waitForState(app.store, state => selectDraft(state).attachments[0]?.filePath));
+    expect(searchScanMarkers()).toMatchObject({ store: ['candidate'], disk: [] });
+    await pressSave(app);
+    expect(await readStoredFind(app, findId)).toMatchObject({ speciesId: 'amanita_virosa', contents: [SCAN_CONTENT] });
+    await runStep(() => backgroundAndReturn(app));
+    expect(searchScanMarkers()).toEqual(noMarkers);
   });
 });

@@ -1,0 +1,31 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { SCREENS } from 'config/screens';
+import { MIN_IMAGE_SIZE } from 'helpers/scanner/create-input-tensor';
+import { selectActiveScreenName } from 'redux-modules/app';
+import { createPhoto } from './finds';
+import { runStep } from './rendered-app';
+import { waitForState } from './wait-for-state';
+
+export const createScannablePhoto = content => ({
+  ...createPhoto(content),
+  width: MIN_IMAGE_SIZE,
+  height: MIN_IMAGE_SIZE
+});
+
+/** Presses the last element with `text`, which is the one in the top screen. */
+export function pressText(text) {
+  return runStep(() => void fireEvent.press(screen.getAllByText(text).at(-1)));
+}
+
+/** Opens the scanner from the open editor. */
+export async function openScanner({ store }) {
+  await pressText('Scan');
+  await waitForState(store, state => selectActiveScreenName(state) === SCREENS.scanner);
+  await runStep(() => {});
+}
+
+/** Presses the open scanner's gallery button. `photos` is the picker's result, or a promise of it. */
+export function scanGalleryPhotos({ deviceState }, photos) {
+  deviceState.set('pickedPhotos', photos);
+  return pressText('Gallery');
+}
