@@ -67,3 +67,5 @@ export const selectRestoreOffer = state => state.recording.restoreOffer;
 export const selectHasUnsavedChanges = state => state.recording.hasUnsavedChanges;
 export const selectInterruptionSec = state => state.recording.interruptionSec;
 export const selectIsScreenLockHintShown = state => state.recording.isScreenLockHintShown;
+export const selectHasRecordingNotice = state =>
+  selectHasUnsavedChanges(state) || selectInterruptionSec(state) !== null || selectIsScreenLockHintShown(state);

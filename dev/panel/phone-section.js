@@ -9,6 +9,7 @@ export function PhoneSection() {
     <PanelSection title="Phone">
       <DeviceCheckbox name="isBackgrounded" label="App in background" />
       <DeviceCheckbox name="isDiskFull" label="Disk full" />
+      <DeviceCheckbox name="hasCompass" label="Compass" defaultValue />
       <DeviceCheckbox name="isOsOutdated" label="Old OS version" />
       <DeviceSelect
         name="biometrics"

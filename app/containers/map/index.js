@@ -8,19 +8,16 @@ import { AddFindButtonContainer } from './add-find-button';
 import { AttributionContainer } from './attribution';
 import { LayersButtonContainer } from './layers-button';
 import { LocateButtonContainer } from './locate-button';
-import { LocationNoticeContainer } from './location-notice';
 import { MapSheetContainer } from './map-sheet';
 import { MapViewContainer } from './map-view';
+import { NoticesContainer } from './notices';
 import { RecordingButtonsContainer } from './recording-buttons';
-import { RecordingNoticeContainer } from './recording-notice';
-import { RegionNoticeContainer } from './region-notice';
 import { ReturnButtonContainer } from './return-button';
 import { ReturnPanelContainer } from './return-panel';
 import { SmsButtonContainer } from './sms-button';
 import { TouchLockButtonContainer } from './touch-lock-button';
 import { TrackPanelContainer } from './track-panel';
 import { VoiceButtonContainer } from './voice-button';
-import { ZoneStatusContainer } from './zone-status';
 
 export function MapContainer() {
   const viewKey = useSelector(selectMapViewKey);
@@ -29,14 +26,7 @@ export function MapContainer() {
     <>
       <MapLayout
         map={!isTouchLocked && <MapViewContainer key={viewKey} />}
-        notices={
-          <>
-            <ZoneStatusContainer />
-            <LocationNoticeContainer />
-            <RecordingNoticeContainer />
-            <RegionNoticeContainer />
-          </>
-        }
+        notices={<NoticesContainer />}
         tools={
           <>
             <LayersButtonContainer />

@@ -8,7 +8,7 @@ export function PromisingMarkSheetContainer({ waypoint, onDismiss }) {
 
   async function replaceWithFind() {
     onDismiss();
-    if (await dispatch(addFind({ lat: waypoint.lat, lon: waypoint.lon }))) {
+    if (await dispatch(addFind({ lat: waypoint.lat, lon: waypoint.lon, trackId: waypoint.trackId }))) {
       dispatch(dismissWaypoint(waypoint.id));
     }
   }

@@ -10,6 +10,7 @@ import {
   selectInterruptionSec,
   selectIsScreenLockHintShown
 } from 'redux-modules/recording';
+import { selectIsReturnActive } from 'redux-modules/return-path';
 
 /** Shows the most urgent of the recording's notices. */
 export function RecordingNoticeContainer() {
@@ -17,7 +18,7 @@ export function RecordingNoticeContainer() {
   const dispatch = useDispatch();
   const hasUnsavedChanges = useSelector(selectHasUnsavedChanges);
   const interruptionSec = useSelector(selectInterruptionSec);
-  const isHintShown = useSelector(selectIsScreenLockHintShown);
+  const isHintShown = useSelector(state => selectIsScreenLockHintShown(state) && !selectIsReturnActive(state));
 
   if (hasUnsavedChanges) {
     return <Notice tone="danger" text={t('recording.unsaved')} />;

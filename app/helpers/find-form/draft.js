@@ -1,9 +1,8 @@
+import { padToTwoDigits } from 'helpers/dates/format-clock';
 import { getLocalTimeFields, getUtcOffsetMinutes } from 'helpers/dates/local-time';
 
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_NOTES_LENGTH = 5000;
-
-const padToTwoDigits = value => String(value).padStart(2, '0');
 
 /** Returns a find with no species at `position`, found at `nowMs`. */
 export function createEmptyFind({ lat, lon, accuracyM = null, trackId = null }, nowMs) {

@@ -2,11 +2,10 @@ import { format } from 'date-fns/format';
 import { be } from 'date-fns/locale/be';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ru } from 'date-fns/locale/ru';
+import { padToTwoDigits } from 'helpers/dates/format-clock';
 import { getLocalTimeFields } from 'helpers/dates/local-time';
 
 const DATE_LOCALES = { ru, be, en: enGB };
-
-const padToTwoDigits = value => String(value).padStart(2, '0');
 
 /** Returns the number, unit and date formatters of `language`. They avoid `Intl`, whose `be` data depends on the OS. */
 export function createFormatters(t, language) {
@@ -31,9 +30,6 @@ export function createFormatters(t, language) {
       const minutes = Math.floor(seconds / 60);
       return `${Math.floor(minutes / 60)}:${padToTwoDigits(minutes % 60)}:${padToTwoDigits(seconds % 60)}`;
     },
-    /** Returns `M:SS` for a whole number of seconds. */
-    formatMinutes: durationSec =>
-      `${Math.floor(Math.max(0, durationSec) / 60)}:${padToTwoDigits(Math.max(0, durationSec) % 60)}`,
     formatDate(timeMs, utcOffsetMinutes) {
       const { year, month, day } = getLocalTimeFields(timeMs, utcOffsetMinutes);
       return format(new Date(year, month - 1, day, 12), 'd MMMM yyyy', { locale: DATE_LOCALES[language] });

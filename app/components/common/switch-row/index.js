@@ -1,8 +1,5 @@
-import { Switch } from 'react-native-paper';
 import { Row } from 'components/common/row';
-import { colors } from 'config/theme';
-
-const TRACK_COLORS = { true: colors.accentTrack, false: colors.outline };
+import { Switch } from 'components/common/switch';
 
 /** The whole row toggles; assistive technology sees only the switch. */
 export function SwitchRow({ value, onChange, ...props }) {
@@ -13,15 +10,7 @@ export function SwitchRow({ value, onChange, ...props }) {
       accessible={false}
       tabIndex={-1}
       onPress={() => onChange(!value)}
-      accessory={
-        <Switch
-          trackColor={TRACK_COLORS}
-          aria-label={props.title}
-          disabled={props.disabled}
-          value={value}
-          onValueChange={onChange}
-        />
-      }
+      accessory={<Switch label={props.title} disabled={props.disabled} value={value} onChange={onChange} />}
     />
   );
 }

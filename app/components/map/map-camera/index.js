@@ -20,11 +20,14 @@ export function MapCamera({ initialViewport, target, position, bottomPadding, is
 
   useEffect(() => {
     if (isMapLoaded && target?.bounds) {
-      cameraRef.current?.fitBounds(target.bounds, { padding: BOUNDS_PADDING, duration: 0 });
+      cameraRef.current?.fitBounds(target.bounds, {
+        padding: { ...BOUNDS_PADDING, bottom: BOUNDS_PADDING.bottom + bottomPadding / 2 },
+        duration: 0
+      });
     } else if (isMapLoaded && target?.center) {
       cameraRef.current?.easeTo({ ...target, duration: 300 });
     }
-  }, [isMapLoaded, target]);
+  }, [isMapLoaded, target, bottomPadding]);
 
   useEffect(() => {
     if (isMapLoaded && target?.isFollowing && lat !== undefined) {

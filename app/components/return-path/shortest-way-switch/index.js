@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { Text } from 'components/common/text';
 import { Touchable } from 'components/common/touchable';
-import { colors } from 'config/theme';
+import { Switch } from 'components/common/switch';
 import { useFormatters } from 'hooks/use-formatters';
 import styles from './styles';
-
-const TRACK_COLORS = { true: colors.accentTrack, false: colors.outline };
 
 /** A denser `SwitchRow`, since every point of its height covers the map. */
 export function ShortestWaySwitch({ shortestDistanceM, fullDistanceM, value, onChange }) {
@@ -15,7 +12,7 @@ export function ShortestWaySwitch({ shortestDistanceM, fullDistanceM, value, onC
   const { formatDistance } = useFormatters();
   return (
     <View style={styles.row}>
-      <Switch aria-label={t('returnPath.shortest')} trackColor={TRACK_COLORS} value={value} onValueChange={onChange} />
+      <Switch label={t('returnPath.shortest')} value={value} onChange={onChange} />
       <Touchable role="none" accessible={false} tabIndex={-1} style={styles.texts} onPress={() => onChange(!value)}>
         <Text variant="caption" style={styles.title}>
           {t('returnPath.shortest')}

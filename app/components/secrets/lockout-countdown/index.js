@@ -1,15 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'components/common/text';
+import { formatMinutes } from 'helpers/dates/format-clock';
 import { usePlatform } from 'hooks/use-platform';
-import { useFormatters } from 'hooks/use-formatters';
 
 const TICK_INTERVAL_MS = 250;
 
 /** Counts down to the monotonic time `endMs`. */
 export function LockoutCountdown({ endMs }) {
   const { t } = useTranslation();
-  const { formatMinutes } = useFormatters();
   const { clock } = usePlatform();
   const [nowMs, setNowMs] = useState(clock.getMonotonicTimeMs);
 
@@ -24,7 +23,7 @@ export function LockoutCountdown({ endMs }) {
         {t('secrets.refusals.lockedOut')}
       </Text>
       <Text role="timer" variant="headline">
-        {formatMinutes(Math.ceil((endMs - nowMs) / 1000))}
+        {formatMinutes(Math.max(0, Math.ceil((endMs - nowMs) / 1000)))}
       </Text>
     </>
   );

@@ -5,7 +5,7 @@ import { Icon } from 'components/common/icon';
 import { Sheet } from 'components/common/sheet';
 import { Text } from 'components/common/text';
 import { LevelMeter } from 'components/voice-notes/level-meter';
-import { formatVoiceNoteDuration } from 'helpers/voice-notes/duration';
+import { formatMinutes } from 'helpers/dates/format-clock';
 import styles from './styles';
 
 /** Dismissing the sheet calls `onStop`, so a stray touch never loses a recording. */
@@ -17,7 +17,7 @@ export function RecorderSheet({ isRecording, isStopping, durationSec, levels, on
         <View style={styles.timer}>
           <Icon name="record" color={isRecording ? 'danger' : 'border'} size={28} />
           <Text role="timer" variant="display" style={styles.digits}>
-            {formatVoiceNoteDuration(durationSec)}
+            {formatMinutes(durationSec)}
           </Text>
         </View>
         <LevelMeter levels={levels} />

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from 'components/common/icon-button';
 import { Text } from 'components/common/text';
-import { formatVoiceNoteDuration, getVoiceNoteDurationSec } from 'helpers/voice-notes/duration';
+import { formatMinutes } from 'helpers/dates/format-clock';
+import { getVoiceNoteDurationSec } from 'helpers/voice-notes/duration';
 import { useFormatters } from 'hooks/use-formatters';
 import styles from './styles';
 
@@ -23,7 +24,7 @@ export function VoiceNotePlayer({ voiceNote: { durationSec, createdAt }, positio
         onPress={isPlaying ? onStop : onPlay}
       />
       <View style={styles.details}>
-        <Text variant="strong">{shownSeconds.map(formatVoiceNoteDuration).join(' / ')}</Text>
+        <Text variant="strong">{shownSeconds.map(formatMinutes).join(' / ')}</Text>
         <View style={styles.progressTrack}>
           <View style={[styles.progressFill, { flex: playedMs / (durationSec * 1000) }]} />
         </View>

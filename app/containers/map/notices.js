@@ -1,0 +1,29 @@
+import { useSelector } from 'react-redux';
+import { selectLocationStatus } from 'redux-modules/location';
+import { selectHasRecordingNotice } from 'redux-modules/recording';
+import { selectIsReturnActive } from 'redux-modules/return-path';
+import { selectEntryWarningLevel } from 'redux-modules/zones';
+import { LocationNoticeContainer } from './location-notice';
+import { RecordingNoticeContainer } from './recording-notice';
+import { RegionNoticeContainer } from './region-notice';
+import { ZoneStatusContainer } from './zone-status';
+
+/** A denied permission can last for good, so it does not displace the region's notice. */
+const selectIsMapCrowded = state =>
+  !['good', 'denied'].includes(selectLocationStatus(state)) ||
+  selectEntryWarningLevel(state) !== null ||
+  selectHasRecordingNotice(state) ||
+  selectIsReturnActive(state);
+
+/** The region's notice waits for the more urgent ones; together they would cover the position on a small phone. */
+export function NoticesContainer() {
+  const isMapCrowded = useSelector(selectIsMapCrowded);
+  return (
+    <>
+      <ZoneStatusContainer />
+      <LocationNoticeContainer />
+      <RecordingNoticeContainer />
+      {!isMapCrowded && <RegionNoticeContainer />}
+    </>
+  );
+}
