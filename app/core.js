@@ -20,7 +20,11 @@ export async function startCore({ platform, i18n, router }) {
     mediaStore,
     vault: createVault(),
     keychainSlots: createKeychainSlots(platform.keychain),
-    draftSession: createDraftSession()
+    draftSession: createDraftSession(),
+    // The positions of the secret finds saved since launch, by find id, for flagging waypoints made while locked.
+    recentSecretPositions: new Map(),
+    // The recording's points that a full disk has kept out of the database.
+    uncommittedPoints: []
   };
   const { store, stopListeners } = createAppStore(dependencies);
   store.dispatch(loadSettings());

@@ -6,7 +6,11 @@ import { eraseFind, storeFind } from 'storage/documents/find-storage';
 
 /** Updates the store after the find `findId` was stored as `storedFind`, or deleted when that is null. */
 function publishFindChange(findId, storedFind) {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { recentSecretPositions }) => {
+    recentSecretPositions.delete(findId);
+    if (storedFind?.isSecret) {
+      recentSecretPositions.set(findId, { lat: storedFind.lat, lon: storedFind.lon });
+    }
     const secretFinds = selectSecretFinds(getState());
     const otherFinds = secretFinds.filter(find => find.id !== findId);
     if (storedFind?.isSecret && !selectIsLocked(getState())) {

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { secretsLocked, waypointsChanged } from 'redux-modules/events';
 import { reportError } from 'redux-modules/messages';
 import { selectActiveTrack } from 'redux-modules/recording';
-import { selectIsNearSecretFind } from 'redux-modules/secrets';
+import { checkWaypointSecrecy } from 'redux-modules/secrets';
 import { deleteWaypointRow, insertWaypoint, markWaypointDismissed } from 'storage/waypoints';
 
 export const waypointsSlice = createSlice({
@@ -18,7 +18,7 @@ export const { waypointsLoaded } = waypointsSlice.actions;
 export const selectWaypoints = state => state.waypoints.items;
 
 /** Inserts and returns a waypoint, synchronously, so it can join a transaction. The caller dispatches `waypointsChanged`. */
-export function createWaypoint({ kind, position: { lat, lon }, createdAt }) {
+export function createWaypoint({ kind, position: { lat, lon }, createdAt, isNearSecretFind }) {
   return (dispatch, getState, { database, platform }) => {
     const waypoint = {
       id: crypto.randomUUID(),
@@ -27,7 +27,7 @@ export function createWaypoint({ kind, position: { lat, lon }, createdAt }) {
       kind,
       trackId: selectActiveTrack(getState())?.id ?? null,
       createdAt: createdAt ?? platform.clock.getWallTimeMs(),
-      isNearSecretFind: selectIsNearSecretFind(getState(), { lat, lon })
+      isNearSecretFind: isNearSecretFind || dispatch(checkWaypointSecrecy({ lat, lon }))
     };
     insertWaypoint(database, waypoint);
     return waypoint;

@@ -19,6 +19,7 @@ import {
 import { expectJournalIntegrity } from '../support/journal-integrity';
 import { backgroundAndReturn, protectSecrets, readDiskBytes } from '../support/secrets';
 import { createTestDevice } from '../support/test-device';
+import { feedLegs, TRACK_START } from '../support/tracks';
 import { waitForState } from '../support/wait-for-state';
 
 /** Takes a photo as Android does: the app goes to the background while the camera is open. */
@@ -167,6 +168,14 @@ describe('editor of a secret find', () => {
     await leaveApp();
     expect(selectEditor(app.store.getState())).toMatchObject({ isCovered: true, draft: null });
     await app.store.dispatch(persistDraft());
+  });
+
+  it('hides a promising mark that appears at a find saved while locked', async () => {
+    app.store.dispatch(lockSecrets());
+    app.store.dispatch(startRecording());
+    await saveNewFind(app, { isSecret: true, position: TRACK_START });
+    feedLegs(app, TRACK_START, { durationSec: 660 });
+    expect(app.database.execute('SELECT isNearSecretFind FROM waypoints')).toEqual([{ isNearSecretFind: 1 }]);
   });
 
   it('keeps the media of the open find when protection is turned on from its editor', async () => {

@@ -14,6 +14,7 @@ import {
   selectRestoreOffer,
   startRecording
 } from 'redux-modules/recording';
+import { selectReturnRoute, startReturn } from 'redux-modules/return-path';
 import { selectSelectedTrack } from 'redux-modules/tracks';
 import { offsetPosition } from '../support/routes';
 import { createTestDevice, flushPromises } from '../support/test-device';
@@ -131,6 +132,8 @@ describe('recording', () => {
     app.store.dispatch(finishRecording());
     expect(selectMessage(app.store.getState()).key).toBe('errors.storageFull');
     expect(selectActiveTrack(app.store.getState()).state).toBe('recording');
+    app.store.dispatch(startReturn(selectActiveTrack(app.store.getState()).id));
+    expect(computeDistance(selectReturnRoute(app.store.getState())[0], nextPosition)).toBeLessThan(20);
 
     app.platform.faults.setFaultSelector(() => null);
     feedLegs(app, nextPosition, { northM: 100 });

@@ -27,7 +27,8 @@ function restoreRecorderState(database, track) {
  * Records into the unfinished `storedTrack`, starting in `initialState`. A track that was recording when the process
  * died waits as paused, and then resumes in the same segment: the gap rules decide what the missing stretch counts for.
  */
-export function createRecorder(storedTrack, initialState, { dispatch, getState, extra: { database, platform } }) {
+export function createRecorder(storedTrack, initialState, { dispatch, getState, extra }) {
+  const { database, platform, uncommittedPoints } = extra;
   const writeQueue = createWriteQueue(database);
   let { builder, stopDetector, line } = restoreRecorderState(database, storedTrack);
   const initialTrack = { ...storedTrack, state: initialState };
@@ -50,6 +51,7 @@ export function createRecorder(storedTrack, initialState, { dispatch, getState, 
     };
     line = extendTrackLine(line, step.point);
     stopDetector = detectDeparture(stopDetector, step.point);
+    uncommittedPoints.push({ trackId: track.id, ...step.point });
     writeQueue.addWrite(() => insertTrackPoint(database, track.id, step.point));
   }
 
@@ -67,6 +69,7 @@ export function createRecorder(storedTrack, initialState, { dispatch, getState, 
   function saveChanges() {
     try {
       writeQueue.flushWrites();
+      uncommittedPoints.length = 0;
       return true;
     } catch (error) {
       if (!selectHasUnsavedChanges(getState())) {

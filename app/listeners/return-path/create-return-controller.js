@@ -15,7 +15,7 @@ import {
 } from 'redux-modules/return-path';
 import { getVisibilityOptions, markTrackReturned } from 'redux-modules/tracks';
 import { deleteActiveReturn, readActiveReturn, writeActiveReturn } from 'storage/return-path';
-import { listTrackPoints } from 'storage/tracks/track-points';
+import { listRecordedPoints } from 'storage/tracks/track-points';
 import { isTrackVisible } from 'storage/tracks/track-visibility';
 
 const SAVE_INTERVAL_M = 25;
@@ -101,7 +101,7 @@ export function createReturnController() {
 
   function loadSession(listenerApi) {
     const { dispatch, getState, extra } = listenerApi;
-    const points = listTrackPoints(extra.database, record.trackId).filter(({ seq }) => seq <= record.lastSeq);
+    const points = listRecordedPoints(extra, record.trackId).filter(({ seq }) => seq <= record.lastSeq);
     if (points.length === 0) {
       dispatch(endReturn());
       dispatch(showMessage({ key: 'returnPath.emptyTrack' }));

@@ -1,7 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { SECRET_FIND_RADIUS_M } from 'config/constants';
 import { SCREENS } from 'config/screens';
-import { computeDistance } from 'helpers/geo/compute-distance';
+import { isNearSecretPosition } from 'helpers/secrets/is-near-secret-position';
 import { secretsLocked, secretsUnlocked } from 'redux-modules/events';
 
 const sortNewestFirst = finds => finds.sort((first, second) => second.foundAt - first.foundAt);
@@ -43,8 +42,13 @@ export const selectDamagedFindIds = state => state.secrets.damagedFindIds;
 /** Returns every secret find, newest first; none while locked. */
 export const selectSecretFinds = state => state.secrets.finds;
 
-export const selectIsNearSecretFind = (state, position) =>
-  selectSecretFinds(state).some(find => computeDistance(find, position) <= SECRET_FIND_RADIUS_M);
+export const selectIsNearSecretFind = (state, position) => isNearSecretPosition(position, selectSecretFinds(state));
+
+/** Returns whether a new waypoint at `position` must be hidden. While locked, only finds saved since launch are known. */
+export function checkWaypointSecrecy(position) {
+  return (dispatch, getState, { recentSecretPositions }) =>
+    isNearSecretPosition(position, [...selectSecretFinds(getState()), ...recentSecretPositions.values()]);
+}
 
 /** Shows the Unlock screen, even when already unlocked. Resolves to whether the user authenticated. */
 export function requireAuthentication() {

@@ -1,27 +1,20 @@
 import { waypointsChanged } from 'redux-modules/events';
 import { selectCurrentPosition } from 'redux-modules/location';
 import { reportError, showMessage } from 'redux-modules/messages';
-import { selectIsNearSecretFind } from 'redux-modules/secrets';
+import { checkWaypointSecrecy, selectIsLocked } from 'redux-modules/secrets';
 import { recordVoiceNote } from 'redux-modules/voice-notes';
 import { createWaypoint } from 'redux-modules/waypoints';
 import { isStorageFullError } from 'storage/errors';
 import { AUDIO_EXTENSION } from 'storage/voice-notes/audio-cache';
-import {
-  insertWaypointVoiceNote,
-  markWaypointNearSecretFind,
-  readWaypointVoiceNote
-} from 'storage/voice-notes/waypoint-voice-notes';
+import { insertWaypointVoiceNote, readWaypointVoiceNote } from 'storage/voice-notes/waypoint-voice-notes';
 
 export const MAP_RECORDER_OWNER_ID = 'map';
 
 /** `audioFile` is `{ filePath, durationSec }`, or null for a waypoint without audio. */
-function insertVoiceWaypoint({ position, isNearSecretFind }, audioFile) {
+function insertVoiceWaypoint(waypointFields, audioFile) {
   return (dispatch, getState, { database }) => {
     database.runTransaction(() => {
-      const { id: waypointId, createdAt } = dispatch(createWaypoint({ kind: 'voice', position }));
-      if (isNearSecretFind) {
-        markWaypointNearSecretFind(database, waypointId);
-      }
+      const { id: waypointId, createdAt } = dispatch(createWaypoint({ kind: 'voice', ...waypointFields }));
       if (audioFile) {
         insertWaypointVoiceNote(database, { waypointId, createdAt, ...audioFile });
       }
@@ -43,7 +36,8 @@ function recordAndInsertWaypoint(waypointFields) {
       });
       // The recorder has already shown the message of any other stop reason.
       if (recording.stopReason === 'manual') {
-        dispatch(showMessage({ key: 'voiceNotes.savedOnMap' }));
+        const isHidden = waypointFields.isNearSecretFind && selectIsLocked(getState());
+        dispatch(showMessage({ key: isHidden ? 'voiceNotes.savedHidden' : 'voiceNotes.savedOnMap' }));
       }
     } catch (error) {
       if (!isStorageFullError(error)) {
@@ -57,9 +51,9 @@ function recordAndInsertWaypoint(waypointFields) {
 
 /** Records a voice note and saves it on a new waypoint at `position`. With storage full, only the waypoint is saved. */
 export function recordVoiceWaypoint(position) {
-  return (dispatch, getState) => {
+  return dispatch => {
     // Evaluated now, because a lock that ends the recording also removes the secret finds from the store.
-    const isNearSecretFind = selectIsNearSecretFind(getState(), position);
+    const isNearSecretFind = dispatch(checkWaypointSecrecy(position));
     return dispatch(recordAndInsertWaypoint({ position, isNearSecretFind })).catch(error =>
       dispatch(reportError(error))
     );

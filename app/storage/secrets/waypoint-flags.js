@@ -1,6 +1,6 @@
 import { SECRET_FIND_RADIUS_M } from 'config/constants';
-import { computeDistance } from 'helpers/geo/compute-distance';
 import { createLocalProjection } from 'helpers/geo/create-local-projection';
+import { isNearSecretPosition } from 'helpers/secrets/is-near-secret-position';
 
 /** Returns the identifiers of the waypoints within `SECRET_FIND_RADIUS_M` of `position`. */
 export function listNearbyWaypointIds(database, position) {
@@ -15,7 +15,7 @@ export function listNearbyWaypointIds(database, position) {
       southWest.lon,
       northEast.lon
     ])
-    .filter(waypoint => computeDistance(waypoint, position) <= SECRET_FIND_RADIUS_M)
+    .filter(waypoint => isNearSecretPosition(waypoint, [position]))
     .map(waypoint => waypoint.id);
 }
 

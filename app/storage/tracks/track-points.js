@@ -9,3 +9,13 @@ export function listTrackPoints(database, trackId) {
 export function insertTrackPoint(database, trackId, point) {
   database.insertRow('track_points', { trackId, ...point });
 }
+
+/** Returns a track's stored points, followed by any that are still waiting to be written. */
+export function listRecordedPoints({ database, uncommittedPoints }, trackId) {
+  const storedPoints = listTrackPoints(database, trackId);
+  const lastStoredSeq = storedPoints.at(-1)?.seq ?? -1;
+  return [
+    ...storedPoints,
+    ...uncommittedPoints.filter(point => point.trackId === trackId && point.seq > lastStoredSeq)
+  ];
+}

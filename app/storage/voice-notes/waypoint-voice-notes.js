@@ -7,7 +7,3 @@ export function insertWaypointVoiceNote(database, voiceNote) {
 export function readWaypointVoiceNote(database, waypointId) {
   return database.queryRow('SELECT * FROM voice_notes WHERE waypointId = ?', [waypointId]);
 }
-
-export function markWaypointNearSecretFind(database, waypointId) {
-  database.execute('UPDATE waypoints SET isNearSecretFind = 1 WHERE id = ?', [waypointId]);
-}
