@@ -29,8 +29,25 @@ function toFix({ coords, timestamp }) {
 }
 
 /** On Android, `osVersion` is the API level. */
-export function createLocationAdapter({ Geolocation, BaravikModule, os, osVersion }) {
+export function createLocationAdapter({ Geolocation, BaravikModule, NativeEventEmitter, os, osVersion }) {
   const forceLocationManager = os === 'android' && osVersion < MIN_GOOGLE_PROVIDER_API_LEVEL;
+  const canLibraryStartGps = () => os === 'ios' || forceLocationManager || BaravikModule.hasGoogleServices();
+
+  function startLibraryWatch(onPosition, onError) {
+    const watchId = Geolocation.watchPosition(onPosition, onError, { ...WATCH_OPTIONS, forceLocationManager });
+    return () => Geolocation.clearWatch(watchId);
+  }
+
+  function startGpsProviderWatch(onPosition, onError) {
+    // An emitter bound to BaravikModule would call its `removeListeners`, which ends the shortcut events.
+    const emitter = new NativeEventEmitter();
+    const subscriptions = [emitter.addListener('gpsPosition', onPosition), emitter.addListener('gpsDisabled', onError)];
+    BaravikModule.startGpsUpdates(WATCH_OPTIONS.interval).catch(() => onError({ code: SETTINGS_NOT_SATISFIED }));
+    return () => {
+      subscriptions.forEach(subscription => subscription.remove());
+      BaravikModule.stopGpsUpdates();
+    };
+  }
 
   // Both systems also use POSITION_UNAVAILABLE for a lost signal.
   async function isServiceDisabled(error) {
@@ -41,19 +58,17 @@ export function createLocationAdapter({ Geolocation, BaravikModule, os, osVersio
   }
 
   return {
+    /** Supports one subscriber at a time. */
     watchPosition({ onFix, onServiceDisabled }) {
       let isActive = true;
       const checkService = async error => (await isServiceDisabled(error)) && isActive && onServiceDisabled();
-      const watchId = Geolocation.watchPosition(
-        position => position.coords.accuracy >= 0 && onFix(toFix(position)),
-        checkService,
-        { ...WATCH_OPTIONS, forceLocationManager }
-      );
+      const startWatch = canLibraryStartGps() ? startLibraryWatch : startGpsProviderWatch;
+      const clearWatch = startWatch(position => position.coords.accuracy >= 0 && onFix(toFix(position)), checkService);
       // With GPS off, LocationManager may select the passive provider and report no error.
       checkService(null);
       return () => {
         isActive = false;
-        Geolocation.clearWatch(watchId);
+        clearWatch();
       };
     }
   };

@@ -1,12 +1,14 @@
 import { createLocationAdapter } from 'platform/location';
 import { createPermissionsAdapter } from 'platform/permissions';
+import { createShortcutsAdapter } from 'platform/shortcuts';
+import { triggerShortcut } from '../../../dev/stand-ins/shortcuts';
 import { createFakeLibraries } from '../../fakes/libraries';
 import { createTestDevice, flushPromises } from '../../support/test-device';
 
 function createLibraries(os, deviceValues = {}) {
   const device = createTestDevice();
   Object.entries(deviceValues).forEach(entry => device.deviceState.set(...entry));
-  return createFakeLibraries(device, os);
+  return { ...createFakeLibraries(device, os), deviceState: device.deviceState };
 }
 
 function startWatch(libraries) {
@@ -56,6 +58,62 @@ describe('location adapter', () => {
     await flushPromises();
     expect(libraries.Geolocation.listWatches()).toEqual([]);
     expect(onServiceDisabled).not.toHaveBeenCalled();
+  });
+});
+
+describe('location adapter without Google services', () => {
+  const position = { coords: { latitude: 53.9, longitude: 27.5, accuracy: 6, speed: 1, heading: 90 }, timestamp: 1000 };
+  let libraries;
+  let deviceState;
+
+  beforeEach(() => {
+    libraries = createLibraries('android', { hasGoogleServices: false });
+    ({ deviceState } = libraries);
+  });
+
+  it.each([
+    [30, 1, null],
+    [31, 0, 2000]
+  ])('on API level %i starts %i library watches and GPS updates at %s ms', (osVersion, watchCount, intervalMs) => {
+    startWatch({ ...libraries, osVersion });
+    expect(libraries.Geolocation.listWatches()).toHaveLength(watchCount);
+    expect(deviceState.get('gpsIntervalMs')).toBe(intervalMs);
+  });
+
+  it('delivers fixes of the GPS provider until the watch is cleared', () => {
+    const { onFix, clearWatch } = startWatch(libraries);
+    deviceState.set('gpsPosition', position);
+    clearWatch();
+    deviceState.set('gpsPosition', { ...position, timestamp: 3000 });
+    expect(onFix.mock.calls).toEqual([
+      [{ lat: 53.9, lon: 27.5, accuracyM: 6, timestamp: 1000, speedMps: 1, courseDeg: 90 }]
+    ]);
+    expect(deviceState.get('gpsIntervalMs')).toBeNull();
+  });
+
+  it('reports a disabled service when GPS is switched off during the watch', async () => {
+    const { onServiceDisabled } = startWatch(libraries);
+    await flushPromises();
+    expect(onServiceDisabled).not.toHaveBeenCalled();
+    deviceState.set('isGpsEnabled', false);
+    await flushPromises();
+    expect(onServiceDisabled).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a disabled service when startGpsUpdates rejects', async () => {
+    libraries.BaravikModule.startGpsUpdates = () => Promise.reject(new Error('provider "gps" does not exist'));
+    const { onServiceDisabled } = startWatch(libraries);
+    await flushPromises();
+    expect(onServiceDisabled).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps delivering shortcuts after the watch is cleared', async () => {
+    const onShortcut = jest.fn();
+    createShortcutsAdapter(libraries).watchShortcuts(onShortcut);
+    startWatch(libraries).clearWatch();
+    triggerShortcut(deviceState, 'startTrack');
+    await flushPromises();
+    expect(onShortcut.mock.calls).toEqual([['startTrack']]);
   });
 });
 
