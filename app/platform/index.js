@@ -6,7 +6,6 @@ import { AppState, Linking, NativeEventEmitter, NativeModules, Platform, Vibrati
 import CompassHeading from 'react-native-compass-heading';
 import Config from 'react-native-config';
 import Contacts from 'react-native-contacts';
-import { loadTensorflowModel } from 'react-native-fast-tflite';
 import Geolocation from 'react-native-geolocation-service';
 import * as ImagePicker from 'react-native-image-picker';
 import * as Keychain from 'react-native-keychain';
@@ -21,6 +20,12 @@ import { install as installCrypto } from 'react-native-quick-crypto';
 import Share from 'react-native-share';
 import * as VisionCamera from 'react-native-vision-camera';
 import { createPlatform } from './create-platform';
+
+/** The import throws on Android 7, where react-native.config.js leaves the native package out. */
+async function loadTensorflowModel(source, delegates) {
+  const Tflite = await import('react-native-fast-tflite');
+  return Tflite.loadTensorflowModel(source, delegates);
+}
 
 /** Returns the phone's platform object. This is the one file that imports native libraries. */
 export function createNativePlatform() {
