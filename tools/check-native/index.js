@@ -32,6 +32,9 @@ function runCheck(name, options) {
   }
 }
 
+// @babel/register would otherwise save its cache to node_modules on exit.
+process.env.BABEL_DISABLE_CACHE = '1';
+
 const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { 'max-workers': { type: 'string', default: String(availableParallelism()) } }
