@@ -3,7 +3,8 @@ import { colors, radii, spacing } from 'config/theme';
 
 export default StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
-  frame: { flex: 1, shadowColor: 'transparent' },
+  // On iOS, Paper's Surface passes its size to its inner layer only when `height` is set.
+  frame: { flex: 1, height: '100%', shadowColor: 'transparent' },
   backdrop: { flexGrow: 1, minHeight: spacing.xl },
   card: {
     flexShrink: 1,
