@@ -1,10 +1,12 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { isFixAccurate } from 'helpers/geo/is-fix-accurate';
 import { selectAreTabsShown, selectIsForeground } from 'redux-modules/app';
 import { appBackgrounded, appForegrounded, fixReceived, tabsShown } from 'redux-modules/events';
 import {
   locationPermissionChecked,
   locationPermissionRequested,
   POSITION_TIMEOUT_MS,
+  selectCurrentPosition,
   selectIsLocationDenied,
   selectLocationStatus,
   signalInterrupted
@@ -16,16 +18,20 @@ const SIGNAL_CHECK_INTERVAL_MS = 5000;
 async function runLocationWatch({ delay, dispatch, getState, extra }) {
   const { clock, location } = extra.platform;
   let lastFixTimeMs = clock.getMonotonicTimeMs();
-  let isFirstFix = true;
+  let lastAccurateFixTimeMs = lastFixTimeMs;
+  let staleTimestamp = null;
   let isServiceDisabled = false;
+
+  const isTimedOut = sinceMs => clock.getMonotonicTimeMs() - sinceMs >= POSITION_TIMEOUT_MS;
 
   const clearWatch = location.watchPosition({
     onFix(fix) {
-      // Only the first fix can be a cached one. Testing later ones would drop them all under a wrong wall clock.
-      const isStale = isFirstFix && clock.getWallTimeMs() - fix.timestamp > POSITION_TIMEOUT_MS;
-      isFirstFix = false;
-      if (!isStale) {
+      // A cached fix comes first, and may be repeated. Testing the age of later ones would drop them all under a wrong
+      // wall clock.
+      staleTimestamp ??= clock.getWallTimeMs() - fix.timestamp > POSITION_TIMEOUT_MS ? fix.timestamp : -Infinity;
+      if (fix.timestamp !== staleTimestamp) {
         lastFixTimeMs = clock.getMonotonicTimeMs();
+        lastAccurateFixTimeMs = isFixAccurate(fix) ? lastFixTimeMs : lastAccurateFixTimeMs;
         dispatch(fixReceived(fix));
       }
     },
@@ -38,9 +44,10 @@ async function runLocationWatch({ delay, dispatch, getState, extra }) {
   try {
     do {
       await delay(SIGNAL_CHECK_INTERVAL_MS);
-      const isTimedOut = clock.getMonotonicTimeMs() - lastFixTimeMs >= POSITION_TIMEOUT_MS;
-      if (isTimedOut && !isServiceDisabled && selectLocationStatus(getState()) !== 'lost') {
+      if (isTimedOut(lastFixTimeMs) && !isServiceDisabled && selectLocationStatus(getState()) !== 'lost') {
         dispatch(signalInterrupted('lost'));
+      } else if (isTimedOut(lastAccurateFixTimeMs) && selectCurrentPosition(getState())) {
+        dispatch(signalInterrupted('weak'));
       }
     } while (!isServiceDisabled);
   } finally {

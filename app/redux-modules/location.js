@@ -1,5 +1,5 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
-import { MAX_ACCURACY_M } from 'config/constants';
+import { isFixAccurate } from 'helpers/geo/is-fix-accurate';
 import { appBackgrounded, fixReceived } from 'redux-modules/events';
 
 /** After this long without an accurate fix, the last position no longer counts as the current one. */
@@ -12,7 +12,7 @@ export const locationSlice = createSlice({
     locationPermissionChecked(state, { payload: permission }) {
       state.permission = permission;
     },
-    /** Payload: 'lost' or 'disabled'. */
+    /** Payload: 'weak', 'lost' or 'disabled'. */
     signalInterrupted(state, { payload: signal }) {
       state.signal = signal;
       state.isPositionCurrent = false;
@@ -21,7 +21,7 @@ export const locationSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(fixReceived, (state, { payload: fix }) => {
-        if (fix.accuracyM <= MAX_ACCURACY_M) {
+        if (isFixAccurate(fix)) {
           return { permission: state.permission, signal: 'good', lastPosition: fix, isPositionCurrent: true };
         }
         state.signal = 'weak';

@@ -18,9 +18,10 @@ describe('location watch', () => {
     expect(selectLocationStatus(store.getState())).toBe('weak');
   });
 
-  it('drops a stale first fix, and accepts later ones under a wrong wall clock', async () => {
+  it('drops a stale first fix and its repeats, and accepts later ones under a wrong wall clock', async () => {
     const { store, platform } = await createTestDevice().launchApp();
     const timestamp = platform.clock.getWallTimeMs() - 3600000;
+    platform.location.emitFix({ ...POSITION, timestamp });
     platform.location.emitFix({ ...POSITION, timestamp });
     expect(selectCurrentPosition(store.getState())).toBeNull();
     platform.location.emitFix({ ...POSITION, timestamp: timestamp + 1000 });
@@ -35,6 +36,17 @@ describe('location watch', () => {
     expect(selectLocationStatus(store.getState())).toBe('lost');
     expect(selectCurrentPosition(store.getState())).toBeNull();
     expect(selectLastPosition(store.getState())).toMatchObject(POSITION);
+  });
+
+  it('expires the position 30 s after the last accurate fix, whatever inaccurate ones follow', async () => {
+    jest.useFakeTimers();
+    const { store, platform } = await createTestDevice().launchApp();
+    platform.location.emitFix(POSITION);
+    await jest.advanceTimersByTimeAsync(POSITION_TIMEOUT_MS - 1000);
+    platform.location.emitFix({ ...POSITION, accuracyM: 80 });
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(selectCurrentPosition(store.getState())).toBeNull();
+    expect(selectLocationStatus(store.getState())).toBe('weak');
   });
 
   it('reports disabled location services and recovers with a new watch', async () => {
