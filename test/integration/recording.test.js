@@ -16,7 +16,7 @@ import {
 } from 'redux-modules/recording';
 import { selectReturnRoute, startReturn } from 'redux-modules/return-path';
 import { selectSelectedTrack } from 'redux-modules/tracks';
-import { offsetPosition } from '../support/routes';
+import { createStraightRoute, offsetPosition } from '../support/routes';
 import { createTestDevice, flushPromises } from '../support/test-device';
 import { feedLegs, TRACK_START } from '../support/tracks';
 
@@ -103,6 +103,16 @@ describe('recording', () => {
     }
   );
 
+  it.each([0, 2])('keeps the start after a kill in the background, %d fixes into the recording', async fixCount => {
+    const device = createTestDevice();
+    const app = await device.launchApp();
+    app.platform.location.emitFix(TRACK_START);
+    app.store.dispatch(startRecording());
+    app.platform.location.feedRoute(createStraightRoute(TRACK_START, { northM: 2 }).slice(0, fixCount));
+    device.deviceState.set('isBackgrounded', true);
+    expect(listPoints(await device.launchApp())).toMatchObject([TRACK_START]);
+  });
+
   it('finishes a killed track a day later without that day in its duration', async () => {
     const { device, app } = await startWalk();
     app.platform.clock.advanceWallTime(86400000);
@@ -140,6 +150,18 @@ describe('recording', () => {
     expect(selectHasUnsavedChanges(app.store.getState())).toBe(false);
     expect(finishTrack(app).distanceM).toBeCloseTo(600, 0);
     expect(listPoints(app).every((point, index) => point.seq === index)).toBe(true);
+  });
+
+  it('stores the pending points of a paused track when the user comes back from freeing space', async () => {
+    const { device, app, position } = await startWalk();
+    app.platform.faults.setFaultSelector(() => 'diskFull');
+    feedLegs(app, position, { northM: 100 });
+    app.store.dispatch(pauseRecording());
+    device.deviceState.set('isBackgrounded', true);
+    app.platform.faults.setFaultSelector(() => null);
+    device.deviceState.set('isBackgrounded', false);
+    expect(selectHasUnsavedChanges(app.store.getState())).toBe(false);
+    expect(finishTrack(await device.launchApp()).distanceM).toBeCloseTo(300, 0);
   });
 
   it('shows the screen lock hint for the first recording only, and reports an interruption', async () => {

@@ -1,8 +1,10 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
-import { isSignalGap } from './signal-gap';
 
 const MAX_WALKING_SPEED_MPS = 3;
 const MAX_VEHICLE_SPEED_MPS = 40;
+
+/** After a longer interval a walker's range is too wide to expose an outlier. */
+const MAX_CONTINUOUS_INTERVAL_MS = 10000;
 
 /** Consistent fixes that confirm a position which no accepted fix supports. */
 const CONFIRMATION_FIX_COUNT = 3;
@@ -17,6 +19,10 @@ function isReachable(from, to, speedMps) {
 /** Tests whether not even a vehicle could have moved between two fixes. */
 export function isDiscontinuity(from, to) {
   return !isReachable(from, to, MAX_VEHICLE_SPEED_MPS);
+}
+
+function isContinuous(from, to) {
+  return to.t - from.t <= MAX_CONTINUOUS_INTERVAL_MS || isReachable(from, to, 0);
 }
 
 export function createOutlierFilter(lastFix = null) {
@@ -55,13 +61,13 @@ function selectAcceptedCandidates({ lastFix, candidates }) {
   if (jumpIndex >= 0) {
     return confirmJump(candidates, jumpIndex, JUMP_CONFIRMATION_MS);
   }
-  const isContinuous = lastFix && !isSignalGap(lastFix, candidates[0].fix);
-  return isContinuous || isConfirmed(candidates, ACQUISITION_CONFIRMATION_MS) ? candidates : null;
+  const isSupported = lastFix && isContinuous(lastFix, candidates[0].fix);
+  return isSupported || isConfirmed(candidates, ACQUISITION_CONFIRMATION_MS) ? candidates : null;
 }
 
 /**
  * Returns `{ filter, acceptedFixes }`. A fix that a walker could reach is accepted at once. The first fix, the first
- * after a signal gap and any faster one are candidates until later fixes confirm or contradict them.
+ * after an unobserved move and any faster one are candidates until later fixes confirm or contradict them.
  */
 export function applyOutlierFilter({ lastFix, candidates }, fix) {
   const remainingCandidates = removeRefutedCandidates(candidates, fix);

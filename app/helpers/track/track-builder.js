@@ -1,4 +1,4 @@
-import { MAX_ACCURACY_M } from 'config/constants';
+import { isFixAccurate } from 'helpers/geo/is-fix-accurate';
 import { advanceFixClock, createFixClock } from './fix-clock';
 import { applyOutlierFilter, createOutlierFilter, flushOutlierFilter } from './outlier-filter';
 import { closeSampler, createSampler, sampleFix } from './point-sampler';
@@ -28,7 +28,7 @@ function sampleFixes(initialSampler, fixes) {
  * `{ point, distanceM, movingMs, pausedMs }`, a point to store with what it adds to the track's totals.
  */
 export function addFix(builder, { lat, lon, accuracyM, timestamp }) {
-  const clock = accuracyM <= MAX_ACCURACY_M ? advanceFixClock(builder.clock, timestamp) : builder.clock;
+  const clock = isFixAccurate({ accuracyM }) ? advanceFixClock(builder.clock, timestamp) : builder.clock;
   if (clock.t === builder.clock.t) {
     return { builder: { ...builder, clock }, acceptedFixes: [], steps: [] };
   }
@@ -37,10 +37,16 @@ export function addFix(builder, { lat, lon, accuracyM, timestamp }) {
   return { builder: { clock, outlierFilter: filter, sampler }, acceptedFixes, steps };
 }
 
+/** Returns `{ builder, steps }` with the plausible fixes that still await confirmation. The segment stays open. */
+export function flushPendingFixes(builder) {
+  const { sampler, steps } = sampleFixes(builder.sampler, flushOutlierFilter(builder.outlierFilter));
+  return { builder: { ...builder, outlierFilter: createOutlierFilter(sampler.lastFix), sampler }, steps };
+}
+
 /** Returns `{ builder, steps }` with the points that the filters still delay. The next fix starts a new segment. */
 export function closeSegment(builder) {
-  const flushed = sampleFixes(builder.sampler, flushOutlierFilter(builder.outlierFilter));
-  const { sampler, steps } = closeSampler(flushed.sampler);
+  const flushed = flushPendingFixes(builder);
+  const { sampler, steps } = closeSampler(flushed.builder.sampler);
   return {
     builder: createTrackBuilder({ lastPoint: sampler.lastPoint, isNewSegment: true }),
     steps: [...flushed.steps, ...steps]

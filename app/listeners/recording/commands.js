@@ -1,6 +1,6 @@
 import { getDefaultTrackName } from 'helpers/track/get-default-track-name';
-import { appStarted, fixReceived } from 'redux-modules/events';
-import { selectIsLocationDenied } from 'redux-modules/location';
+import { appBackgrounded, appForegrounded, appStarted, fixReceived } from 'redux-modules/events';
+import { selectCurrentPosition, selectIsLocationDenied } from 'redux-modules/location';
 import { followPosition } from 'redux-modules/map';
 import { showMessage } from 'redux-modules/messages';
 import {
@@ -57,6 +57,22 @@ export function registerCommandListeners(startListening) {
     actionCreator: fixReceived,
     effect: ({ payload: fix }, { getState }) => selectIsRecording(getState()) && recorder.recordFix(fix)
   });
+
+  // The system may kill the app in the background, where no fix arrives to confirm the pending ones.
+  startListening({
+    actionCreator: appBackgrounded,
+    effect(action, { getOriginalState, getState }) {
+      // A phone that is locked right after Record has no later fix to start the track with.
+      const position = selectCurrentPosition(getOriginalState());
+      if (position && selectIsRecording(getState())) {
+        recorder.recordFix(position);
+      }
+      recorder?.flushChanges();
+    }
+  });
+
+  // The user may have left the app to free up space.
+  startListening({ actionCreator: appForegrounded, effect: () => recorder?.flushChanges() });
 
   startListening({
     actionCreator: pauseRecording,

@@ -1,7 +1,13 @@
 import { getTrackDurationMs } from 'helpers/track/get-track-duration';
 import { createStopDetector, detectDeparture, detectStop } from 'helpers/track/stop-detector';
 import { summarizeTrack } from 'helpers/track/summarize-track';
-import { addFix, closeSegment, createTrackBuilder, isSegmentClosed } from 'helpers/track/track-builder';
+import {
+  addFix,
+  closeSegment,
+  createTrackBuilder,
+  flushPendingFixes,
+  isSegmentClosed
+} from 'helpers/track/track-builder';
 import { createTrackLine, extendTrackLine } from 'helpers/track/track-line';
 import { waypointsChanged } from 'redux-modules/events';
 import { reportError } from 'redux-modules/messages';
@@ -114,8 +120,17 @@ export function createRecorder(storedTrack, initialState, { dispatch, getState, 
         commitSteps('recording', result.steps);
       }
     },
+    /** Commits what exists only in memory: unconfirmed fixes, and writes that a full disk has delayed. */
+    flushChanges() {
+      const result = flushPendingFixes(builder);
+      builder = result.builder;
+      if (result.steps.length > 0 || selectHasUnsavedChanges(getState())) {
+        commitSteps(track.state, result.steps);
+      }
+    },
     pauseTrack: () => endSegment('paused'),
     resumeTrack() {
+      // The time since a kill is no pause, so it is counted from the stored state.
       if (track === initialTrack) {
         track = storedTrack;
       }

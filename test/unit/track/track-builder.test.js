@@ -150,9 +150,12 @@ describe('jumps and gaps', () => {
     expect(pausedSec).toBe(gapSec);
   });
 
-  it('drops a wrong first fix after a gap', () => {
-    const fixes = displaceFixes(STRAIGHT_KILOMETRE, index => index === 200, 200);
-    const { points } = buildTrack(fixes.filter((fix, index) => index < 100 || index >= 200));
+  it.each([
+    { eastM: 200, gapSec: 200 },
+    { eastM: 110, gapSec: 40 }
+  ])('drops a fix $eastM m off the line after $gapSec s without fixes', ({ eastM, gapSec }) => {
+    const fixes = displaceFixes(STRAIGHT_KILOMETRE, index => index === 200, eastM);
+    const { points } = buildTrack(fixes.filter(({ elapsedSec }) => elapsedSec <= 400 - gapSec || elapsedSec >= 400));
     expect(computeMaxOffsetM(points)).toBeLessThan(1);
   });
 
