@@ -27,7 +27,7 @@ async function launchApp() {
     platform.location.emitFix(fix);
     return getSummary();
   }
-  return { store, getSummary, emitFix };
+  return { store, clock: platform.clock, getSummary, emitFix };
 }
 
 describe('zone entry warning', () => {
@@ -59,6 +59,15 @@ describe('zone entry warning', () => {
     });
     emitFixAt(-400);
     expect(emitFixAt(20)).toEqual({ status: 'elevated', warningLevel: 'elevated', vibrationCount: 2 });
+  });
+
+  it('warns again after an unobserved move of over 5 km within contaminated land', async () => {
+    const { clock, emitFix } = await launchApp();
+    emitFix(SAMPLE_POSITIONS.high);
+    clock.advanceWallTime(3600000);
+    expect(emitFix(offsetPosition(SAMPLE_POSITIONS.high, { northM: 900 })).vibrationCount).toBe(1);
+    clock.advanceWallTime(86400000);
+    expect(emitFix(SAMPLE_POSITIONS.elevated)).toMatchObject({ warningLevel: 'elevated', vibrationCount: 2 });
   });
 
   it('reports an unknown status without a current position, and does not repeat after a signal gap', async () => {
