@@ -30,6 +30,7 @@ export const returnPathSlice = createSlice({
       state.compassHeadingDeg = headingDeg;
     },
     returnSuspended: () => ({ ...initialState, status: 'suspended' }),
+    /** Payload: the position of the start. */
     returnArrived: () => ({ ...initialState, status: 'arrived' }),
     endReturn: () => initialState
   },
@@ -55,6 +56,7 @@ export const setShortestReturn = createAction('returnPath/setShortestReturn');
 
 export const selectReturnStatus = state => state.returnPath.status;
 export const selectIsReturnActive = state => state.returnPath.status === 'active';
+export const selectHasArrived = state => state.returnPath.status === 'arrived';
 export const selectIsShortestReturn = state => state.returnPath.isShortest;
 
 /** Returns null or `[{ lat, lon, isAfterLink }]` from the far end to the start. */

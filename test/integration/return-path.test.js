@@ -68,6 +68,27 @@ it('waits for a fix, vibrates off the line, and ends on arrival', async () => {
   expect(select(selectReturnStatus)).toBe('idle');
 });
 
+it('withdraws the arrival notice beyond 50 m from the start', () => {
+  startLoopReturn();
+  walkThrough('0,40 0,15 0,45');
+  expect(select(selectReturnStatus)).toBe('arrived');
+  walkThrough('0,55');
+  expect(select(selectReturnStatus)).toBe('idle');
+});
+
+it.each([
+  ['a restart', restartApp],
+  ['the background', () => [true, false].forEach(value => device.deviceState.set('isBackgrounded', value))]
+])('resumes after %s for 24 hours from its start, and no longer', async (name, reopenApp) => {
+  startLoopReturn();
+  app.platform.clock.advanceWallTime(24 * 3600000);
+  await reopenApp();
+  expect(select(selectReturnStatus)).toBe('active');
+  app.platform.clock.advanceWallTime(1);
+  await reopenApp();
+  expect(select(selectReturnStatus)).toBe('idle');
+});
+
 it.each([
   ['returnPath.alreadyAtStart', LOOP_TRACK],
   ['returnPath.emptyTrack', []]

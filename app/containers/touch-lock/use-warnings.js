@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { describeInterruption } from 'helpers/track/describe-interruption';
 import { isWarningLevel } from 'helpers/zones/zone-levels';
 import { useFormatters } from 'hooks/use-formatters';
 import { selectLocationStatus } from 'redux-modules/location';
-import { selectHasUnsavedChanges } from 'redux-modules/recording';
-import { selectGuidance, selectIsGuidanceCurrent } from 'redux-modules/return-path';
+import { selectHasUnsavedChanges, selectInterruptionSec } from 'redux-modules/recording';
+import { selectGuidance, selectHasArrived, selectIsGuidanceCurrent } from 'redux-modules/return-path';
 import { selectEntryWarningLevel, selectZoneStatus } from 'redux-modules/zones';
 
 /** Returns the texts that explain a vibration or a stalled distance while the map is covered. */
@@ -13,12 +14,16 @@ export function useWarnings() {
   const { formatDistance } = useFormatters();
   const zoneLevel = useSelector(state => selectEntryWarningLevel(state) ?? selectZoneStatus(state));
   const guidance = useSelector(state => (selectIsGuidanceCurrent(state) ? selectGuidance(state) : null));
+  const hasArrived = useSelector(selectHasArrived);
   const locationStatus = useSelector(selectLocationStatus);
   const hasUnsavedChanges = useSelector(selectHasUnsavedChanges);
+  const interruptionSec = useSelector(selectInterruptionSec);
   return [
     isWarningLevel(zoneLevel) && t(`zones.entryWarnings.${zoneLevel}`),
     guidance?.isOffRoute && t('returnPath.notes.offRoute', { distance: formatDistance(guidance.offsetM) }),
+    hasArrived && t('returnPath.arrived'),
     locationStatus !== 'good' && t(`location.notices.${locationStatus}`),
-    hasUnsavedChanges && t('recording.unsaved')
+    hasUnsavedChanges && t('recording.unsaved'),
+    interruptionSec !== null && describeInterruption(interruptionSec, t)
   ].filter(Boolean);
 }

@@ -35,7 +35,8 @@ function createVertices(points, projection) {
  * @param points One or more `{ lat, lon, segment, isAfterGap }` in recording order.
  */
 export function createReturnPlan(points) {
-  const projection = createLocalProjection(points[0]);
+  const start = { lat: points[0].lat, lon: points[0].lon };
+  const projection = createLocalProjection(start);
   const vertices = createVertices(points, projection);
-  return { projection, fullRoute: createRoute(vertices), tree: createShortestPathTree(vertices) };
+  return { start, projection, fullRoute: createRoute(vertices), tree: createShortestPathTree(vertices) };
 }

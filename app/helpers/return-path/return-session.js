@@ -60,7 +60,7 @@ export function advanceSession(previous, position) {
   const warning = updateOffRouteWarning(previous.warning, match.offsetM);
   const isOffRoute = warning.fixCount > 0;
   const target = isOffRoute ? match : findNextVertex(navigation.route, match.alongM, point);
-  const startDistanceM = computeDistance(position, plan.projection.toPosition(START_POINT));
+  const startDistanceM = computeDistance(position, plan.start);
   const addApproach = remainingM => Math.max(startDistanceM, remainingM + (isOffRoute ? match.offsetM : 0));
   return {
     session: {

@@ -20,6 +20,9 @@ import { isTrackVisible } from 'storage/tracks/track-visibility';
 
 const SAVE_INTERVAL_M = 25;
 
+/** An older return was abandoned short of the start, and on the next trip its arrow would lead to the wrong one. */
+const MAX_RETURN_AGE_MS = 24 * 3600000;
+
 /** Returns the operations on the one active return. Each takes a listener API as its last parameter. */
 export function createReturnController() {
   // `record` mirrors the stored row. `session` is null while the track is hidden.
@@ -41,13 +44,13 @@ export function createReturnController() {
     }
   }
 
-  function finishReturn({ dispatch, extra }) {
+  function finishReturn(startPosition, { dispatch, extra }) {
     const { trackId, fullRemainingM } = record;
     if (fullRemainingM === null) {
       dispatch(endReturn());
       dispatch(showMessage({ key: 'returnPath.alreadyAtStart' }));
     } else {
-      dispatch(returnArrived());
+      dispatch(returnArrived(startPosition));
       extra.platform.vibration.vibrate();
     }
     dispatch(markTrackReturned(trackId));
@@ -59,7 +62,7 @@ export function createReturnController() {
     const position = selectCurrentPosition(getState());
     const result = position ? advanceSession(nextSession, position) : { session: nextSession };
     if (result.hasArrived) {
-      finishReturn(listenerApi);
+      finishReturn(nextSession.plan.start, listenerApi);
       return;
     }
     const isRouteChanged = result.session.navigation.route !== session?.navigation.route;
@@ -114,15 +117,25 @@ export function createReturnController() {
     applySession(createSession(points, record), listenerApi);
   }
 
+  function resumeReturn(listenerApi) {
+    if (record && listenerApi.extra.platform.clock.getWallTimeMs() - record.startedAt > MAX_RETURN_AGE_MS) {
+      listenerApi.dispatch(endReturn());
+    } else {
+      syncVisibility(listenerApi);
+    }
+  }
+
   return {
     syncVisibility,
+    resumeReturn,
     restoreReturn(listenerApi) {
       record = readActiveReturn(listenerApi.extra.database);
-      syncVisibility(listenerApi);
+      resumeReturn(listenerApi);
     },
     beginReturn(trackId, listenerApi) {
       listenerApi.dispatch(endReturn());
-      record = { trackId, lastSeq: Infinity, isShortest: false, fullRemainingM: null };
+      const startedAt = listenerApi.extra.platform.clock.getWallTimeMs();
+      record = { trackId, startedAt, lastSeq: Infinity, isShortest: false, fullRemainingM: null };
       hasReportedWriteError = false;
       syncVisibility(listenerApi);
     },

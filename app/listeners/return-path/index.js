@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { MAX_ACCURACY_M } from 'config/constants';
+import { isFixAccurate } from 'helpers/geo/is-fix-accurate';
 import {
   appForegrounded,
   appStarted,
@@ -19,24 +19,24 @@ import {
   startReturn
 } from 'redux-modules/return-path';
 import { trackDeleted, trackVisibilityChanged } from 'redux-modules/tracks';
+import { registerArrivalListener } from './arrival';
 import { registerCompassListener } from './compass';
 import { createReturnController } from './create-return-controller';
 
 /** Shorter than the position's own timeout: in this time a walker almost reaches the vertex that the arrow shows. */
 const GUIDANCE_TIMEOUT_MS = 15000;
 
-const isVisibilityAction = isAnyOf(
-  secretsLocked,
-  secretsUnlocked,
-  findsChanged,
-  trackVisibilityChanged,
-  appForegrounded
-);
+const isVisibilityAction = isAnyOf(secretsLocked, secretsUnlocked, findsChanged, trackVisibilityChanged);
 
 export function registerReturnPathListeners(startListening) {
   const controller = createReturnController();
 
   startListening({ actionCreator: appStarted, effect: (action, listenerApi) => controller.restoreReturn(listenerApi) });
+
+  startListening({
+    actionCreator: appForegrounded,
+    effect: (action, listenerApi) => controller.resumeReturn(listenerApi)
+  });
 
   startListening({
     actionCreator: startReturn,
@@ -49,7 +49,7 @@ export function registerReturnPathListeners(startListening) {
   });
 
   startListening({
-    predicate: action => fixReceived.match(action) && action.payload.accuracyM <= MAX_ACCURACY_M,
+    predicate: action => fixReceived.match(action) && isFixAccurate(action.payload),
     effect: ({ payload: fix }, listenerApi) => controller.handleFix(fix, listenerApi)
   });
 
@@ -80,5 +80,6 @@ export function registerReturnPathListeners(startListening) {
     }
   });
 
+  registerArrivalListener(startListening);
   registerCompassListener(startListening);
 }

@@ -3,6 +3,7 @@ export const RETURN_STATEMENTS = [
   `CREATE TABLE active_return (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     trackId TEXT NOT NULL REFERENCES tracks ON DELETE CASCADE,
+    startedAt INTEGER NOT NULL,
     lastSeq INTEGER NOT NULL,
     isShortest INTEGER NOT NULL,
     fullRemainingM REAL
