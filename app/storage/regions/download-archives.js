@@ -2,7 +2,8 @@ import { DownloadError } from 'helpers/tiles/download-error';
 import { fetchSourceTiles } from 'helpers/tiles/fetch-source-tiles';
 import { findExceededSizeLimit } from 'helpers/tiles/plan-download';
 import { getArchivePath, listRegionFiles } from './archive-files';
-import { validateArchive, writeArchive } from './tile-archive';
+import { validateArchive } from './validate-archive';
+import { writeArchive } from './write-archive';
 
 /**
  * Downloads each source of `plan` into a new, validated archive and resolves to `{ archives, sizeBytes }`. A source
@@ -11,6 +12,7 @@ import { validateArchive, writeArchive } from './tile-archive';
 export async function downloadArchives({ platform, regionId, plan, signal, onProgress }) {
   const { databaseDriver, files, http, clock } = platform;
   const archives = [];
+  const tileCountsByStyle = {};
   let fetchedTileCount = 0;
   let receivedBytes = 0;
 
@@ -39,12 +41,16 @@ export async function downloadArchives({ platform, regionId, plan, signal, onPro
     if (tileCount === 0) {
       await files.deleteFile(filePath);
     } else {
-      await validateArchive({ databaseDriver, filePath }, tileCount);
+      tileCountsByStyle[style] = tileCount;
       archives.push({ style, filePath, attribution });
     }
   }
   if (archives.length === 0) {
     throw new DownloadError('noTiles', `all ${plan.tileCount} tiles are empty`);
+  }
+  // Validation comes last because it needs timers, which Android stops in the background while requests continue.
+  for (const { style, filePath } of archives) {
+    await validateArchive({ databaseDriver, filePath, signal }, tileCountsByStyle[style]);
   }
   const archiveFiles = await listRegionFiles(files, regionId);
   return { archives, sizeBytes: archiveFiles.reduce((sum, file) => sum + file.sizeBytes, 0) };

@@ -5,7 +5,7 @@ import { Text } from 'components/common/text';
 import { useRegionFormatters } from 'components/region/use-region-formatters';
 import styles from './styles';
 
-/** `progress` is the fraction of tiles fetched; at 1 the last archive is being validated. */
+/** `progress` is the fraction of tiles fetched; at 1 the archives are being validated. */
 export function DownloadProgress({ progress, receivedBytes }) {
   const { t } = useTranslation();
   const { formatSize } = useRegionFormatters();

@@ -1,5 +1,4 @@
-import { DownloadError } from 'helpers/tiles/download-error';
-import { createDatabase } from 'storage/database';
+import { runWithArchive } from './run-with-archive';
 
 export const MAX_BATCH_TILE_COUNT = 64;
 
@@ -18,19 +17,10 @@ const SCHEMA_STATEMENTS = [
   )`
 ];
 
-const SUMMARY_SQL = 'SELECT COUNT(*) AS tileCount, MIN(zoom_level) AS minzoom, MAX(zoom_level) AS maxzoom FROM tiles';
+const ZOOM_RANGE_SQL = 'SELECT MIN(zoom_level) AS minzoom, MAX(zoom_level) AS maxzoom FROM tiles';
 
 /** MBTiles counts rows from the south, XYZ from the north. */
 const toTileKey = ({ z, x, y }) => [z, x, 2 ** z - 1 - y];
-
-async function runWithArchive(databaseDriver, filePath, operation) {
-  const archive = createDatabase(await databaseDriver.openDatabase(filePath));
-  try {
-    return await operation(archive);
-  } finally {
-    await archive.close();
-  }
-}
 
 /**
  * Creates an MBTiles file from the tiles that the asynchronous `produceTiles(addTile)` adds, and closes it. Resolves to
@@ -65,25 +55,11 @@ export function writeArchive({ databaseDriver, filePath, metadata }, produceTile
     });
     archive.runTransaction(() => {
       flushBatch();
-      const { minzoom, maxzoom } = archive.queryRow(SUMMARY_SQL);
+      const { minzoom, maxzoom } = archive.queryRow(ZOOM_RANGE_SQL);
       Object.entries({ ...metadata, format, minzoom, maxzoom }).forEach(([name, value]) =>
         archive.insertRow('metadata', { name, value: String(value) })
       );
     });
     return tileCount;
-  });
-}
-
-/** Reopens a finished archive and rejects unless it is intact, because MapLibre Native aborts on a corrupt one. */
-export function validateArchive({ databaseDriver, filePath }, expectedTileCount) {
-  return runWithArchive(databaseDriver, filePath, archive => {
-    const checkResult = archive.queryRow('PRAGMA quick_check(1)').quick_check;
-    const { tileCount } = archive.queryRow(SUMMARY_SQL);
-    if (checkResult !== 'ok' || tileCount !== expectedTileCount) {
-      throw new DownloadError(
-        'writeFailed',
-        `${filePath} has ${tileCount} of ${expectedTileCount} tiles and quick_check returned ${checkResult}`
-      );
-    }
   });
 }
