@@ -3,7 +3,7 @@ import { STALL_TIMEOUT_MS } from 'listeners/voice-notes/wait-until-stopped';
 import { secretsLocked } from 'redux-modules/events';
 import { selectMessage } from 'redux-modules/messages';
 import { secretFindsLoaded } from 'redux-modules/secrets';
-import { playVoiceNote, releaseRecorder, selectPlayer, stopRecorder } from 'redux-modules/voice-notes';
+import { playVoiceNote, recordVoiceNote, releaseRecorder, selectPlayer, stopRecorder } from 'redux-modules/voice-notes';
 import { MAP_RECORDER_OWNER_ID, recordVoiceWaypoint } from 'redux-modules/voice-notes/voice-waypoints';
 import { deleteWaypoint } from 'redux-modules/waypoints';
 import { createTestDevice, flushPromises } from '../support/test-device';
@@ -116,6 +116,17 @@ describe('voice recording', () => {
     app.setDeviceValue('isBackgrounded', false);
     await flushPromises();
     expect(app.audio.isRecording()).toBe(!isUnmounted);
+  });
+
+  it('records after a denial whose sheet unmounted during the permission prompt', async () => {
+    const app = await launchApp();
+    app.setDeviceValue('permission.microphone', 'denied');
+    const deniedRecording = app.store.dispatch(recordVoiceNote('otherOwner'));
+    app.store.dispatch(releaseRecorder('otherOwner'));
+    await deniedRecording;
+    app.setDeviceValue('permission.microphone', 'granted');
+    await recordWaypoint(app);
+    expect(app.listWaypoints()).toHaveLength(1);
   });
 
   it('reports a busy microphone and records on the next attempt', async () => {

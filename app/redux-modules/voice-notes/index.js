@@ -24,8 +24,9 @@ export const voiceNotesSlice = createSlice({
         levels: Array(LEVEL_SAMPLE_COUNT).fill(0)
       }
     }),
-    microphoneDenied({ recorder }) {
-      recorder.status = 'denied';
+    /** A recorder that was stopped during the prompt has no sheet to dismiss, and would block every later one. */
+    microphoneDenied(state) {
+      state.recorder = state.recorder.stopReason ? null : { ...state.recorder, status: 'denied' };
     },
     recorderStarted({ recorder }) {
       recorder.status = 'recording';
