@@ -59,7 +59,11 @@ export function registerWidgetListeners(startListening) {
     const json = JSON.stringify(summary);
     if (isForced || json !== writtenJson) {
       writtenJson = json;
-      await extra.platform.widgets.writeSummary(summary);
+      await extra.platform.widgets.writeSummary(summary).catch(error => {
+        // The widget may still name a find that has become secret, so the next event must write again.
+        writtenJson = null;
+        throw error;
+      });
     }
   }
 

@@ -6,7 +6,7 @@ import { updateSetting } from 'redux-modules/settings';
 import { createFind } from '../support/finds';
 import { createStraightRoute } from '../support/routes';
 import { protectSecrets } from '../support/secrets';
-import { createTestDevice } from '../support/test-device';
+import { createTestDevice, flushPromises } from '../support/test-device';
 
 const ORIGIN = { lat: 53.98, lon: 26.5 };
 
@@ -46,6 +46,18 @@ describe('widget summary', () => {
     await saveFind(app, { ...find, isSecret: true });
     expect(app.summaries).toHaveLength(3);
     expect(app.summaries[2]).toEqual(app.summaries[0]);
+  });
+
+  it('repeats a failed write at the next event', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    const app = await launchApp();
+    const find = createFind();
+    await saveFind(app, find);
+    jest.spyOn(app.platform.widgets, 'writeSummary').mockRejectedValueOnce(new Error('writeSummary failed'));
+    await saveFind(app, { ...find, isSecret: true });
+    await flushPromises();
+    app.deviceState.set('isBackgrounded', true);
+    expect(app.summaries.at(-1)).toEqual(app.summaries[0]);
   });
 
   it('throttles the distance, and flushes it on background', async () => {

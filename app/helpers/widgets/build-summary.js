@@ -12,7 +12,7 @@ export function buildSummary({ lastFind, seasonFindCount, track, speciesById, no
   const durationMs = track && getTrackDurationMs(track, nowMs);
   return {
     // Names the season, because a widget keeps this text until the app is opened again.
-    seasonCount: t('widgets.seasonCount', { season: t(`widgets.seasons.${getSeason(nowMs)}`), count: seasonFindCount }),
+    seasonCount: t('widgets.seasonCount', { season: t(`finds.seasons.${getSeason(nowMs)}`), count: seasonFindCount }),
     lastFind: lastFind
       ? t('widgets.lastFind', {
           name: getFindName(lastFind, speciesById, language),
