@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { isWithinBounds } from 'helpers/geo/is-within-bounds';
-import { REGION_ZOOMS } from 'helpers/tiles/plan-download';
+import { REGION_ZOOMS } from 'helpers/tiles/tile-sources';
 import { selectViewport, viewportChanged } from 'redux-modules/map';
 import { reportError } from 'redux-modules/messages';
 import { selectMapStyle } from 'redux-modules/settings';
@@ -59,6 +59,7 @@ export const selectReadyRegion = state => state.region.readyRegion;
 
 /** Returns null or `{ id, bbox, status, … }`, where `status` is 'downloading' or 'failed'. */
 export const selectDownload = state => state.region.download;
+export const selectIsDownloading = state => selectDownload(state)?.status === 'downloading';
 
 /** Returns the chosen map style, or the other one when the region has no archive for it. */
 export function selectDisplayedStyle(state) {
@@ -81,7 +82,7 @@ export function selectRegionNotice(state) {
 /** Starts the download of `bbox`, unless one is running. It continues in a listener when its screen closes. */
 export function downloadRegion(bbox) {
   return (dispatch, getState) => {
-    if (selectDownload(getState())?.status !== 'downloading') {
+    if (!selectIsDownloading(getState())) {
       dispatch(downloadStarted({ id: crypto.randomUUID(), bbox, style: selectDisplayedStyle(getState()) }));
     }
   };

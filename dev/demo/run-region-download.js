@@ -1,14 +1,13 @@
-import { downloadRegion, selectDownload } from 'redux-modules/region';
+import { downloadRegion, selectDownload, selectIsDownloading } from 'redux-modules/region';
 
 /** Downloads `bbox`. Resolves to the failure reason, or to null when the download completes or is cancelled. */
 export function runRegionDownload(store, bbox) {
   store.dispatch(downloadRegion(bbox));
   return new Promise(resolve => {
     const unsubscribe = store.subscribe(() => {
-      const download = selectDownload(store.getState());
-      if (download?.status !== 'downloading') {
+      if (!selectIsDownloading(store.getState())) {
         unsubscribe();
-        resolve(download?.failureReason ?? null);
+        resolve(selectDownload(store.getState())?.failureReason ?? null);
       }
     });
   });

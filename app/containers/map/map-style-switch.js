@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Row } from 'components/common/row';
 import { MapStyleSwitch } from 'components/region/map-style-switch';
 import { SCREENS } from 'config/screens';
-import { listTileSources } from 'helpers/tiles/plan-download';
+import { listTileSources } from 'helpers/tiles/tile-sources';
 import { usePlatform } from 'hooks/use-platform';
 import { useRouter } from 'hooks/use-router';
 import { closeMapSheet } from 'redux-modules/map';

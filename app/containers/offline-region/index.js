@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from 'components/common/empty-state';
 import { Screen } from 'components/common/screen';
 import { RegionStatus } from 'components/region/region-status';
-import { listTileSources } from 'helpers/tiles/plan-download';
+import { listTileSources } from 'helpers/tiles/tile-sources';
 import { usePlatform } from 'hooks/use-platform';
 import {
   deleteRegion,

@@ -1,14 +1,13 @@
 import { MAP_FONT } from 'config/map';
 import { colors } from 'config/theme';
-import { interpolateByZoom, matchKinds, SCHEME_COLORS } from './scheme-layers';
-
-const WATER_LABEL_COLOR = '#1D5478';
+import { SCHEME_COLORS } from './scheme-colors';
+import { interpolateByZoom, matchKinds } from './style-expressions';
 
 /** Bottom to top, which is also ascending priority when labels collide. */
 const LABELS = [
   { id: 'streetLabel', sourceLayer: 'street_labels', size: 12, color: colors.secondaryText, placement: 'line' },
-  { id: 'riverLabel', sourceLayer: 'water_lines_labels', size: 13, color: WATER_LABEL_COLOR, placement: 'line' },
-  { id: 'lakeLabel', sourceLayer: 'water_polygons_labels', size: 13, color: WATER_LABEL_COLOR },
+  { id: 'riverLabel', sourceLayer: 'water_lines_labels', size: 13, color: SCHEME_COLORS.waterLabel, placement: 'line' },
+  { id: 'lakeLabel', sourceLayer: 'water_polygons_labels', size: 13, color: SCHEME_COLORS.waterLabel },
   {
     id: 'localityLabel',
     sourceLayer: 'place_labels',

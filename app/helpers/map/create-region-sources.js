@@ -2,10 +2,12 @@ import bboxPolygon from '@turf/bbox-polygon';
 import { featureCollection, polygon } from '@turf/helpers';
 import { LAYER_ANCHORS } from 'config/map';
 import { colors } from 'config/theme';
-import { computeAreaKm2, REGION_ZOOMS } from 'helpers/tiles/plan-download';
+import { computeAreaKm2 } from 'helpers/tiles/plan-download';
+import { REGION_ZOOMS } from 'helpers/tiles/tile-sources';
 import { getRangeBbox, listTileRanges } from 'helpers/tiles/tile-ranges';
 import { createRegionLabelLayers } from './create-region-label-layers';
-import { SATELLITE_TRAIL_LAYER, SCHEME_COLORS, SCHEME_LAYERS } from './scheme-layers';
+import { SCHEME_COLORS } from './scheme-colors';
+import { SATELLITE_TRAIL_LAYER, SCHEME_LAYERS } from './scheme-layers';
 
 /** A region of this area is about 130 pt wide at `REGION_ZOOMS.min`. */
 const MIN_DRAWN_AREA_KM2 = 135;

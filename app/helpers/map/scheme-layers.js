@@ -1,25 +1,6 @@
-export const SCHEME_COLORS = {
-  ground: '#F3F0DF',
-  farmland: '#F2E9C5',
-  settlement: '#E9DFD2',
-  forest: '#C3DBA8',
-  forestEdge: '#A3C486',
-  scrub: '#D8E6B4',
-  clearing: '#E9F0C8',
-  bareGround: '#ECE4CE',
-  marsh: '#CBE4DC',
-  marshEdge: '#6FAAB4',
-  water: '#A3CDE6',
-  waterEdge: '#6CA9D1',
-  building: '#9D8D7C',
-  railway: '#77736B',
-  roadCasing: '#A79B84',
-  minorRoad: '#FFFFFF',
-  majorRoad: '#FBE3A1',
-  trailCasing: '#F7F5E6',
-  track: '#7C6646',
-  path: '#574C3C'
-};
+import { createLineStyle } from './create-line-style';
+import { SCHEME_COLORS } from './scheme-colors';
+import { matchKinds } from './style-expressions';
 
 const MAJOR_ROAD_KINDS = ['motorway', 'trunk', 'primary', 'secondary', 'tertiary'];
 const MINOR_ROAD_KINDS = ['unclassified', 'residential', 'living_street', 'service', 'pedestrian'];
@@ -40,11 +21,6 @@ const LAND_KINDS = {
   marsh: MARSH_KINDS
 };
 
-export const matchKinds = kinds => ['match', ['get', 'kind'], kinds, true, false];
-
-/** `stops` alternates zooms and values. */
-export const interpolateByZoom = (...stops) => ['interpolate', ['exponential', 1.4], ['zoom'], ...stops];
-
 function createFillLayer(id, sourceLayer, kinds) {
   return {
     id,
@@ -55,19 +31,12 @@ function createFillLayer(id, sourceLayer, kinds) {
   };
 }
 
-function createLineLayer(id, sourceLayer, { kinds, color = SCHEME_COLORS[id], widthStops, dashes, opacity = 1 }) {
+function createLineLayer(id, sourceLayer, { kinds, ...lineOptions }) {
   return {
     id,
-    type: 'line',
     'source-layer': sourceLayer,
     ...(kinds && { filter: matchKinds(kinds) }),
-    layout: { 'line-join': 'round', 'line-cap': dashes ? 'butt' : 'round' },
-    paint: {
-      'line-color': color,
-      'line-width': interpolateByZoom(...widthStops),
-      'line-opacity': opacity,
-      ...(dashes && { 'line-dasharray': dashes })
-    }
+    ...createLineStyle({ color: SCHEME_COLORS[id], ...lineOptions })
   };
 }
 

@@ -1,38 +1,16 @@
 import area from '@turf/area';
 import bboxPolygon from '@turf/bbox-polygon';
 import { countTiles, listTileRanges } from './tile-ranges';
+import { listTileSources, REGION_ZOOMS } from './tile-sources';
 
 export const BYTES_PER_MEGABYTE = 1e6;
-export const MAX_REGION_AREA_KM2 = 2500;
+const MAX_REGION_AREA_KM2 = 2500;
 export const MAX_REGION_BYTES = 500 * BYTES_PER_MEGABYTE;
-
-/** Below `min` only the overview is drawn. `scheme` is the highest zoom of the Shortbread schema. */
-export const REGION_ZOOMS = { min: 9, scheme: 14, coarsestSatellite: 14, defaultSatellite: 17 };
 
 /** A download leaves this much free, so that it never stops a track or a find from being saved. */
 const RESERVED_BYTES = 100 * BYTES_PER_MEGABYTE;
 
 const ESTIMATED_TILE_BYTES = { scheme: 16000, satellite: 25000 };
-
-const isUrlTemplate = url => ['{z}', '{x}', '{y}'].every(placeholder => url?.includes(placeholder));
-
-/** Returns `{ style, urlTemplate, attribution, maxZoom }` for each style whose URL is set in `config`. */
-export function listTileSources(config) {
-  return [
-    {
-      style: 'scheme',
-      urlTemplate: config.vectorTileUrl,
-      attribution: config.vectorAttribution ?? '',
-      maxZoom: REGION_ZOOMS.scheme
-    },
-    {
-      style: 'satellite',
-      urlTemplate: config.rasterTileUrl,
-      attribution: config.rasterAttribution ?? '',
-      maxZoom: Number.parseInt(config.rasterMaxZoom, 10) || REGION_ZOOMS.defaultSatellite
-    }
-  ].filter(source => isUrlTemplate(source.urlTemplate));
-}
 
 function planSources(bbox, tileSources) {
   const sources = tileSources.map(source => ({

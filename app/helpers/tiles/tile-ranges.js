@@ -1,7 +1,7 @@
 import { pointToTile, tileToBBOX } from '@mapbox/tilebelt';
 
 /** Returns the inclusive range of XYZ tiles that cover `[west, south, east, north]` at `zoom`. */
-export function getTileRange([west, south, east, north], zoom) {
+function getTileRange([west, south, east, north], zoom) {
   const [minX, minY] = pointToTile(west, north, zoom);
   const [maxX, maxY] = pointToTile(east, south, zoom);
   return { zoom, minX, minY, maxX, maxY };

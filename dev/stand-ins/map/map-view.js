@@ -12,7 +12,7 @@ function getViewState(map, event) {
   };
 }
 
-export function MapView({ mapStyle, testID, dragPan = true, children, ...handlers }) {
+export function MapView({ mapStyle, testID, children, ...handlers }) {
   const containerRef = useRef(null);
   const [context, setContext] = useState(null);
   const emitEvent = useEffectEvent((handlerName, nativeEvent) => handlers[handlerName]?.({ nativeEvent }));
@@ -51,10 +51,6 @@ export function MapView({ mapStyle, testID, dragPan = true, children, ...handler
       queueMicrotask(() => map.remove());
     };
   }, [mapStyle]);
-
-  useEffect(() => {
-    context?.map.dragPan[dragPan ? 'enable' : 'disable']();
-  }, [context, dragPan]);
 
   return (
     <div ref={containerRef} data-testid={testID} style={{ flex: 1 }}>

@@ -1,4 +1,4 @@
-import { use, useEffect, useImperativeHandle, useLayoutEffect, useState } from 'react';
+import { use, useEffect, useLayoutEffect, useState } from 'react';
 import { MapContext, SourceContext } from './contexts';
 
 const EMPTY_COLLECTION = { type: 'FeatureCollection', features: [] };
@@ -29,17 +29,8 @@ function Source({ id, onPress, children, ...initialSpecification }) {
   return <SourceContext value={id}>{children}</SourceContext>;
 }
 
-export function GeoJSONSource({ ref, id, data, ...props }) {
+export function GeoJSONSource({ id, data, ...props }) {
   const { map } = use(MapContext);
-
-  useImperativeHandle(
-    ref,
-    () => ({
-      getClusterExpansionZoom: clusterId => map.getSource(id).getClusterExpansionZoom(clusterId),
-      getClusterLeaves: (clusterId, limit, offset) => map.getSource(id).getClusterLeaves(clusterId, limit, offset)
-    }),
-    [map, id]
-  );
 
   useEffect(() => {
     map.getSource(id).setData(typeof data === 'string' ? JSON.parse(data) : data);

@@ -1,4 +1,5 @@
-import { listTileSources, MAX_REGION_BYTES, planDownload } from 'helpers/tiles/plan-download';
+import { MAX_REGION_BYTES, planDownload } from 'helpers/tiles/plan-download';
+import { listTileSources } from 'helpers/tiles/tile-sources';
 import { countTiles, getRangeBbox, iterateTiles, listTileRanges } from 'helpers/tiles/tile-ranges';
 import { offsetPosition } from '../../support/routes';
 

@@ -1,5 +1,7 @@
+import { isWithinBounds } from 'helpers/geo/is-within-bounds';
 import { getInitialSelection } from 'helpers/map/get-initial-selection';
 import { constrainFrame, getFrameBbox, moveCorner } from 'helpers/map/selection-frame';
+import { planDownload } from 'helpers/tiles/plan-download';
 
 const FRAME = { left: -100, top: -100, right: 100, bottom: 100 };
 
@@ -30,4 +32,13 @@ it('opens the picker at the same centre for map positions a kilometre apart', ()
   expect(getInitialSelection(undefined, { center: [26.9123, 54.3045] })).toEqual(
     getInitialSelection(undefined, { center: [26.9, 54.298] })
   );
+});
+
+it('opens the picker on about 100 MB that cover the map centre at its largest rounding error', () => {
+  const position = { lat: 55.9249, lon: 28.0249 };
+  const { frame, viewport } = getInitialSelection(undefined, { center: [position.lon, position.lat] });
+  const bbox = getFrameBbox(frame, viewport);
+  const config = { vectorTileUrl: 'https://tiles.test/{z}/{x}/{y}', rasterTileUrl: 'https://tiles.test/{z}/{x}/{y}' };
+  expect(isWithinBounds(position, bbox)).toBe(true);
+  expect(planDownload({ bbox, config, freeBytes: Infinity }).estimatedBytes).toBeLessThan(110e6);
 });

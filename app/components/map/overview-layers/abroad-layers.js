@@ -1,6 +1,6 @@
 import { LAYER_ANCHORS } from 'config/map';
 import { colors } from 'config/theme';
-import { interpolateByZoom } from 'helpers/map/scheme-layers';
+import { interpolateByZoom } from 'helpers/map/style-expressions';
 import { OVERVIEW_COLORS } from './colors';
 
 /** An opaque mask ends the overview at the border. The grey tint above it also marks a downloaded region's foreign part. */

@@ -1,4 +1,4 @@
-import { SCHEME_COLORS } from 'helpers/map/scheme-layers';
+import { SCHEME_COLORS } from 'helpers/map/scheme-colors';
 
 /** Yellow, orange and red are left to the zones. */
 export const OVERVIEW_COLORS = {
@@ -6,7 +6,7 @@ export const OVERVIEW_COLORS = {
   urban: '#E0DCCF',
   water: SCHEME_COLORS.water,
   river: '#6CAFDB',
-  waterLabel: '#1D5478',
+  waterLabel: SCHEME_COLORS.waterLabel,
   railway: '#9A9A8E',
   road: '#FFFFFF',
   roadCasing: '#A79F88',

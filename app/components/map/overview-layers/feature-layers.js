@@ -1,4 +1,5 @@
-import { interpolateByZoom, matchKinds } from 'helpers/map/scheme-layers';
+import { createLineStyle } from 'helpers/map/create-line-style';
+import { interpolateByZoom, matchKinds } from 'helpers/map/style-expressions';
 import { OVERVIEW_COLORS } from './colors';
 
 /** The geometry is off by up to about 2 km, which would mislead a walker, so it has faded out at this zoom. */
@@ -16,20 +17,13 @@ function createFillLayer(kind, color) {
   };
 }
 
-function createLineLayer(kind, { name = kind, color, widthStops, dashes, minzoom = 0 }) {
+function createLineLayer(kind, { name = kind, minzoom = 0, ...lineOptions }) {
   return {
     id: `overview-${name}`,
-    type: 'line',
     minzoom,
     maxzoom: FADE_OUT_ZOOM,
     filter: matchKinds([kind]),
-    layout: { 'line-join': 'round', 'line-cap': dashes ? 'butt' : 'round' },
-    paint: {
-      'line-color': color,
-      'line-width': interpolateByZoom(...widthStops),
-      'line-opacity': FADING_OPACITY,
-      ...(dashes && { 'line-dasharray': dashes })
-    }
+    ...createLineStyle({ ...lineOptions, opacity: FADING_OPACITY })
   };
 }
 

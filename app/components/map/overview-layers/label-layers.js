@@ -1,7 +1,7 @@
 import { LAYER_ANCHORS, MAP_FONT } from 'config/map';
 import { colors } from 'config/theme';
-import { REGION_ZOOMS } from 'helpers/tiles/plan-download';
-import { interpolateByZoom, matchKinds } from 'helpers/map/scheme-layers';
+import { REGION_ZOOMS } from 'helpers/tiles/tile-sources';
+import { interpolateByZoom, matchKinds } from 'helpers/map/style-expressions';
 import { OVERVIEW_COLORS } from './colors';
 import { FADE_OUT_ZOOM } from './feature-layers';
 

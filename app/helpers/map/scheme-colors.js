@@ -1,0 +1,23 @@
+export const SCHEME_COLORS = {
+  ground: '#F3F0DF',
+  farmland: '#F2E9C5',
+  settlement: '#E9DFD2',
+  forest: '#C3DBA8',
+  forestEdge: '#A3C486',
+  scrub: '#D8E6B4',
+  clearing: '#E9F0C8',
+  bareGround: '#ECE4CE',
+  marsh: '#CBE4DC',
+  marshEdge: '#6FAAB4',
+  water: '#A3CDE6',
+  waterEdge: '#6CA9D1',
+  waterLabel: '#1D5478',
+  building: '#9D8D7C',
+  railway: '#77736B',
+  roadCasing: '#A79B84',
+  minorRoad: '#FFFFFF',
+  majorRoad: '#FBE3A1',
+  trailCasing: '#F7F5E6',
+  track: '#7C6646',
+  path: '#574C3C'
+};
