@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { expandBounds } from 'helpers/geo/expand-bounds';
 import { isWithinBounds } from 'helpers/geo/is-within-bounds';
 import { findsChanged, secretsLocked, secretsUnlocked, waypointsChanged } from 'redux-modules/events';
 import { selectViewport, viewportChanged } from 'redux-modules/map';
@@ -28,9 +29,7 @@ function getAreaToLoad(viewport) {
     return null;
   }
   const [west, south, east, north] = viewport.bounds;
-  const lonMargin = (east - west) / 2;
-  const latMargin = (north - south) / 2;
-  return { zoom: viewport.zoom, bounds: [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin] };
+  return { zoom: viewport.zoom, bounds: expandBounds(viewport.bounds, (east - west) / 2, (north - south) / 2) };
 }
 
 function isViewportCovered({ zoom, bounds: [west, south, east, north] }, area) {

@@ -1,5 +1,6 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { SCREENS } from 'config/screens';
+import { expandBounds } from 'helpers/geo/expand-bounds';
 import { computeTrackBounds } from 'helpers/track/compute-track-bounds';
 import { createTrackLine } from 'helpers/track/track-line';
 import { findsChanged, secretsLocked } from 'redux-modules/events';
@@ -99,8 +100,7 @@ export function openTrack(trackId) {
     const points = listTrackPoints(database, trackId);
     dispatch(trackSelected({ track, line: createTrackLine(points) }));
     if (points.length > 0) {
-      const bounds = computeTrackBounds(points).map((edge, index) => edge + (index < 2 ? -1 : 1) * CAMERA_MARGIN_DEG);
-      dispatch(moveCamera({ bounds }));
+      dispatch(moveCamera({ bounds: expandBounds(computeTrackBounds(points), CAMERA_MARGIN_DEG) }));
     }
     router.selectTab(SCREENS.map);
     return true;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { formatCoordinates } from 'helpers/geo/format-coordinates';
 import { DEFAULT_REPLAY_SPEED } from '../simulation/create-gps-simulator';
 import { SAMPLE_POSITIONS } from '../simulation/sample-positions';
-import { loadWalkFile, playWalk, selectBuiltInWalk, standStill, walkBack } from '../simulation/walk-commands';
+import { loadWalkFile, playReturnWalk, playStop, playWalk, selectBuiltInWalk } from '../simulation/walk-commands';
 import { DeviceCheckbox, DeviceSelect, PanelSection, useDevice, useDeviceValue } from './controls';
 
 function GpsStatus() {
@@ -66,8 +66,8 @@ export function GpsSection() {
     <PanelSection title="GPS">
       <GpsStatus />
       <button onClick={() => playWalk(device)}>{fileName ? 'Play the file' : 'Play the built-in walk'}</button>
-      <button onClick={() => walkBack(device)}>Walk back</button>
-      <button onClick={() => overrideAutoWalk(standStill)}>Stand still</button>
+      <button onClick={() => playReturnWalk(device)}>Walk back</button>
+      <button onClick={() => overrideAutoWalk(playStop)}>Stand still</button>
       <label>
         Speed
         <input type="range" min={1} max={100} value={speed} onChange={event => setSpeed(Number(event.target.value))} />

@@ -1,13 +1,13 @@
 import { createLocalProjection } from 'helpers/geo/create-local-projection';
-import { createRoute, FIX_INTERVAL_SEC, SIMULATED_ACCURACY_M } from './create-routes';
+import { createTimedRoute, FIX_INTERVAL_SEC, SIMULATED_ACCURACY_M } from './create-routes';
 import { createGpsNoise } from './gps-noise';
 import { createRandom } from './random';
 
 /** In the Naliboki Forest, a few hundred metres outside an elevated zone. */
 export const WALK_START = { lat: 53.88, lon: 26.5499 };
 
-/** Each leg ends `x` metres east and `y` metres north of the start, with a stop of `stopSec`. */
-const LEGS = [
+/** Each target lies `x` metres east and `y` metres north of the start, with a stop of `stopSec`. */
+const TARGETS = [
   { x: 150, y: 40, speedMps: 1.2 },
   { x: 240, y: -50, speedMps: 0.8, stopSec: 40 },
   { x: 200, y: -130, speedMps: 0.6 },
@@ -20,15 +20,15 @@ const LEGS = [
   { x: 690, y: 260, speedMps: 0.8 }
 ];
 
-const LEG_END_RADIUS_M = 5;
+const TARGET_RADIUS_M = 5;
 
 function createBuiltInWalk() {
   const random = createRandom(7);
   const points = [{ x: 0, y: 0 }];
   let deviationRad = 0;
-  for (const { x, y, speedMps, stopSec = 0 } of LEGS) {
+  for (const { x, y, speedMps, stopSec = 0 } of TARGETS) {
     let point = points.at(-1);
-    while (Math.hypot(x - point.x, y - point.y) > LEG_END_RADIUS_M) {
+    while (Math.hypot(x - point.x, y - point.y) > TARGET_RADIUS_M) {
       deviationRad = 0.95 * deviationRad + 0.2 * random.nextNormal();
       const headingRad = Math.atan2(x - point.x, y - point.y) + deviationRad;
       const stepM = speedMps * FIX_INTERVAL_SEC;
@@ -42,7 +42,7 @@ function createBuiltInWalk() {
     intervalSec: FIX_INTERVAL_SEC,
     errorScale: 0.4
   });
-  return createRoute(points.map(addNoise).map(createLocalProjection(WALK_START).toPosition));
+  return createTimedRoute(points.map(addNoise).map(createLocalProjection(WALK_START).toPosition));
 }
 
 /** A foraging meander of about an hour with two loops and a 12-minute stop, which ends inside the elevated zone. */

@@ -1,8 +1,8 @@
 import { selectActiveTrack, selectIsSaveSheetOpen, selectRestoreOffer } from 'redux-modules/recording';
 import { selectReturnRoute } from 'redux-modules/return-path';
-import { playWalk, walkBack } from './walk-commands';
+import { playReturnWalk, playWalk } from './walk-commands';
 
-const selectIsAwaitingAnswer = state => selectIsSaveSheetOpen(state) || selectRestoreOffer(state) !== null;
+const selectIsRecordingSheetOpen = state => selectIsSaveSheetOpen(state) || selectRestoreOffer(state) !== null;
 
 /**
  * Makes the simulated walker follow the app while `isAutoWalkEnabled`: Record starts the walk, Return walks the guide
@@ -26,11 +26,11 @@ export function connectAutoWalk(device) {
   const isEnabled = () => deviceState.get('isAutoWalkEnabled', true);
   const stopWalking = () => gps.playRoute([]);
 
-  watchState(selectReturnRoute, route => isEnabled() && (route ? walkBack(device) : stopWalking()));
+  watchState(selectReturnRoute, route => isEnabled() && (route ? playReturnWalk(device) : stopWalking()));
   watchState(
     state => selectActiveTrack(state)?.id,
     trackId => isEnabled() && !selectReturnRoute(store.getState()) && (trackId ? playWalk(device) : stopWalking())
   );
-  watchState(selectIsAwaitingAnswer, gps.setRouteSuspended);
-  gps.setRouteSuspended(selectIsAwaitingAnswer(store.getState()));
+  watchState(selectIsRecordingSheetOpen, gps.setRouteSuspended);
+  gps.setRouteSuspended(selectIsRecordingSheetOpen(store.getState()));
 }

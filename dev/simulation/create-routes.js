@@ -1,5 +1,5 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
-import { interpolatePosition } from 'helpers/track/interpolate-position';
+import { interpolatePosition } from 'helpers/geo/interpolate-position';
 
 export const SIMULATED_ACCURACY_M = 8;
 export const FIX_INTERVAL_SEC = 2;
@@ -7,7 +7,7 @@ export const FIX_INTERVAL_SEC = 2;
 const WALKING_SPEED_MPS = 1.2;
 
 /** Returns a route with one fix for each of `positions`. */
-export function createRoute(positions) {
+export function createTimedRoute(positions) {
   return positions.map(({ lat, lon }, index) => ({
     elapsedSec: index * FIX_INTERVAL_SEC,
     // Centimetres suffice, and a long route must fit in localStorage.
@@ -28,9 +28,9 @@ export function createWalkingRoute(polyline) {
     }
     offsetM -= lengthM;
   }
-  return createRoute([...positions, polyline.at(-1)]);
+  return createTimedRoute([...positions, polyline.at(-1)]);
 }
 
 export function createStationaryRoute(position, durationSec) {
-  return createRoute(Array(durationSec / FIX_INTERVAL_SEC).fill(position));
+  return createTimedRoute(Array(durationSec / FIX_INTERVAL_SEC).fill(position));
 }

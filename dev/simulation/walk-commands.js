@@ -13,7 +13,7 @@ const LOADED_WALK_KEY = 'gps-loaded-walk';
 const MAX_LOADED_FIX_COUNT = 20000;
 
 /** Outlasts the longest stop that Settings offers. */
-const STAND_STILL_SEC = 31 * 60;
+const STOP_DURATION_SEC = 31 * 60;
 
 const ON_ROUTE_DISTANCE_M = 30;
 
@@ -39,7 +39,7 @@ export function playWalk({ gps }) {
   gps.playRoute(isMidway ? walk.slice(index) : walk);
 }
 
-function getWayBack({ store, database }) {
+function getReturnPolyline({ store, database }) {
   const state = store.getState();
   const track = selectSelectedTrack(state) ?? selectActiveTrack(state);
   const polyline = selectReturnRoute(state) ?? listTrackPoints(database, track?.id ?? null).reverse();
@@ -47,8 +47,8 @@ function getWayBack({ store, database }) {
 }
 
 /** Walks the guide line; without Return the shown track in reverse; without a track straight to the walk's start. */
-export function walkBack({ gps, app }) {
-  const polyline = getWayBack(app);
+export function playReturnWalk({ gps, app }) {
+  const polyline = getReturnPolyline(app);
   const position = gps.getPosition();
   const nearest = isNear(polyline[0], position) ? { index: 0, distanceM: 0 } : findNearestVertex(polyline, position);
   gps.playRoute(
@@ -58,8 +58,8 @@ export function walkBack({ gps, app }) {
   );
 }
 
-export function standStill({ gps }) {
-  gps.playRoute(createStationaryRoute(gps.getPosition(), STAND_STILL_SEC));
+export function playStop({ gps }) {
+  gps.playRoute(createStationaryRoute(gps.getPosition(), STOP_DURATION_SEC));
 }
 
 function moveToWalkStart(device, fileName) {

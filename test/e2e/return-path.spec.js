@@ -1,10 +1,10 @@
 import { expect, test } from './support/fixtures';
 
-async function recordWalk(app, legs) {
+async function recordWalk(app, displacements) {
   await app.waitForPosition();
   await app.getButton('Record').click();
-  for (const leg of legs) {
-    await app.walk(leg);
+  for (const displacement of displacements) {
+    await app.walk(displacement);
   }
 }
 

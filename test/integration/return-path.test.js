@@ -18,7 +18,7 @@ import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
 import { deleteTrack } from 'redux-modules/tracks';
 import { RETURN_WINDOW_MS } from 'storage/tracks/track-visibility';
 import { saveNewFind } from '../support/finds';
-import { createPolyline, LOOP_TRACK, storeFinishedTrack } from '../support/return-walks';
+import { createPolyline, LOOP_TRACK, storeFinishedTrack } from '../support/return-tracks';
 import { protectSecrets } from '../support/secrets';
 import { createTestDevice, flushPromises } from '../support/test-device';
 

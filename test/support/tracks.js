@@ -3,20 +3,20 @@ import { createStraightRoute } from './routes';
 
 export const TRACK_START = { lat: 54.3, lon: 26.9 };
 
-/** Feeds consecutive straight legs (see `createStraightRoute`) from `origin`, and returns the final position. */
-export function feedLegs({ platform }, origin, ...legs) {
-  return legs.reduce((position, leg) => {
-    const route = createStraightRoute(position, leg);
+/** Feeds consecutive `sections` (options of `createStraightRoute`) from `origin`, and returns the final position. */
+export function feedLegs({ platform }, origin, ...sections) {
+  return sections.reduce((position, section) => {
+    const route = createStraightRoute(position, section);
     platform.location.feedRoute(route);
     return route.at(-1);
   }, origin);
 }
 
-/** Records and saves a track of `legs` from `TRACK_START`, and returns its id. */
-export function recordTrack(app, ...legs) {
+/** Records and saves a track of `sections` from `TRACK_START`, and returns its id. */
+export function recordTrack(app, ...sections) {
   app.store.dispatch(startRecording());
   const { id } = selectActiveTrack(app.store.getState());
-  feedLegs(app, TRACK_START, ...legs);
+  feedLegs(app, TRACK_START, ...sections);
   app.store.dispatch(finishRecording());
   return id;
 }

@@ -1,4 +1,5 @@
 import { multiPoint, point } from '@turf/turf';
+import { toCoordinates } from 'helpers/geo/to-coordinates';
 import { getLevelRank } from 'helpers/zones/zone-levels';
 import { bufferFeature, simplifyGeometry, unitePolygons } from '../geodata/geometry-operations';
 
@@ -25,7 +26,7 @@ function bufferInBatches(coordinates, radiusKm) {
 function buildContour(level, { settlements, uninhabitedAreas }) {
   const getRankExcess = source => getLevelRank(source.level) - getLevelRank(level);
   const isIncluded = source => getRankExcess(source) >= 0;
-  const coordinates = settlements.filter(isIncluded).map(({ lat, lon }) => [lon, lat]);
+  const coordinates = settlements.filter(isIncluded).map(toCoordinates);
   const dilatedDiscs = unitePolygons([
     ...bufferInBatches(coordinates, SETTLEMENT_RADII_KM[level] + CLOSING_RADIUS_KM),
     ...uninhabitedAreas.filter(isIncluded).map(area => {

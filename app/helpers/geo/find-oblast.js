@@ -1,6 +1,6 @@
 import oblastAreas from 'assets/data/overview-oblasts.json';
-import { createPolygonSearch } from 'helpers/geo/create-polygon-search';
-import { isInsideBelarus } from 'helpers/geo/is-inside-belarus';
+import { createPolygonSearch } from './create-polygon-search';
+import { isInsideBelarus } from './is-inside-belarus';
 
 export const OBLASTS = [
   { id: 'brest', name: { ru: 'Брестская область', be: 'Брэсцкая вобласць', en: 'Brest oblast' } },

@@ -23,7 +23,7 @@ export function createNavigation(plan, isShortest, fullAlongM) {
 }
 
 /** Converts a distance along `route`, full or shortest, to the distance of that point along the full route. */
-function toFullAlong({ fullRoute }, route, alongM) {
+function convertToFullAlongM({ fullRoute }, route, alongM) {
   const edgeIndex = findEdgeIndex(route, alongM);
   const fromId = route.vertices[edgeIndex].id;
   const direction = route.vertices[edgeIndex + 1].id - fromId;
@@ -33,7 +33,7 @@ function toFullAlong({ fullRoute }, route, alongM) {
 
 /** Returns the distances left in both modes from `alongM` along the route of `navigation`. */
 export function computeRemainingDistances(plan, { isShortest, route }, alongM) {
-  const fullAlongM = toFullAlong(plan, route, alongM);
+  const fullAlongM = convertToFullAlongM(plan, route, alongM);
   return {
     fullRemainingM: plan.fullRoute.lengthM - fullAlongM,
     shortestRemainingM: isShortest ? route.lengthM - alongM : findShortestExit(plan, fullAlongM).distanceM

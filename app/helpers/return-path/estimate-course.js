@@ -1,4 +1,5 @@
 import { createLocalProjection } from 'helpers/geo/create-local-projection';
+import { clamp } from 'helpers/numbers/clamp';
 import { computeBearing } from './bearings';
 import { computePlanarDistance } from './compute-planar-distance';
 
@@ -28,7 +29,7 @@ export function estimateCourse([fix, ...olderFixes]) {
     return fix.courseDeg;
   }
   const { toPoint } = createLocalProjection(fix);
-  const baselineM = Math.min(Math.max(fix.accuracyM, MIN_BASELINE_M), MAX_BASELINE_M);
+  const baselineM = clamp(fix.accuracyM, MIN_BASELINE_M, MAX_BASELINE_M);
   const currentPoint = toPoint(fix);
   let newerFix = fix;
   for (const olderFix of olderFixes) {

@@ -1,4 +1,5 @@
 import { featureCollection, lineString } from '@turf/helpers';
+import { toCoordinates } from 'helpers/geo/to-coordinates';
 
 /** The shortest way can follow a link in either direction; the later of its two vertices carries the flag. */
 function isLinkEdge(from, to) {
@@ -17,11 +18,11 @@ export function listRoutePositions({ plan, navigation }) {
 export function createRouteFeatures(positions) {
   const lines = [];
   for (let index = 1; index < positions.length; index += 1) {
-    const { lat, lon, isAfterLink } = positions[index];
+    const { isAfterLink } = positions[index];
     if (lines.at(-1)?.isLink !== isAfterLink) {
-      lines.push({ isLink: isAfterLink, coordinates: [[positions[index - 1].lon, positions[index - 1].lat]] });
+      lines.push({ isLink: isAfterLink, coordinates: [toCoordinates(positions[index - 1])] });
     }
-    lines.at(-1).coordinates.push([lon, lat]);
+    lines.at(-1).coordinates.push(toCoordinates(positions[index]));
   }
   return featureCollection(lines.map(({ coordinates, isLink }) => lineString(coordinates, { isLink })));
 }

@@ -4,7 +4,7 @@ import { matchRemainingRoute, matchWithinRange } from './match-route';
 
 export const OFF_ROUTE_DISTANCE_M = 50;
 
-/** A change is believed after this many consecutive fixes, so that an outlier has no lasting effect. */
+/** A change is accepted after this many consecutive fixes, so that an outlier has no lasting effect. */
 export const CONFIRMATION_FIX_COUNT = 3;
 
 const ON_ROUTE_DISTANCE_M = 25;
@@ -25,7 +25,7 @@ export function createProgress(alongM) {
   return { alongM, lastPoint: null, isContinuous: false, rematchFixCount: 0 };
 }
 
-/** Skips a tangle or a hairpin that lies within the lookahead, so that the arrow never swings back into it. */
+/** Skips the vertices within `LOOKAHEAD_M` of `point`, so that the arrow never turns back into a tight loop. */
 function skipNearbyVertices({ vertices, alongM }, match, point) {
   let progressM = match.alongM;
   for (let index = match.edgeIndex + 1; index < vertices.length; index += 1) {

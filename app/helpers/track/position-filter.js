@@ -1,5 +1,6 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
-import { interpolatePosition } from './interpolate-position';
+import { interpolatePosition } from 'helpers/geo/interpolate-position';
+import { clamp } from 'helpers/numbers/clamp';
 
 /** Process noise of the Kalman filter: how far a walker moves per second. */
 const WALKING_SPEED_MPS = 1.5;
@@ -24,7 +25,7 @@ export function createPositionFilter(fix) {
 /** Returns how far drift alone can move the estimate within `durationMs`. */
 function computeDriftRadiusM(accuracyM, durationMs) {
   const radiusM = DRIFT_ACCURACY_RATIO * accuracyM * Math.sqrt(1 - Math.exp(-durationMs / DRIFT_TIME_CONSTANT_MS));
-  return Math.min(Math.max(radiusM, MIN_STEP_M), MAX_STEP_M);
+  return clamp(radiusM, MIN_STEP_M, MAX_STEP_M);
 }
 
 function updateHold(hold, estimate, { accuracyM, t }) {

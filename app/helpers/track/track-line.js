@@ -1,3 +1,5 @@
+import { toCoordinates } from 'helpers/geo/to-coordinates';
+
 /** Links in the tail, and appends to one sealed tier, before its content moves to the next tier. */
 const TIER_CAPACITY = 16;
 
@@ -8,8 +10,6 @@ const EMPTY_TIER = { featuresJson: '', appendCount: 0 };
  * tail; the tiers change once in 16, 256 and 4,096 points, so the map has four sources whatever the track's length.
  */
 export const EMPTY_TRACK_LINE = { start: null, tail: [], tiers: [EMPTY_TIER, EMPTY_TIER, EMPTY_TIER] };
-
-const toCoordinates = ({ lat, lon }) => [lon, lat];
 
 /** Returns the comma-separated LineString features of `points`: none across a pause, `isGap` across a signal gap. */
 function serializeLineFeatures(points) {

@@ -1,6 +1,6 @@
 import { createLocalProjection } from 'helpers/geo/create-local-projection';
-import { findZone } from 'helpers/zones/find-zone';
-import { getHighestZone } from 'helpers/zones/zone-levels';
+import { findZone } from './find-zone';
+import { getHighestZone } from './zone-levels';
 
 const SAMPLE_COUNT = 8;
 

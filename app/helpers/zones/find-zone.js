@@ -1,6 +1,6 @@
 import zoneCollection from 'assets/data/radiation-zones.json';
 import { createPolygonSearch } from 'helpers/geo/create-polygon-search';
-import { getHighestZone } from 'helpers/zones/zone-levels';
+import { getHighestZone } from './zone-levels';
 
 const searchZones = createPolygonSearch(zoneCollection.features);
 

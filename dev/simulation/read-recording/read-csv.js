@@ -15,7 +15,7 @@ const COLUMN_NAMES = {
 
 /** Thirty days. A larger value is a Unix time or is in milliseconds. */
 const MAX_ELAPSED_SEC = 2592000;
-const MAX_ACCURACY_M = 1e6;
+const MAX_REPORTED_ACCURACY_M = 1e6;
 
 function findColumnIndexes(cells) {
   const names = cells.map(cell => cell.toLowerCase().replace(/[^\p{L}\d]/gu, ''));
@@ -49,7 +49,7 @@ function parseRow(cells, { indexes, columnCount }, location) {
         ? parseNumber(cells[indexes.elapsed], `${location}: elapsed_s`, [0, MAX_ELAPSED_SEC])
         : parseTimeSec(cells[indexes.time], `${location}: time`),
     ...parsePosition({ lat: cells[indexes.lat], lon: cells[indexes.lon] }, location),
-    accuracyM: parseNumber(accuracyText, `${location}: accuracy_m`, [0, MAX_ACCURACY_M])
+    accuracyM: parseNumber(accuracyText, `${location}: accuracy_m`, [0, MAX_REPORTED_ACCURACY_M])
   };
 }
 

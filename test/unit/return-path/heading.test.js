@@ -1,7 +1,7 @@
 import { computeDeclination } from 'helpers/return-path/compute-declination';
 import { addToCourseHistory, estimateCourse } from 'helpers/return-path/estimate-course';
 import { createCompassAdapter } from 'platform/compass';
-import { createPolyline } from '../../support/return-walks';
+import { createPolyline } from '../../support/return-tracks';
 
 /** Returns the course after fixes at `positions`, one second apart. */
 function getCourse(positions, courseDeg = null) {

@@ -2,7 +2,7 @@ import { getCompassPoint } from 'helpers/return-path/bearings';
 import { computeReturnDistances } from 'helpers/return-path/compute-return-distances';
 import { advanceSession, createSession, setSessionMode } from 'helpers/return-path/return-session';
 import { createRouteFeatures, listRoutePositions } from 'helpers/return-path/route-geometry';
-import { createPolyline, LOOP_TRACK } from '../../support/return-walks';
+import { createPolyline, LOOP_TRACK } from '../../support/return-tracks';
 
 const STRAIGHT_TRACK = createPolyline('0,0 0,1000');
 
@@ -50,7 +50,7 @@ describe('guidance', () => {
     expect(step).toMatchObject({ direction: 'w', shortestDistanceM: expectDistance(300) });
   });
 
-  it('leads from far off to the nearest point of the track', () => {
+  it('guides from 3 km off the route to the nearest point of the track', () => {
     const [step] = createWalker(STRAIGHT_TRACK).walk('3000,400');
     expect(step).toMatchObject({ isOffRoute: true, direction: 'w', fullDistanceM: expectDistance(3400) });
   });
@@ -91,7 +91,7 @@ describe('matching', () => {
     expect(walker.walk('-150,300 0,300').at(-1)).toMatchObject({ direction: 's', fullDistanceM: expectDistance(300) });
   });
 
-  it('leads straight home from the end of a track that doubles back on itself', () => {
+  it('guides directly to the start from the end of a track that doubles back on itself', () => {
     const steps = createWalker(createPolyline('0,0 0,1000 8,1000 8,600')).walk('8,600 8,100');
     expect(steps[0].fullDistanceM).toEqual(expectDistance(600));
     expect(new Set(steps.map(step => step.direction))).toEqual(new Set(['s']));

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { simulateReturn } from '../../support/return-walks';
+import { simulateReturn } from '../../support/simulate-return';
 
 const RUN_COUNT = Number(process.env.RETURN_RUN_COUNT ?? 25);
 

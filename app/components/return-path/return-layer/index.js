@@ -2,6 +2,7 @@ import { point } from '@turf/helpers';
 import { memo } from 'react';
 import { LAYER_ANCHORS, MAP_FONT } from 'config/map';
 import { colors } from 'config/theme';
+import { toCoordinates } from 'helpers/geo/to-coordinates';
 import { createRouteFeatures } from 'helpers/return-path/route-geometry';
 import { useMapComponents } from 'hooks/use-platform';
 
@@ -12,7 +13,6 @@ const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' };
 /** The guide line with its direction marks, dashed links and the start. Renders only when `route` changes. */
 export const ReturnLayer = memo(function ReturnLayer({ route }) {
   const { GeoJSONSource, Layer } = useMapComponents();
-  const start = route.at(-1);
   return (
     <>
       <GeoJSONSource id="return-route" data={JSON.stringify(createRouteFeatures(route))}>
@@ -55,7 +55,7 @@ export const ReturnLayer = memo(function ReturnLayer({ route }) {
           paint={{ 'text-color': colors.onAccent }}
         />
       </GeoJSONSource>
-      <GeoJSONSource id="return-start" data={JSON.stringify(point([start.lon, start.lat]))}>
+      <GeoJSONSource id="return-start" data={JSON.stringify(point(toCoordinates(route.at(-1))))}>
         <Layer
           id="return-start"
           type="circle"

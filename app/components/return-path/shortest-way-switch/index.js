@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Switch } from 'components/common/switch';
 import { Text } from 'components/common/text';
 import { Touchable } from 'components/common/touchable';
-import { Switch } from 'components/common/switch';
 import { useFormatters } from 'hooks/use-formatters';
 import styles from './styles';
 

@@ -1,13 +1,14 @@
+import { point } from '@turf/helpers';
 import { memo } from 'react';
 import { LAYER_ANCHORS } from 'config/map';
 import { colors } from 'config/theme';
+import { toCoordinates } from 'helpers/geo/to-coordinates';
 import { useMapComponents } from 'hooks/use-platform';
 
-export const StartMarker = memo(function StartMarker({ id, position: { lat, lon }, color }) {
+export const StartMarker = memo(function StartMarker({ id, position, color }) {
   const { GeoJSONSource, Layer } = useMapComponents();
-  const feature = { type: 'Feature', properties: {}, geometry: { type: 'Point', coordinates: [lon, lat] } };
   return (
-    <GeoJSONSource id={id} data={JSON.stringify(feature)}>
+    <GeoJSONSource id={id} data={JSON.stringify(point(toCoordinates(position)))}>
       <Layer
         id={`${id}-ring`}
         type="circle"

@@ -4,19 +4,19 @@ import { LAYER_ANCHORS, MAP_FONT } from 'config/map';
 import { colors } from 'config/theme';
 import { useMapComponents } from 'hooks/use-platform';
 
-const selectByKind = (voiceValue, promisingValue) => ['match', ['get', 'kind'], 'voice', voiceValue, promisingValue];
+const matchKind = (voiceValue, promisingValue) => ['match', ['get', 'kind'], 'voice', voiceValue, promisingValue];
 
 /** The map has no sprites, so letters stand in for a waveform and a star. */
 const SYMBOL_LAYOUT = {
-  'text-field': selectByKind('ılıl', '*'),
+  'text-field': matchKind('ılıl', '*'),
   'text-font': MAP_FONT,
-  'text-size': selectByKind(14, 32),
-  'text-offset': selectByKind(['literal', [0, 0]], ['literal', [0, 0.2]]),
+  'text-size': matchKind(14, 32),
+  'text-offset': matchKind(['literal', [0, 0]], ['literal', [0, 0.2]]),
   'text-allow-overlap': true,
   'text-ignore-placement': true
 };
 
-const MARKER_COLOR = selectByKind(colors.text, colors.accent);
+const MARKER_COLOR = matchKind(colors.text, colors.accent);
 
 export function WaypointLayer({ waypoints, onPress }) {
   const { GeoJSONSource, Layer } = useMapComponents();

@@ -1,35 +1,19 @@
 import { createLocalProjection } from 'helpers/geo/create-local-projection';
 import { matchRemainingRoute } from 'helpers/return-path/match-route';
 import { advanceSession, createSession } from 'helpers/return-path/return-session';
-import { insertTrackPoint } from 'storage/tracks/track-points';
-import { insertTrack } from 'storage/tracks/track-repository';
 import { createRandom } from '../../dev/simulation/random';
-
-const TRACK_START = { lat: 54.3, lon: 26.9 };
+import { TRACK_START } from './tracks';
 
 const { toPosition } = createLocalProjection(TRACK_START);
 
 const NOISE_DEVIATION_M = 10;
 const STEP_M = 2;
 
-/** Returns positions at most `spacingM` apart through the `eastM,northM` pairs of `cornerList`, such as '0,0 0,300'. */
-export function createPolyline(cornerList, spacingM = 10) {
-  const corners = cornerList.split(' ').map(corner => corner.split(',').map(Number));
-  return corners.flatMap(([x, y], index) => {
-    const [fromX, fromY] = corners[index - 1] ?? [x, y];
-    const stepCount = Math.max(1, Math.ceil(Math.hypot(x - fromX, y - fromY) / spacingM));
-    return Array.from({ length: stepCount }, (_, step) => {
-      const fraction = (step + 1) / stepCount;
-      return toPosition({ x: fromX + (x - fromX) * fraction, y: fromY + (y - fromY) * fraction });
-    });
-  });
-}
+/** The true offset is measured at this interval; between measurements it is larger by at most half of it. */
+const OFFSET_INTERVAL_M = 10;
 
-/** 1,400 m long; crosses itself 300 m north of its start, which cuts out a loop of 800 m. */
-export const LOOP_TRACK = createPolyline('0,0 0,500 200,500 200,300 -300,300');
-
-/** Returns the points of a forager's walk with loops, out-and-back spurs, tangles, pauses and signal gaps. */
-export function createRandomTrack(random, pointCount) {
+/** Returns the points of a forager's walk with loops, out-and-back spurs, tight turns, pauses and signal gaps. */
+function createRandomTrack(random, pointCount) {
   const points = [{ x: 0, y: 0, segment: 0, isAfterGap: false }];
   let headingRad = random.nextUniform() * 2 * Math.PI;
 
@@ -65,24 +49,13 @@ export function createRandomTrack(random, pointCount) {
   }));
 }
 
-/** Stores `points` as a finished track and returns its id. */
-export function storeFinishedTrack({ database, platform }, points, fields) {
-  const id = crypto.randomUUID();
-  const t = platform.clock.getWallTimeMs();
-  database.runTransaction(() => {
-    insertTrack(database, { id, name: 'Walk', state: 'finished', startedAt: t, endedAt: t, ...fields });
-    points.forEach((point, seq) => insertTrackPoint(database, id, { seq, t, accuracyM: 8, segment: 0, ...point }));
-  });
-  return id;
-}
-
 /** Walks a random track back by the arrow alone, with `NOISE_DEVIATION_M` of noise on each axis of every fix. */
 export function simulateReturn({ seed, isShortest }) {
   const random = createRandom(seed);
   let session = createSession(createRandomTrack(random, 300), { isShortest });
   const { projection, fullRoute, tree } = session.plan;
   const routeLengthM = isShortest ? tree.distancesM[0] : fullRoute.lengthM;
-  const outcome = { hasArrived: false, routeLengthM, walkedM: 0, maxOffsetM: 0, alertCount: 0 };
+  const outcome = { hasArrived: false, routeLengthM, walkedM: 0, maxOffsetM: 0 };
   let { x, y } = fullRoute.vertices[0];
   while (!outcome.hasArrived && outcome.walkedM < 1.5 * routeLengthM + 100) {
     const fixPoint = { x: x + NOISE_DEVIATION_M * random.nextNormal(), y: y + NOISE_DEVIATION_M * random.nextNormal() };
@@ -93,8 +66,10 @@ export function simulateReturn({ seed, isShortest }) {
     y += STEP_M * Math.cos(bearingRad);
     outcome.hasArrived = result.hasArrived;
     outcome.walkedM += STEP_M;
-    outcome.maxOffsetM = Math.max(outcome.maxOffsetM, matchRemainingRoute(fullRoute, { x, y }, 0).offsetM);
-    outcome.alertCount += Number(result.isAlertDue);
+    if (outcome.walkedM % OFFSET_INTERVAL_M === 0 || outcome.hasArrived) {
+      const { offsetM } = matchRemainingRoute(fullRoute, { x, y }, 0);
+      outcome.maxOffsetM = Math.max(outcome.maxOffsetM, offsetM + OFFSET_INTERVAL_M / 2);
+    }
   }
   return outcome;
 }

@@ -1,24 +1,17 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { ARRIVAL_DISTANCE_M } from 'helpers/return-path/return-session';
-import {
-  appForegrounded,
-  appStarted,
-  findsChanged,
-  fixReceived,
-  secretsLocked,
-  secretsUnlocked
-} from 'redux-modules/events';
+import { appForegrounded, appStarted, fixReceived } from 'redux-modules/events';
 import { selectCurrentPosition } from 'redux-modules/location';
 import { recordingEnded } from 'redux-modules/recording';
 import { selectIsReturnActive } from 'redux-modules/return-path';
-import { markTrackReturned, refreshTracks, trackDeleted, trackVisibilityChanged } from 'redux-modules/tracks';
+import { markTrackReturned, trackDeleted } from 'redux-modules/tracks';
 import { listTracksAwaitingReturn } from 'storage/tracks/track-visibility';
 
 const EXPIRY_CHECK_INTERVAL_MS = 60000;
 
 /** Ends a track's time as the way back when the user reaches its start, or at its deadline. Both are permanent. */
-function registerAwaitingReturnListeners(startListening) {
+export function registerAwaitingReturnListeners(startListening) {
   let awaitingTracks = [];
 
   function releaseTracks(dispatch, isReleased) {
@@ -47,14 +40,5 @@ function registerAwaitingReturnListeners(startListening) {
       const position = selectCurrentPosition(getState());
       releaseTracks(dispatch, start => position && computeDistance(start, position) <= ARRIVAL_DISTANCE_M);
     }
-  });
-}
-
-export function registerTrackListeners(startListening) {
-  registerAwaitingReturnListeners(startListening);
-
-  startListening({
-    matcher: isAnyOf(findsChanged, secretsLocked, secretsUnlocked, trackVisibilityChanged, recordingEnded),
-    effect: (action, { dispatch }) => dispatch(refreshTracks())
   });
 }
