@@ -1,17 +1,27 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { isDraftSecret } from 'helpers/find-form/draft';
-import { appBackgrounded, appStarted, secretsLocked, secretsUnlocked, tabsShown } from 'redux-modules/events';
+import {
+  appBackgrounded,
+  appForegrounded,
+  appStarted,
+  secretsLocked,
+  secretsUnlocked,
+  tabsShown
+} from 'redux-modules/events';
 import { draftEdited, editorClosed, selectDraft, selectEditor, selectIsEditorOpen } from 'redux-modules/find-editor';
-import { coverDraft, loadStoredDrafts, persistDraft } from 'redux-modules/find-editor/draft';
-import { editFind, revealDraft } from 'redux-modules/find-editor/open-editor';
+import { coverDraft, lockDraft } from 'redux-modules/find-editor/cover';
+import { loadStoredDrafts, persistDraft } from 'redux-modules/find-editor/draft';
+import { editFind } from 'redux-modules/find-editor/open-editor';
+import { restoreDraft } from 'redux-modules/find-editor/restore-draft';
+import { checkPickerTimeout } from 'redux-modules/find-editor/run-picker';
 
 const DRAFT_DEBOUNCE_MS = 500;
 const EDITOR_CLOSE_TIMEOUT_MS = 2000;
 
 export function registerFindEditorListeners(startListening) {
   startListening({
-    actionCreator: appStarted,
-    // A kill behind the camera leaves the picker's plaintext copy.
+    matcher: isAnyOf(appStarted, secretsLocked),
+    // A kill behind the camera, or a failed purge after a pick, leaves the picker's plaintext copy.
     effect: (action, { extra }) => extra.platform.imagePicker.purgeTemporaryFiles()
   });
 
@@ -46,15 +56,18 @@ export function registerFindEditorListeners(startListening) {
     matcher: isAnyOf(secretsLocked, appBackgrounded),
     async effect(action, { dispatch, getState }) {
       const isModified = selectDraft(getState())?.isModified;
-      dispatch(coverDraft());
+      dispatch(secretsLocked.match(action) ? coverDraft() : lockDraft());
       if (isModified) {
         await dispatch(persistDraft());
       }
     }
   });
 
+  // The scanner stays open across a background, with the editor under it.
+  startListening({ actionCreator: appForegrounded, effect: (action, { dispatch }) => dispatch(checkPickerTimeout()) });
+
   startListening({
     actionCreator: secretsUnlocked,
-    effect: (action, { dispatch, getState }) => selectEditor(getState()).isCovered && dispatch(revealDraft())
+    effect: (action, { dispatch, getState }) => selectEditor(getState()).isCovered && dispatch(restoreDraft())
   });
 }

@@ -7,12 +7,12 @@ import {
   selectIsProtected,
   selectLockoutEndMs
 } from 'redux-modules/secrets';
-import { lockSecrets, revealSecretFinds } from 'redux-modules/secrets/session';
+import { lockSecrets, loadSecretFinds } from 'redux-modules/secrets/session';
 import { checkPasscodeSlot, startLockout } from 'redux-modules/secrets/unlock';
 import { listFindDocuments } from 'storage/documents/document-repository';
 import { readProtection, updateProtection } from 'storage/secrets/protection-repository';
 
-export const UNLOCK_DURATION_MS = 5 * 60000;
+const UNLOCK_DURATION_MS = 5 * 60000;
 
 const POLL_INTERVAL_MS = 1000;
 
@@ -28,7 +28,7 @@ async function loadProtection(action, { dispatch, getState, extra: { database, k
   const protection = readProtection(database);
   if (!protection) {
     if (listFindDocuments(database, '', 1).length > 0) {
-      await dispatch(revealSecretFinds());
+      await dispatch(loadSecretFinds());
     }
     // Keychain entries outlive an uninstall on iOS.
     await keychainSlots.removeUnusedSlots(null);

@@ -1,8 +1,8 @@
-import { Buffer } from 'buffer';
+import { createPhotoDataUri } from 'helpers/photos/create-photo-data-uri';
 import { findsChanged } from 'redux-modules/events';
 import { secretFindsLoaded, selectDamagedFindIds, selectIsLocked, selectSecretFinds } from 'redux-modules/secrets';
 import { isEncryptedPath, readAttachmentFile } from 'storage/documents/attachment-files';
-import { eraseFind, storeFind } from 'storage/documents/find-storage';
+import { deleteStoredFind, storeFind } from 'storage/documents/find-storage';
 
 /** Updates the store after the find `findId` was stored as `storedFind`, or deleted when that is null. */
 function publishFindChange(findId, storedFind) {
@@ -34,7 +34,7 @@ export function commitFind(find, writeFile) {
 /** Deletes a find inside `mediaStore.runWrite`. */
 export function commitFindDeletion(findId) {
   return (dispatch, getState, dependencies) => {
-    eraseFind(dependencies, findId);
+    deleteStoredFind(dependencies, findId);
     dispatch(publishFindChange(findId, null));
   };
 }
@@ -47,18 +47,18 @@ export function deleteDamagedFinds() {
     });
 }
 
-/** Resolves to the plaintext of an attachment: from memory while it is unsaved, otherwise from its file. */
+/** Resolves to the plaintext of an attachment: from the editor's cache when it is there, otherwise from its file. */
 export function readAttachment(findId, { id, filePath }) {
   return async (dispatch, getState, dependencies) =>
-    dependencies.draftSession.unsavedMedia.get(id) ?? readAttachmentFile(dependencies, findId, filePath);
+    dependencies.draftSession.mediaCache.get(id) ?? readAttachmentFile(dependencies, findId, filePath);
 }
 
 /** Resolves to a URI for `Image`. An encrypted or unsaved photo becomes a data URI and never a plaintext file. */
 export function loadPhotoUri(findId, photo) {
   return async (dispatch, getState, { draftSession, platform }) => {
-    if (!draftSession.unsavedMedia.has(photo.id) && !isEncryptedPath(photo.filePath)) {
+    if (!draftSession.mediaCache.has(photo.id) && !isEncryptedPath(photo.filePath)) {
       return platform.files.getDisplayUri(photo.filePath);
     }
-    return `data:image/jpeg;base64,${Buffer.from(await dispatch(readAttachment(findId, photo))).toString('base64')}`;
+    return createPhotoDataUri(await dispatch(readAttachment(findId, photo)));
   };
 }

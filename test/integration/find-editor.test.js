@@ -1,12 +1,15 @@
-import { selectDraft, selectEditor, selectRecentSpecies } from 'redux-modules/find-editor';
+import { selectDraft, selectEditor, selectIsEditorOpen, selectRecentSpecies } from 'redux-modules/find-editor';
 import { pickPhotos, removeAttachment } from 'redux-modules/find-editor/attachments';
 import { discardDraft, editDraft, persistDraft } from 'redux-modules/find-editor/draft';
 import { deleteEditedFind, saveDraft } from 'redux-modules/find-editor/save';
+import { scanSpecies } from 'redux-modules/find-editor/species';
+import { viewportChanged } from 'redux-modules/map';
 import { selectMessage } from 'redux-modules/messages';
-import { selectActiveTrack, startRecording } from 'redux-modules/recording';
+import { finishRecording, selectActiveTrack, startRecording } from 'redux-modules/recording';
 import { disableProtection } from 'redux-modules/secrets/protection';
 import { lockSecrets } from 'redux-modules/secrets/session';
 import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
+import { openTrack } from 'redux-modules/tracks';
 import {
   attachPhoto,
   createPhoto,
@@ -17,9 +20,10 @@ import {
   waitForEditor
 } from '../support/finds';
 import { expectJournalIntegrity } from '../support/journal-integrity';
-import { backgroundAndReturn, protectSecrets, readDiskBytes } from '../support/secrets';
+import { backgroundAndReturn, installProtection, protectSecrets, readDiskBytes } from '../support/secrets';
 import { createTestDevice } from '../support/test-device';
-import { feedLegs, TRACK_START } from '../support/tracks';
+import { feedLegs, recordTrack, TRACK_START } from '../support/tracks';
+import { createViewport } from '../support/viewports';
 import { waitForState } from '../support/wait-for-state';
 
 /** Takes a photo as Android does: the app goes to the background while the camera is open. */
@@ -114,7 +118,7 @@ describe('editor of a secret find', () => {
   beforeEach(async () => {
     device = createTestDevice();
     app = await device.launchApp();
-    await protectSecrets(app);
+    await installProtection(app);
   });
 
   it.each([false, true])(
@@ -168,6 +172,89 @@ describe('editor of a secret find', () => {
     await leaveApp();
     expect(selectEditor(app.store.getState())).toMatchObject({ isCovered: true, draft: null });
     await app.store.dispatch(persistDraft());
+  });
+
+  it('covers a new find on returning to a scanner that was left open for an hour', async () => {
+    openNewFind(app);
+    app.store.dispatch(editDraft({ isSecret: true }));
+    app.store.dispatch(scanSpecies());
+    app.deviceState.set('isBackgrounded', true);
+    await app.mediaStore.drainDeletionQueue();
+    app.platform.clock.advanceWallTime(3600000);
+    app.deviceState.set('isBackgrounded', false);
+    expect(selectEditor(app.store.getState())).toMatchObject({ isCovered: true, draft: null });
+  });
+
+  it('moves the map off a draft that was written and covered while locked', async () => {
+    const position = { lat: 54.30137, lon: 26.90173 };
+    app.store.dispatch(lockSecrets());
+    app.store.dispatch(viewportChanged(createViewport(position, 17)));
+    openNewFind(app, position);
+    app.store.dispatch(editDraft({ isSecret: true }));
+    backgroundAndReturn(app);
+    await app.mediaStore.drainDeletionQueue();
+    expect(JSON.stringify(app.store.getState()).includes('54.30137')).toBe(false);
+  });
+
+  it('does not attach a late photo to the next find', async () => {
+    let resolvePicker;
+    app.deviceState.set('pickedPhotos', new Promise(resolve => (resolvePicker = resolve)));
+    openNewFind(app);
+    app.store.dispatch(editDraft({ isSecret: true, speciesId: 'lepista_nuda' }));
+    const picking = app.store.dispatch(pickPhotos('gallery'));
+    await app.store.dispatch(saveDraft());
+    openNewFind(app, TRACK_START);
+    resolvePicker([createPhoto('MARKER-PHOTO')]);
+    await picking;
+    expect(selectDraft(app.store.getState()).attachments).toEqual([]);
+    expect(readDiskBytes(device).includes('MARKER')).toBe(false);
+  });
+
+  it('saves an ordinary find whose secret switch was turned on and off while locked', async () => {
+    const findId = await saveNewFind(app, { photo: 'photo' });
+    app.store.dispatch(lockSecrets());
+    await openSavedFind(app, findId);
+    for (const isSecret of [true, false]) {
+      app.store.dispatch(editDraft({ isSecret }));
+      await app.mediaStore.drainDeletionQueue();
+    }
+    expect(await app.store.dispatch(saveDraft())).toBe(true);
+    expect(await readStoredFind(app, findId)).toMatchObject({ isSecret: false, contents: ['photo'] });
+    await expectJournalIntegrity(app);
+  });
+
+  it('keeps the track of a covered draft that is saved during the next recording', async () => {
+    app.store.dispatch(startRecording());
+    const trackId = selectActiveTrack(app.store.getState()).id;
+    const findId = openNewFind(app, feedLegs(app, TRACK_START, { northM: 60 }));
+    app.store.dispatch(editDraft({ isSecret: true, speciesId: 'lepista_nuda' }));
+    backgroundAndReturn(app);
+    app.router.openScreens[0].close();
+    await waitForState(app.store, state => !selectIsEditorOpen(state));
+    app.store.dispatch(finishRecording());
+    app.store.dispatch(startRecording());
+    await app.store.dispatch(unlockWithBiometrics());
+    await openSavedFind(app, findId);
+    await app.store.dispatch(saveDraft());
+    expect((await readStoredFind(app, findId)).trackId).toBe(trackId);
+  });
+
+  it('hides the open track with a find marked on it afterwards, but not with one far from it', async () => {
+    const trackId = recordTrack(app, { northM: 60 });
+    app.store.dispatch(lockSecrets());
+    for (const position of [{ ...TRACK_START, lat: 54.31 }, TRACK_START]) {
+      expect(app.store.dispatch(openTrack(trackId))).toBe(true);
+      await saveNewFind(app, { isSecret: true, position });
+    }
+    expect(app.store.dispatch(openTrack(trackId))).toBe(false);
+  });
+
+  it('leaves no stored draft after a cancelled camera and Back on the cover', async () => {
+    await openSavedFind(app, await saveNewFind(app, { isSecret: true }));
+    await app.store.dispatch(pickPhotos('camera'));
+    backgroundAndReturn(app);
+    await app.store.dispatch(discardDraft());
+    expect((await device.launchApp()).router.openScreens).toEqual([]);
   });
 
   it('hides a promising mark that appears at a find saved while locked', async () => {

@@ -10,7 +10,14 @@ import { readDocument } from 'storage/documents/document-repository';
 import { readProtection } from 'storage/secrets/protection-repository';
 import { openSavedFind, readStoredFind, saveNewFind, waitForEditor } from '../support/finds';
 import { expectJournalIntegrity } from '../support/journal-integrity';
-import { backgroundAndReturn, PASSCODE, protectSecrets, readDiskBytes, RECOVERY_CODE } from '../support/secrets';
+import {
+  backgroundAndReturn,
+  installProtection,
+  PASSCODE,
+  protectSecrets,
+  readDiskBytes,
+  RECOVERY_CODE
+} from '../support/secrets';
 import { createTestDevice } from '../support/test-device';
 
 const SEED = 20270107;
@@ -108,7 +115,7 @@ it(
       const device = createTestDevice();
       const model = { finds: [], passcode: PASSCODE };
       let app = await device.launchApp();
-      await protectSecrets(app);
+      await installProtection(app);
       for (const [stepIndex, step] of steps.entries()) {
         app = await runStep(device, app, Object.assign(model, { stepIndex }), step);
         expectNoLeak(device, app, model);

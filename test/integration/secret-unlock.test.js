@@ -1,4 +1,3 @@
-import { UNLOCK_DURATION_MS } from 'listeners/secrets';
 import { commitFindDeletion, deleteDamagedFinds } from 'redux-modules/find-records';
 import {
   selectDamagedFindIds,
@@ -16,7 +15,7 @@ import { lockSecrets } from 'redux-modules/secrets/session';
 import { unlockWithBiometrics, unlockWithPasscode, unlockWithRecoveryCode } from 'redux-modules/secrets/unlock';
 import { VaultClosedError } from 'storage/secrets/vault';
 import { saveNewFind } from '../support/finds';
-import { backgroundAndReturn, PASSCODE, protectSecrets, RECOVERY_CODE } from '../support/secrets';
+import { backgroundAndReturn, installProtection, PASSCODE, protectSecrets, RECOVERY_CODE } from '../support/secrets';
 import { createTestDevice } from '../support/test-device';
 
 let device;
@@ -30,7 +29,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   device = createTestDevice();
   app = await device.launchApp();
-  await protectSecrets(app);
+  await installProtection(app);
   findId = await saveNewFind(app, { isSecret: true });
   dispatch(lockSecrets());
 });
@@ -41,7 +40,7 @@ describe('unlock', () => {
   it('ends after 5 minutes, whatever the wall clock does, and on background', async () => {
     expect(await dispatch(unlockWithPasscode(PASSCODE))).toBe('unlocked');
     app.platform.clock.advanceWallTime(-86400000);
-    await jest.advanceTimersByTimeAsync(UNLOCK_DURATION_MS - 1);
+    await jest.advanceTimersByTimeAsync(5 * 60000 - 1);
     expect(select(selectSecretFinds)).toHaveLength(1);
     await jest.advanceTimersByTimeAsync(1);
     expect(select(selectSecretFinds)).toEqual([]);
@@ -51,9 +50,12 @@ describe('unlock', () => {
     expect(select(selectIsLocked)).toBe(true);
   });
 
-  it('stays locked when the app is backgrounded during the check', async () => {
-    const attempt = dispatch(unlockWithPasscode(PASSCODE));
-    device.deviceState.set('isBackgrounded', true);
+  it.each([
+    ['passcode', unlockWithPasscode(PASSCODE)],
+    ['recovery code', unlockWithRecoveryCode(RECOVERY_CODE)]
+  ])('stays locked when the app is backgrounded and returns during the %s check', async (credential, thunk) => {
+    const attempt = dispatch(thunk);
+    backgroundAndReturn(app);
     expect(await attempt).toBe('cancelled');
     expect(app.vault.isOpen()).toBe(false);
   });

@@ -3,34 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/common/button';
-import { ConfirmationSheet } from 'components/common/confirmation-sheet';
-import { IconButton } from 'components/common/icon-button';
 import { Screen } from 'components/common/screen';
-import { DetailsFields } from 'components/find-editor/details-fields';
 import { LeaveSheet } from 'components/find-editor/leave-sheet';
-import { SCREENS } from 'config/screens';
-import { VoiceNotesFieldContainer } from 'containers/voice-notes-field';
 import { ZoneWarningContainer } from 'containers/zone-warning';
-import { listAttachments } from 'helpers/find-form/draft';
 import { findZone } from 'helpers/zones/find-zone';
 import { isWarningLevel } from 'helpers/zones/zone-levels';
 import { useHardwareBack } from 'hooks/use-hardware-back';
-import { useRouter } from 'hooks/use-router';
-import { selectEditor } from 'redux-modules/find-editor';
-import { addVoiceNote, removeAttachment } from 'redux-modules/find-editor/attachments';
-import { discardDraft, editDraft } from 'redux-modules/find-editor/draft';
-import { checkDraft, deleteEditedFind, normalizeCoordinates, saveDraft } from 'redux-modules/find-editor/save';
-import { readAttachment } from 'redux-modules/find-records';
-import { PhotosFieldContainer } from './photos-field';
-import { SecretSwitchContainer } from './secret-switch';
-import { SpeciesFieldContainer } from './species-field';
+import { selectEditor, selectIsPickerOpen } from 'redux-modules/find-editor';
+import { discardDraft } from 'redux-modules/find-editor/draft';
+import { checkDraft, deleteEditedFind, saveDraft } from 'redux-modules/find-editor/save';
+import { EditorFieldsContainer } from './editor-fields';
+import { SavedFindActionsContainer } from './saved-find-actions';
 import { useDraftErrors } from './use-draft-errors';
 
+/** The editor's frame, and the ways to leave it: save, discard and delete. */
 export function EditorFormContainer({ draft, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const router = useRouter();
-  const { isSaving } = useSelector(selectEditor);
+  // The editor is visible again while picked photos are still being encoded, and a save would omit them.
+  const isBusy = useSelector(state => selectEditor(state).isSaving || selectIsPickerOpen(state));
   const [errors, showErrors] = useDraftErrors(draft);
   const [sheet, setSheet] = useState({});
   const [isRecordingVoice, setIsRecordingVoice] = useState(false);
@@ -71,46 +62,22 @@ export function EditorFormContainer({ draft, onClose }) {
   }
   useHardwareBack(requestLeave);
 
-  const savedFindActions = !draft.isNew && (
-    <>
-      <IconButton
-        icon="message-arrow-right-outline"
-        label={t('editor.sendSms')}
-        onPress={() => router.pushScreen(SCREENS.sms, { findId: draft.id })}
-      />
-      <IconButton
-        icon="trash-can-outline"
-        color="danger"
-        label={t('editor.delete')}
-        onPress={() => setSheet({ type: 'delete' })}
-      />
-    </>
-  );
-
   return (
     <Screen
       title={draft.isNew ? t('editor.newTitle') : t('editor.title')}
       scrollRef={scrollRef}
       onBack={requestLeave}
-      actions={savedFindActions}
-      tray={<Button label={t('common.save')} disabled={isRecordingVoice} isBusy={isSaving} onPress={requestSave} />}
+      actions={
+        !draft.isNew && (
+          <SavedFindActionsContainer findId={draft.id} onDelete={() => finishEditing(deleteEditedFind())} />
+        )
+      }
+      tray={<Button label={t('common.save')} disabled={isRecordingVoice} isBusy={isBusy} onPress={requestSave} />}
     >
-      <SpeciesFieldContainer draft={draft} error={errors.species} />
-      <SecretSwitchContainer isSecret={draft.isSecret} />
-      <PhotosFieldContainer draft={draft} />
-      <DetailsFields
+      <EditorFieldsContainer
         draft={draft}
         errors={errors}
-        onChangeText={(field, text) => dispatch(editDraft({ texts: { [field]: text } }))}
-        onChangeNotes={notes => dispatch(editDraft({ notes }))}
-        onCoordinateBlur={() => dispatch(normalizeCoordinates())}
-        onLayout={event => (detailsOffsetRef.current = event.nativeEvent.layout.y)}
-      />
-      <VoiceNotesFieldContainer
-        voiceNotes={listAttachments(draft, 'voice')}
-        readBytes={voiceNote => dispatch(readAttachment(draft.id, voiceNote))}
-        onAdd={recording => dispatch(addVoiceNote(recording))}
-        onRemove={voiceNote => dispatch(removeAttachment(voiceNote.id))}
+        onDetailsLayout={event => (detailsOffsetRef.current = event.nativeEvent.layout.y)}
         onRecordingChange={setIsRecordingVoice}
       />
       {sheet.type === 'zone' && (
@@ -122,14 +89,6 @@ export function EditorFormContainer({ draft, onClose }) {
         />
       )}
       {sheet.type === 'leave' && <LeaveSheet onSave={requestSave} onDiscard={discardAndClose} onCancel={closeSheet} />}
-      {sheet.type === 'delete' && (
-        <ConfirmationSheet
-          title={t('editor.deleteTitle')}
-          body={t('editor.deleteBody')}
-          onConfirm={() => finishEditing(deleteEditedFind())}
-          onCancel={closeSheet}
-        />
-      )}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ export function PhotosFieldContainer({ draft }) {
       renderPhoto={(photo, imageProps) => (
         <FindPhotoContainer findId={draft.id} photoId={photo.id} filePath={photo.filePath} {...imageProps} />
       )}
-      onPick={async source => setIsCameraDenied((await dispatch(pickPhotos(source))) === 'denied')}
+      onPick={async source => setIsCameraDenied(Boolean((await dispatch(pickPhotos(source)))?.isCameraDenied))}
       onRemove={photoId => dispatch(removeAttachment(photoId))}
       onOpenSettings={permissions.openSettings}
     />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Section } from 'components/common/section';
 import { SwitchRow } from 'components/common/switch-row';
+import { selectEditor } from 'redux-modules/find-editor';
 import { editDraft } from 'redux-modules/find-editor/draft';
 import { selectIsProtected } from 'redux-modules/secrets';
 import { requireProtection } from 'redux-modules/secrets/setup-screens';
@@ -11,8 +12,14 @@ export function SecretSwitchContainer({ isSecret }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isProtected = useSelector(selectIsProtected);
-  const changeSecret = async isRequested =>
-    dispatch(editDraft({ isSecret: isRequested && (await dispatch(requireProtection())) }));
+  const { isSaving } = useSelector(selectEditor);
+
+  async function changeSecret(isRequested) {
+    if (!isRequested || (await dispatch(requireProtection()))) {
+      dispatch(editDraft({ isSecret: isRequested }));
+    }
+  }
+
   return (
     <Section>
       <SwitchRow
@@ -20,6 +27,7 @@ export function SecretSwitchContainer({ isSecret }) {
         title={t('editor.secret')}
         subtitle={isSecret && !isProtected && t('editor.secretUnprotected')}
         value={isSecret}
+        disabled={isSaving}
         onChange={changeSecret}
       />
     </Section>

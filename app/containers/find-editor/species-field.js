@@ -2,8 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { SpeciesField } from 'components/find-editor/species-field';
 import { usePlatform } from 'hooks/use-platform';
 import { selectRecentSpecies } from 'redux-modules/find-editor';
-import { pickSpecies, scanSpecies } from 'redux-modules/find-editor/attachments';
-import { editDraft } from 'redux-modules/find-editor/draft';
+import { pickSpecies, scanSpecies, setSpecies } from 'redux-modules/find-editor/species';
 import { selectSpeciesById } from 'redux-modules/species';
 
 export function SpeciesFieldContainer({ draft, error }) {
@@ -15,7 +14,7 @@ export function SpeciesFieldContainer({ draft, error }) {
       error={error}
       speciesById={useSelector(selectSpeciesById)}
       recentSpecies={useSelector(selectRecentSpecies)}
-      onSelect={species => dispatch(editDraft({ ...species, scannerConfidence: null }))}
+      onSelect={choice => dispatch(setSpecies(choice))}
       onOpenPicker={() => dispatch(pickSpecies())}
       onScan={classifier.isSupported() && (() => dispatch(scanSpecies()))}
     />

@@ -4,12 +4,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/common/button';
 import { Sheet } from 'components/common/sheet';
 import { FindCard } from 'components/finds/find-card';
-import { SCREENS } from 'config/screens';
 import { FindRowContainer } from 'containers/finds/find-row';
 import { FindThumbnailContainer } from 'containers/finds/find-thumbnail';
 import { getFindName } from 'helpers/finds/get-find-name';
-import { useRouter } from 'hooks/use-router';
 import { editFind } from 'redux-modules/find-editor/open-editor';
+import { openSmsScreen } from 'redux-modules/sms';
 import { selectSpeciesById } from 'redux-modules/species';
 
 /** The sheet is not virtualised, so it renders rows in batches. */
@@ -19,7 +18,6 @@ const ROW_BATCH_SIZE = 20;
 export function FindSheetContainer({ previews, onDismiss }) {
   const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
-  const router = useRouter();
   const speciesById = useSelector(selectSpeciesById);
   const [chosenPreview, setChosenPreview] = useState(null);
   const [rowCount, setRowCount] = useState(ROW_BATCH_SIZE);
@@ -32,7 +30,7 @@ export function FindSheetContainer({ previews, onDismiss }) {
 
   function openSms() {
     onDismiss();
-    router.pushScreen(SCREENS.sms, { findId: preview.id });
+    dispatch(openSmsScreen({ findId: preview.id }));
   }
 
   return preview ? (

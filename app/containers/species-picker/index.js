@@ -1,8 +1,20 @@
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { SpeciesPicker } from 'components/species/species-picker';
+import { selectEditor } from 'redux-modules/find-editor';
 import { selectSpeciesList } from 'redux-modules/species';
 
-/** Closes with `{ speciesId, customSpeciesName }`, of which one is null. */
+/**
+ * Closes with `{ speciesId, customSpeciesName }`, of which one is null. It closes without a result when a lock covers
+ * the editor, because its query names the secret find's species and a choice would change the draft.
+ */
 export function SpeciesPickerContainer({ onClose }) {
-  return <SpeciesPicker speciesList={useSelector(selectSpeciesList)} onChoose={onClose} onBack={() => onClose()} />;
+  const speciesList = useSelector(selectSpeciesList);
+  const { isCovered } = useSelector(selectEditor);
+  useEffect(() => {
+    if (isCovered) {
+      onClose();
+    }
+  }, [isCovered, onClose]);
+  return !isCovered && <SpeciesPicker speciesList={speciesList} onChoose={onClose} onBack={onClose} />;
 }

@@ -15,7 +15,7 @@ import {
   unlockWithRecoveryCode
 } from 'redux-modules/secrets/unlock';
 
-/** Closes with `true` once the user has authenticated. The recovery code leads on to a new passcode. */
+/** Closes with `{ isRecovery }` once the user has authenticated. The recovery code leads on to a new passcode. */
 export function UnlockContainer({ onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -26,9 +26,9 @@ export function UnlockContainer({ onClose }) {
   const { step, refusal } = progress;
   const handleError = error => dispatch(reportError(error));
   const [runAction, isBusy] = useAsyncAction(handleError);
-  const closeUnlocked = useCallback(() => onClose(true), [onClose]);
+  const closeAfterRecovery = useCallback(() => onClose({ isRecovery: true }), [onClose]);
 
-  async function attemptUnlock(thunk, onUnlocked = closeUnlocked) {
+  async function attemptUnlock(thunk, onUnlocked = () => onClose({ isRecovery: false })) {
     const result = await dispatch(thunk);
     if (result === 'unlocked') {
       await onUnlocked();
@@ -44,7 +44,7 @@ export function UnlockContainer({ onClose }) {
 
   const error = refusal && t(`secrets.refusals.${refusal}`);
   if (step === 'newPasscode') {
-    return <CredentialChangeContainer credential="passcode" onClose={closeUnlocked} />;
+    return <CredentialChangeContainer credential="passcode" onClose={closeAfterRecovery} />;
   }
   if (step === 'recovery' || isPasscodeMissing) {
     return (

@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+import { decodeBase64, encodeBase64 } from 'helpers/encryption/base64';
 
 const SLOT_VERSION = 1;
 
@@ -7,8 +8,6 @@ export const PASSCODE_ITERATION_COUNT = 600000;
 /** A recovery code has 106 random bits and needs no stretching. */
 export const RECOVERY_ITERATION_COUNT = 1;
 
-const encodeBase64 = bytes => Buffer.from(new Uint8Array(bytes)).toString('base64');
-const decodeBase64 = text => new Uint8Array(Buffer.from(text, 'base64'));
 const encodeText = text => new Uint8Array(Buffer.from(text));
 
 async function deriveBytes(keyMaterial, algorithm) {

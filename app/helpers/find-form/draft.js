@@ -40,14 +40,14 @@ export function formatFieldTexts(find) {
 
 /**
  * Returns the editor's working copy of `find`: its fields, and the typed `texts` that replace some of them on save.
- * `isAtSecretPlace` keeps the draft protected whatever its secret switch says.
+ * `isAtSecretPosition` keeps the draft protected whatever its secret switch says.
  */
-export function createDraft(find, { isNew, isAtSecretPlace }) {
-  return { ...find, texts: formatFieldTexts(find), isNew, isAtSecretPlace, isModified: false };
+export function createDraft(find, { isNew, isAtSecretPosition }) {
+  return { ...find, texts: formatFieldTexts(find), isNew, isAtSecretPosition, isModified: false };
 }
 
 export function isDraftSecret(draft) {
-  return draft.isSecret || draft.isAtSecretPlace;
+  return draft.isSecret || draft.isAtSecretPosition;
 }
 
 /** Returns the attachments of a find or draft whose `kind` is 'photo' or 'voice'. */

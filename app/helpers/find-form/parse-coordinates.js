@@ -9,9 +9,13 @@ const ANGLE_PATTERN = new RegExp(
   `^([nsew])? ?([+-])?${NUMBER}(?: ?°(?: ?${NUMBER} ?'(?: ?${NUMBER} ?"?)?)?)? ?([nsew])?$`
 );
 
+/** Zero-width and direction marks, which messengers and browsers add to copied text. */
+const FORMAT_CHARACTER_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
 function normalizeText(text) {
   return text
     .toLowerCase()
+    .replace(FORMAT_CHARACTER_PATTERN, '')
     .replace(/\s+/g, ' ')
     .replace(/^ ?lat, lon:|\(±.*| https?:.*/g, '')
     .replace(/[−–]/g, '-')
@@ -22,7 +26,7 @@ function normalizeText(text) {
     .replace(/(ю|пд)\.? ?ш\.?/g, 's')
     .replace(/(в|ус?)\.? ?д\.?|е/g, 'e')
     .replace(/зх?\.? ?д\.?/g, 'w')
-    .replace(/^[ (]+|[ ),;]+$/g, '');
+    .replace(/^[ ([]+|[ )\],;.]+$/g, '');
 }
 
 /** Returns `{ degrees, axis, isPrecise }`, where `axis` is set only by a hemisphere letter, or null. */

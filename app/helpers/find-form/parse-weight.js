@@ -1,4 +1,4 @@
-export const MAX_WEIGHT_GRAMS = 50000;
+const MAX_WEIGHT_GRAMS = 50000;
 
 const WEIGHT_PATTERN = /^(-)?(\d{1,3}(?: \d{3})+|\d*)(?:[.,](\d*))? ?([a-zа-яёіў]*)\.?$/;
 const GRAM_PATTERN = /^(g|gr|grams?|г|гр|грамм?(а|ы|ов|аў)?)$/;

@@ -9,7 +9,7 @@ const MAX_FUTURE_MS = 24 * 3600000;
  * Converts a draft to the find that it describes. A field whose text is unchanged keeps its exact stored value.
  * @returns {{ find: object } | { errors: Object<string, string> }} Error codes by field name.
  */
-export function validateDraft({ texts, isNew, isAtSecretPlace, isModified, ...find }, nowMs) {
+export function validateDraft({ texts, isNew, isAtSecretPosition, isModified, ...find }, nowMs) {
   const initialTexts = formatFieldTexts(find);
   const isEdited = field => texts[field] !== initialTexts[field];
   const errors = {};

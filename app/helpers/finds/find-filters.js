@@ -2,6 +2,8 @@ import { getLocalTimeFields, getSeason } from 'helpers/dates/local-time';
 import { findOblastId } from 'helpers/geo/find-oblast';
 import { isWithinBounds } from 'helpers/geo/is-within-bounds';
 
+const CUSTOM_NAME_PREFIX = 'custom:';
+
 /**
  * Each filter is null or a string. `species`: a species id, or `CUSTOM_NAME_PREFIX` and a custom name. `region`: an
  * oblast id or `DOWNLOADED_AREA`. `period`: a season or a year. The `find_totals` table stores these strings.
@@ -9,9 +11,20 @@ import { isWithinBounds } from 'helpers/geo/is-within-bounds';
 export const EMPTY_FILTERS = { species: null, region: null, period: null };
 
 export const FILTER_NAMES = Object.keys(EMPTY_FILTERS);
-export const CUSTOM_NAME_PREFIX = 'custom:';
 export const DOWNLOADED_AREA = 'downloaded';
 export const SEASONS = ['spring', 'summer', 'autumn', 'winter'];
+
+/** Returns the `species` filter value of a find. */
+export function getSpeciesValue({ speciesId, customSpeciesName }) {
+  return speciesId ?? CUSTOM_NAME_PREFIX + customSpeciesName;
+}
+
+/** The inverse of `getSpeciesValue`. */
+export function parseSpeciesValue(value) {
+  return value.startsWith(CUSTOM_NAME_PREFIX)
+    ? { customSpeciesName: value.slice(CUSTOM_NAME_PREFIX.length) }
+    : { speciesId: value };
+}
 
 /** Returns an object that holds `getValue(filterName)` under each filter's name. */
 export function mapFilterNames(getValue) {
@@ -23,7 +36,7 @@ export function getFilterValues(find, downloadedBounds) {
   const { foundAt, utcOffsetMinutes } = find;
   const isInDownloadedArea = downloadedBounds && isWithinBounds(find, downloadedBounds);
   return {
-    species: [find.speciesId ?? CUSTOM_NAME_PREFIX + find.customSpeciesName],
+    species: [getSpeciesValue(find)],
     region: [findOblastId(find), isInDownloadedArea && DOWNLOADED_AREA].filter(Boolean),
     period: [getSeason(foundAt, utcOffsetMinutes), String(getLocalTimeFields(foundAt, utcOffsetMinutes).year)]
   };

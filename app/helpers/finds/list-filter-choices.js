@@ -1,12 +1,6 @@
 import { OBLASTS } from 'helpers/geo/find-oblast';
-import { CUSTOM_NAME_PREFIX, DOWNLOADED_AREA, SEASONS } from './find-filters';
+import { DOWNLOADED_AREA, parseSpeciesValue, SEASONS } from './find-filters';
 import { getFindName } from './get-find-name';
-
-function parseSpeciesValue(value) {
-  return value.startsWith(CUSTOM_NAME_PREFIX)
-    ? { customSpeciesName: value.slice(CUSTOM_NAME_PREFIX.length) }
-    : { speciesId: value };
-}
 
 /**
  * Returns each filter's `[{ value, label }]` in display order: the species, oblasts and years of `filterValues`, all

@@ -1,7 +1,5 @@
-import { isDraftSecret } from 'helpers/find-form/draft';
-import { draftEdited, editorChanged, editorClosed, selectDraft, selectEditor } from 'redux-modules/find-editor';
+import { draftEdited, editorChanged, editorClosed, selectDraft } from 'redux-modules/find-editor';
 import { reportError, showMessage } from 'redux-modules/messages';
-import { selectIsLocked } from 'redux-modules/secrets';
 import { deleteDocument, listDrafts } from 'storage/documents/document-repository';
 import { storeDraft } from 'storage/documents/draft-storage';
 
@@ -44,7 +42,7 @@ export function updateAttachmentFiles(storedAttachments) {
     }
     const attachments = draft.attachments
       .map(attachment => storedAttachments.find(({ id }) => id === attachment.id) ?? attachment)
-      .filter(({ id, filePath }) => filePath || draftSession.unsavedMedia.has(id));
+      .filter(({ id, filePath }) => filePath || draftSession.mediaCache.has(id));
     dispatch(replaceDraft({ ...draft, attachments }, updatedDraft => editorChanged({ draft: updatedDraft })));
     if (attachments.length < draft.attachments.length) {
       dispatch(showMessage({ key: 'errors.storageFull' }));
@@ -68,17 +66,6 @@ export function persistDraft() {
       .catch(error => dispatch(reportError(error)));
 }
 
-/** While locked, moves a secret draft out of the store. A new find stays while the app's own picker is open. */
-export function coverDraft() {
-  return (dispatch, getState, { draftSession }) => {
-    const { draft, isPickerOpen } = selectEditor(getState());
-    if (draft && selectIsLocked(getState()) && isDraftSecret(draft) && !(draft.isNew && isPickerOpen)) {
-      draftSession.coveredDraft = draft;
-      dispatch(editorChanged({ draft: null, isCovered: true }));
-    }
-  };
-}
-
 export function loadStoredDrafts() {
   return (dispatch, getState, { database }) => dispatch(editorChanged({ storedDrafts: listDrafts(database) }));
 }
@@ -87,19 +74,19 @@ export function loadStoredDrafts() {
 export function closeEditor() {
   return (dispatch, getState, { draftSession }) => {
     draftSession.coveredDraft = null;
-    draftSession.unsavedMedia.clear();
+    draftSession.mediaCache.clear();
     dispatch(editorClosed());
     dispatch(loadStoredDrafts());
   };
 }
 
-/** Deletes the draft and closes the editor. A covered draft is kept, because discarding it needs an unlock. */
+/** Deletes the draft and closes the editor. A covered draft with edits is kept: discarding them needs an unlock. */
 export function discardDraft() {
-  return (dispatch, getState, { database, mediaStore }) =>
+  return (dispatch, getState, { database, draftSession, mediaStore }) =>
     mediaStore
       .runWrite(() => {
-        const draft = selectDraft(getState());
-        if (draft) {
+        const draft = dispatch(getCurrentDraft());
+        if (draft && !draftSession.coveredDraft?.isModified) {
           deleteDocument(database, 'draft', draft.id);
           dispatch(closeEditor());
         }

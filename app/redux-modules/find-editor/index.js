@@ -1,4 +1,5 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { getSpeciesValue } from 'helpers/finds/find-filters';
 import { selectIsLocked, selectSecretFinds } from 'redux-modules/secrets';
 
 const RECENT_SPECIES_COUNT = 4;
@@ -7,7 +8,8 @@ const CLOSED_STATE = {
   findId: null,
   draft: null,
   isCovered: false,
-  isPickerOpen: false,
+  // `[monotonic, wall]` while the camera, the gallery or the scanner is open.
+  pickerStartTimesMs: null,
   isSaving: false,
   recentFinds: []
 };
@@ -28,6 +30,8 @@ export const { editorChanged, draftEdited, editorClosed } = findEditorSlice.acti
 export const selectEditor = state => state.findEditor;
 export const selectDraft = state => state.findEditor.draft;
 export const selectIsEditorOpen = state => state.findEditor.findId !== null;
+export const selectIsEditing = (state, findId) => state.findEditor.findId === findId;
+export const selectIsPickerOpen = state => state.findEditor.pickerStartTimesMs !== null;
 
 /** Returns the identifier of a find whose stored draft can be opened now, or undefined. */
 export const selectResumableDraftId = state =>
@@ -40,7 +44,7 @@ export const selectRecentSpecies = createSelector(
     const entries = [...ordinaryFinds, ...secretFinds]
       .sort((first, second) => second.updatedAt - first.updatedAt)
       .map(({ speciesId, customSpeciesName }) => [
-        speciesId ?? `custom:${customSpeciesName}`,
+        getSpeciesValue({ speciesId, customSpeciesName }),
         { speciesId, customSpeciesName }
       ]);
     return [...new Map(entries).values()].slice(0, RECENT_SPECIES_COUNT);

@@ -1,56 +1,18 @@
 import { SCREENS } from 'config/screens';
-import { DamagedCiphertextError } from 'helpers/encryption/errors';
 import { createDraft, createEmptyFind } from 'helpers/find-form/draft';
-import { editorChanged, selectEditor, selectIsEditorOpen } from 'redux-modules/find-editor';
-import { closeEditor, coverDraft, getCurrentDraft, persistDraft } from 'redux-modules/find-editor/draft';
+import { isWithinSecretRadius } from 'helpers/secrets/is-within-secret-radius';
+import { editorChanged, selectIsEditing, selectIsEditorOpen } from 'redux-modules/find-editor';
+import { closeEditor, getCurrentDraft, persistDraft } from 'redux-modules/find-editor/draft';
+import { restoreDraft } from 'redux-modules/find-editor/restore-draft';
 import { selectCurrentPosition } from 'redux-modules/location';
 import { reportError, showMessage } from 'redux-modules/messages';
 import { selectActiveTrack } from 'redux-modules/recording';
 import { selectIsNearSecretFind } from 'redux-modules/secrets';
-import { deleteDocument } from 'storage/documents/document-repository';
-import { loadDraft } from 'storage/documents/draft-storage';
-import { loadFind } from 'storage/documents/find-storage';
+import { selectSelectedTrack } from 'redux-modules/tracks';
 import { listRecentlySavedFinds } from 'storage/finds/find-repository';
-import { VaultClosedError } from 'storage/secrets/vault';
+import { listTrackPoints } from 'storage/tracks/track-points';
 
 const RECENT_FIND_COUNT = 40;
-
-function readDraft(findId) {
-  return async (dispatch, getState, dependencies) => {
-    const storedDraft = await loadDraft(dependencies, findId).catch(error => {
-      if (error instanceof DamagedCiphertextError) {
-        // Left in place, it would block the editor of its find for good.
-        deleteDocument(dependencies.database, 'draft', findId);
-      }
-      throw error;
-    });
-    if (storedDraft) {
-      return storedDraft;
-    }
-    const find = await loadFind(dependencies, findId);
-    return createDraft(find, { isNew: false, isAtSecretPlace: find.isSecret });
-  };
-}
-
-/** Puts the open editor's draft into the store, or covers the editor when that needs an unlock. */
-export function revealDraft() {
-  return async (dispatch, getState, { draftSession }) => {
-    const { findId } = selectEditor(getState());
-    try {
-      const draft = draftSession.coveredDraft ?? (await dispatch(readDraft(findId)));
-      if (selectEditor(getState()).findId === findId) {
-        draftSession.coveredDraft = null;
-        dispatch(editorChanged({ draft, isCovered: false }));
-        dispatch(coverDraft());
-      }
-    } catch (error) {
-      if (!(error instanceof VaultClosedError)) {
-        throw error;
-      }
-      dispatch(editorChanged({ isCovered: true }));
-    }
-  };
-}
 
 /** Shows the editor until it closes. A modified draft that was neither saved nor discarded stays on disk. */
 function runEditor(findId, newDraft = null) {
@@ -64,13 +26,13 @@ function runEditor(findId, newDraft = null) {
     let isSaved = false;
     try {
       if (!newDraft) {
-        await dispatch(revealDraft());
+        await dispatch(restoreDraft());
       }
       isSaved = Boolean(await router.pushScreen(SCREENS.findEditor));
     } catch (error) {
       dispatch(reportError(error));
     }
-    if (selectEditor(getState()).findId === findId) {
+    if (selectIsEditing(getState(), findId)) {
       if (dispatch(getCurrentDraft())?.isModified) {
         await dispatch(persistDraft());
       }
@@ -80,15 +42,23 @@ function runEditor(findId, newDraft = null) {
   };
 }
 
+/** Returns the id of the track that is open on the map when it passes `position`, or null. */
+function findSelectedTrackId(position) {
+  return (dispatch, getState, { database }) => {
+    const track = selectSelectedTrack(getState());
+    return track && isWithinSecretRadius(position, listTrackPoints(database, track.id)) ? track.id : null;
+  };
+}
+
 /** Opens the editor on a new find at `{ lat, lon, accuracyM?, trackId? }`. Resolves to whether it was saved. */
 export function addFind(position) {
   return (dispatch, getState, { platform }) => {
-    const trackId = selectActiveTrack(getState())?.id ?? position.trackId;
+    const trackId = selectActiveTrack(getState())?.id ?? position.trackId ?? dispatch(findSelectedTrackId(position));
     const find = createEmptyFind({ ...position, trackId }, platform.clock.getWallTimeMs());
     return dispatch(
       runEditor(
         find.id,
-        createDraft(find, { isNew: true, isAtSecretPlace: selectIsNearSecretFind(getState(), position) })
+        createDraft(find, { isNew: true, isAtSecretPosition: selectIsNearSecretFind(getState(), position) })
       )
     );
   };

@@ -62,7 +62,8 @@ export function saveDraft() {
       finishEditing(async ({ isNew }, writeFile) => {
         // Checked again inside the write queue, where the attachments' file paths are final.
         const { find } = dispatch(checkDraft());
-        const trackId = (isNew && selectActiveTrack(getState())?.id) || find.trackId;
+        // A draft that is resumed on a later walk keeps its own track, which must stay hidden with it.
+        const trackId = find.trackId ?? ((isNew && selectActiveTrack(getState())?.id) || null);
         const storedFind = await dispatch(commitFind({ ...find, trackId }, writeFile));
         const isHidden = find.isSecret && selectIsLocked(getState());
         if (isHidden) {

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { SCREENS } from 'config/screens';
-import { isNearSecretPosition } from 'helpers/secrets/is-near-secret-position';
+import { isWithinSecretRadius } from 'helpers/secrets/is-within-secret-radius';
 import { secretsLocked, secretsUnlocked } from 'redux-modules/events';
 
 const sortNewestFirst = finds => finds.sort((first, second) => second.foundAt - first.foundAt);
@@ -42,18 +42,20 @@ export const selectDamagedFindIds = state => state.secrets.damagedFindIds;
 /** Returns every secret find, newest first; none while locked. */
 export const selectSecretFinds = state => state.secrets.finds;
 
-export const selectIsNearSecretFind = (state, position) => isNearSecretPosition(position, selectSecretFinds(state));
+export const selectIsNearSecretFind = (state, position) => isWithinSecretRadius(position, selectSecretFinds(state));
 
 /** Returns whether a new waypoint at `position` must be hidden. While locked, only finds saved since launch are known. */
 export function checkWaypointSecrecy(position) {
   return (dispatch, getState, { recentSecretPositions }) =>
-    isNearSecretPosition(position, [...selectSecretFinds(getState()), ...recentSecretPositions.values()]);
+    isWithinSecretRadius(position, [...selectSecretFinds(getState()), ...recentSecretPositions.values()]);
 }
 
-/** Shows the Unlock screen, even when already unlocked. Resolves to whether the user authenticated. */
+/** Shows the Unlock screen, even when already unlocked. Resolves to its result, or to null when still locked. */
 export function requireAuthentication() {
-  return async (dispatch, getState, { router }) =>
-    Boolean(await router.pushScreen(SCREENS.unlock)) && !selectIsLocked(getState());
+  return async (dispatch, getState, { router }) => {
+    const authentication = await router.pushScreen(SCREENS.unlock);
+    return selectIsLocked(getState()) ? null : authentication;
+  };
 }
 
 /** Shows the Unlock screen when locked. Resolves to whether secret finds are accessible afterwards. */

@@ -1,9 +1,9 @@
 import { generateKeyPair } from 'helpers/encryption/hpke';
-import { updateAttachmentFiles } from 'redux-modules/find-editor/draft';
+import { loadStoredDrafts, updateAttachmentFiles } from 'redux-modules/find-editor/draft';
 import { showMessage } from 'redux-modules/messages';
 import { protectionChanged } from 'redux-modules/secrets';
 import { runBiometricPrompt } from 'redux-modules/secrets/biometric-prompt';
-import { revealSecretFinds, startSession } from 'redux-modules/secrets/session';
+import { loadSecretFinds, startSession } from 'redux-modules/secrets/session';
 import { convertSecretDocuments } from 'storage/documents/convert-secret-documents';
 import {
   deleteProtection,
@@ -39,6 +39,7 @@ function switchProtection({ publicKey, isBiometricsEnabled, writeProtection }) {
       dispatch(
         updateAttachmentFiles(await convertSecretDocuments(dependencies, { publicKey, writeFile, writeProtection }))
       );
+      dispatch(loadStoredDrafts());
       dispatch(
         protectionChanged({
           isProtected: publicKey !== null,
@@ -52,20 +53,23 @@ function switchProtection({ publicKey, isBiometricsEnabled, writeProtection }) {
 
 /** Creates the key and its slots, encrypts every secret find, and unlocks. */
 export function enableProtection({ passcode, recoveryCode, isBiometricsRequested }) {
-  return async (dispatch, getState, { database, keychainSlots }) => {
+  return async (dispatch, getState, { database, keychainSlots, vault }) => {
     if (readProtection(database)) {
       throw new Error('protection is already on; a new key would overwrite the slots of the current one');
     }
+    const initialCloseCount = vault.getCloseCount();
     const { publicKey, privateKey } = await generateKeyPair();
     const recoverySlot = await createRecoverySlot(privateKey, recoveryCode);
     await keychainSlots.writePasscodeSlot(0, passcode, privateKey);
     const isBiometricsEnabled = isBiometricsRequested && (await dispatch(writeBiometricSlot(privateKey)));
+    // The biometric prompt itself may background the app.
+    const closeCount = isBiometricsRequested ? vault.getCloseCount() : initialCloseCount;
     function writeProtection() {
       insertProtection(database, { publicKey, recoverySlot, passcodeSlotIndex: 0, isBiometricsEnabled });
       assertRecoverySlotStored(database, recoverySlot);
     }
     await dispatch(switchProtection({ publicKey, isBiometricsEnabled, writeProtection }));
-    await dispatch(startSession(privateKey));
+    await dispatch(startSession(privateKey, closeCount));
   };
 }
 
@@ -76,7 +80,7 @@ export function disableProtection() {
     const writeProtection = () => deleteProtection(database);
     await dispatch(switchProtection({ publicKey: null, isBiometricsEnabled: false, writeProtection }));
     vault.close();
-    await dispatch(revealSecretFinds());
+    await dispatch(loadSecretFinds());
     await dispatch(removeUnusedSlots());
   };
 }

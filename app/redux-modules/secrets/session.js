@@ -21,7 +21,7 @@ export function lockSecrets() {
  * Reads every secret find into the store. It runs in the write queue, so no save can overtake it.
  * @throws {VaultClosedError} When protection is on and the vault is closed.
  */
-export function revealSecretFinds() {
+export function loadSecretFinds() {
   return (dispatch, getState, dependencies) =>
     dependencies.mediaStore.runWrite(async () => {
       const { finds, damagedFindIds, nearbyWaypointIds } = await readSecretFinds(dependencies);
@@ -39,15 +39,19 @@ export function revealSecretFinds() {
     });
 }
 
-/** Unlocks with a private key from one of its slots. Resolves to false when the app left the foreground meanwhile. */
-export function startSession(privateKey) {
+/**
+ * Unlocks with a private key from one of its slots. Resolves to false when the app has left the foreground since the
+ * user authenticated, even if it is back: iOS can suspend a passcode check and resume it for another person.
+ * @param {number} closeCount The result of `vault.getCloseCount` when the user authenticated.
+ */
+export function startSession(privateKey, closeCount) {
   return async (dispatch, getState, { database, vault }) => {
-    await vault.open({ publicKey: readProtection(database).publicKey, privateKey });
     try {
-      if (!selectIsForeground(getState())) {
+      await vault.open({ publicKey: readProtection(database).publicKey, privateKey });
+      if (!selectIsForeground(getState()) || vault.getCloseCount() !== closeCount) {
         vault.close();
       }
-      await dispatch(revealSecretFinds());
+      await dispatch(loadSecretFinds());
       return true;
     } catch (error) {
       dispatch(lockSecrets());

@@ -1,5 +1,5 @@
 import { SCREENS } from 'config/screens';
-import { requireAuthentication, selectIsPasscodeMissing, selectIsProtected } from 'redux-modules/secrets';
+import { requireAuthentication, selectIsProtected } from 'redux-modules/secrets';
 
 /** Leads through the set-up when protection is off. Resolves to whether it is on afterwards. */
 export function requireProtection() {
@@ -14,11 +14,9 @@ export function requireProtection() {
 /** Authenticates, then opens the screen that replaces `credential`: 'passcode' or 'recoveryCode'. */
 export function openCredentialChange(credential) {
   return async (dispatch, getState, { router }) => {
-    const wasPasscodeMissing = selectIsPasscodeMissing(getState());
-    const isAuthenticated = await dispatch(requireAuthentication());
+    const authentication = await dispatch(requireAuthentication());
     // Unlocking with the recovery code has already asked for a new passcode.
-    const isReplaced = credential === 'passcode' && wasPasscodeMissing && !selectIsPasscodeMissing(getState());
-    if (isAuthenticated && !isReplaced) {
+    if (authentication && !(credential === 'passcode' && authentication.isRecovery)) {
       await router.pushScreen(SCREENS.credentialChange, { credential });
     }
   };

@@ -9,7 +9,7 @@ import { openRecoverySlot } from 'storage/secrets/recovery-slot';
 
 // Each unlock thunk resolves to 'unlocked', 'cancelled' or the reason for the refusal.
 
-function finishUnlock(privateKey) {
+function finishUnlock(privateKey, closeCount) {
   return async (dispatch, getState, { database }) => {
     try {
       if (readProtection(database).failedAttemptCount > 0) {
@@ -19,7 +19,7 @@ function finishUnlock(privateKey) {
       dispatch(reportError(error));
     }
     dispatch(protectionChanged({ lockoutEndMs: null }));
-    return (await dispatch(startSession(privateKey))) ? 'unlocked' : 'cancelled';
+    return (await dispatch(startSession(privateKey, closeCount))) ? 'unlocked' : 'cancelled';
   };
 }
 
@@ -39,7 +39,7 @@ export function startLockout(durationMs) {
 }
 
 export function unlockWithPasscode(passcode) {
-  return async (dispatch, getState, { database, keychainSlots }) => {
+  return async (dispatch, getState, { database, keychainSlots, vault }) => {
     if (selectLockoutEndMs(getState()) !== null) {
       return 'lockedOut';
     }
@@ -49,9 +49,10 @@ export function unlockWithPasscode(passcode) {
     const lockoutDurationMs = computeLockoutDurationMs(failedAttemptCount);
     updateProtection(database, { failedAttemptCount, lockoutDurationMs });
     dispatch(startLockout(lockoutDurationMs));
+    const closeCount = vault.getCloseCount();
     const privateKey = await keychainSlots.openPasscodeSlot(protection.passcodeSlotIndex, passcode);
     if (privateKey) {
-      return dispatch(finishUnlock(privateKey));
+      return dispatch(finishUnlock(privateKey, closeCount));
     }
     // Restarted, so that the time spent on the check does not shorten it.
     dispatch(startLockout(readProtection(database).lockoutDurationMs));
@@ -60,10 +61,10 @@ export function unlockWithPasscode(passcode) {
 }
 
 export function unlockWithBiometrics() {
-  return async (dispatch, getState, { database, keychainSlots }) => {
+  return async (dispatch, getState, { database, keychainSlots, vault }) => {
     const { value: privateKey, errorCode } = await dispatch(runBiometricPrompt(keychainSlots.openBiometricSlot));
     if (privateKey) {
-      return dispatch(finishUnlock(privateKey));
+      return dispatch(finishUnlock(privateKey, vault.getCloseCount()));
     }
     if (errorCode && errorCode !== 'invalidated') {
       return errorCode === 'cancelled' ? 'cancelled' : 'biometricsUnavailable';
@@ -75,12 +76,13 @@ export function unlockWithBiometrics() {
 }
 
 export function unlockWithRecoveryCode(text) {
-  return async (dispatch, getState, { database }) => {
+  return async (dispatch, getState, { database, vault }) => {
     const recoveryCode = normalizeRecoveryCode(text);
     if (recoveryCode.length !== RECOVERY_CODE_LENGTH) {
       return 'wrongRecoveryLength';
     }
+    const closeCount = vault.getCloseCount();
     const privateKey = await openRecoverySlot(database, recoveryCode);
-    return privateKey ? dispatch(finishUnlock(privateKey)) : 'wrongRecoveryCode';
+    return privateKey ? dispatch(finishUnlock(privateKey, closeCount)) : 'wrongRecoveryCode';
   };
 }

@@ -30,18 +30,20 @@ async function readIntactFile(dependencies, findId, filePath) {
 /**
  * Resolves to the attachments of a find or draft, each with a file that is encrypted exactly when `publicKey` is set.
  * Existing files stay untouched. When a write fails, an attachment that `isUnsaved` is left out; for a saved one the
- * call rejects, so that a full disk never costs a find the media that it already had.
+ * call rejects, so that a full disk never costs a find the media that it already had. `onConvert(id, bytes)` receives
+ * the plaintext of each attachment that needs a new file.
  */
-export async function stageAttachments(dependencies, { value, publicKey, writeFile }) {
+export async function stageAttachments(dependencies, { value, publicKey, writeFile, onConvert }) {
   async function stageFile({ id, kind, filePath }) {
     if (filePath && isEncryptedPath(filePath) === (publicKey !== null)) {
       return filePath;
     }
     const bytes =
-      dependencies.draftSession.unsavedMedia.get(id) ?? (await readIntactFile(dependencies, value.id, filePath));
+      dependencies.draftSession.mediaCache.get(id) ?? (await readIntactFile(dependencies, value.id, filePath));
     if (!bytes) {
       return filePath;
     }
+    onConvert?.(id, bytes);
     return publicKey
       ? writeFile(await encryptRecord(publicKey, `file:${value.id}`, bytes), 'enc')
       : writeFile(bytes, EXTENSIONS_BY_KIND[kind]);

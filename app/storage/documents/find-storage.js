@@ -46,6 +46,6 @@ export async function storeFind(dependencies, find, writeFile) {
 }
 
 /** Deletes a find with its draft and queues their files. */
-export function eraseFind(dependencies, findId) {
+export function deleteStoredFind(dependencies, findId) {
   dependencies.database.runTransaction(() => deleteFindRows(dependencies, findId));
 }

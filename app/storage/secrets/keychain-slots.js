@@ -1,4 +1,4 @@
-import { Buffer } from 'buffer';
+import { decodeBase64, encodeBase64 } from 'helpers/encryption/base64';
 import { createKeySlot, openKeySlot, PASSCODE_ITERATION_COUNT } from 'helpers/encryption/key-slot';
 import { isValidPasscode } from 'helpers/secrets/passcode';
 import { assertSlotKey } from 'storage/secrets/assert-slot-key';
@@ -22,7 +22,7 @@ export function createKeychainSlots(keychain) {
   /** Resolves to the private key, or to null when the entry is gone. Rejects with the keychain's `code`. */
   async function openBiometricSlot(prompt) {
     const encodedKey = await keychain.getBiometricItem(BIOMETRIC_SERVICE, prompt);
-    return encodedKey === null ? null : new Uint8Array(Buffer.from(encodedKey, 'base64'));
+    return encodedKey === null ? null : decodeBase64(encodedKey);
   }
 
   return {
@@ -46,7 +46,7 @@ export function createKeychainSlots(keychain) {
     },
 
     async writeBiometricSlot(privateKey, prompt) {
-      await keychain.setBiometricItem(BIOMETRIC_SERVICE, Buffer.from(privateKey).toString('base64'), prompt);
+      await keychain.setBiometricItem(BIOMETRIC_SERVICE, encodeBase64(privateKey), prompt);
       assertSlotKey('biometric', await openBiometricSlot(prompt), privateKey);
     },
 

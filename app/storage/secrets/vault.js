@@ -6,6 +6,7 @@ export class VaultClosedError extends Error {}
 /** Holds the private key in memory, outside the store, while secret finds are unlocked. */
 export function createVault() {
   let session = null;
+  let closeCount = 0;
 
   function getSession() {
     if (!session) {
@@ -17,6 +18,8 @@ export function createVault() {
   return {
     isOpen: () => session !== null,
     assertOpen: () => void getSession(),
+    /** Counts every call of `close`, so that an unlock in progress can detect a lock. */
+    getCloseCount: () => closeCount,
 
     /** Lends `operation` a copy, so that it never wraps a key that `close` has zeroed meanwhile. */
     async runWithPrivateKey(operation) {
@@ -35,6 +38,7 @@ export function createVault() {
     close() {
       session?.privateKey.fill(0);
       session = null;
+      closeCount += 1;
     },
 
     /** Also rejects when the vault closes during decryption, so no plaintext is returned after a lock. */

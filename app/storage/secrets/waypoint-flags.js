@@ -1,6 +1,6 @@
 import { SECRET_FIND_RADIUS_M } from 'config/constants';
 import { createLocalProjection } from 'helpers/geo/create-local-projection';
-import { isNearSecretPosition } from 'helpers/secrets/is-near-secret-position';
+import { isWithinSecretRadius } from 'helpers/secrets/is-within-secret-radius';
 
 /** Returns the identifiers of the waypoints within `SECRET_FIND_RADIUS_M` of `position`. */
 export function listNearbyWaypointIds(database, position) {
@@ -15,7 +15,7 @@ export function listNearbyWaypointIds(database, position) {
       southWest.lon,
       northEast.lon
     ])
-    .filter(waypoint => isNearSecretPosition(waypoint, [position]))
+    .filter(waypoint => isWithinSecretRadius(waypoint, [position]))
     .map(waypoint => waypoint.id);
 }
 

@@ -22,10 +22,12 @@ export function DetailsFields({ draft, errors, onChangeText, onChangeNotes, onCo
     onBlur: onCoordinateBlur,
     style: styles.pairField
   };
+  // The error for `1,2` asks for a unit, and the decimal keypad has no letters.
+  const weightKeyboardType = errors.weight && /[.,]/.test(draft.texts.weight) ? 'default' : 'decimal-pad';
 
   return (
     <Section isPadded onLayout={onLayout}>
-      <TextField {...getFieldProps('weight')} />
+      <TextField {...getFieldProps('weight')} keyboardType={weightKeyboardType} />
       <View style={styles.pair}>
         <TextField {...getFieldProps('date')} style={styles.pairField} />
         <TextField {...getFieldProps('time')} style={styles.pairField} />

@@ -7,6 +7,7 @@ import { Text } from 'components/common/text';
 import { SpeciesBadges } from 'components/species/species-badges';
 import { SpeciesDrawing } from 'components/species/species-drawing';
 import { getFindName } from 'helpers/finds/get-find-name';
+import { formatConfidence } from 'helpers/scanner/format-confidence';
 
 /** The chosen species, with one-tap chips for recent ones. `onScan` is absent where the scanner is unsupported. */
 export function SpeciesField({ draft, speciesById, recentSpecies, error, onSelect, onOpenPicker, onScan }) {
@@ -26,7 +27,7 @@ export function SpeciesField({ draft, speciesById, recentSpecies, error, onSelec
         subtitle={
           draft.scannerConfidence === null
             ? species?.scientificName
-            : t('editor.scannerConfidence', { percent: Math.round(draft.scannerConfidence * 100) })
+            : t('editor.scannerConfidence', { value: formatConfidence(draft.scannerConfidence) })
         }
         trailingIcon="chevron-right"
         onPress={onOpenPicker}
