@@ -12,7 +12,12 @@ import {
   setBiometricsEnabled
 } from 'redux-modules/secrets/protection';
 import { lockSecrets } from 'redux-modules/secrets/session';
-import { unlockWithBiometrics, unlockWithPasscode, unlockWithRecoveryCode } from 'redux-modules/secrets/unlock';
+import {
+  checkPasscodeSlot,
+  unlockWithBiometrics,
+  unlockWithPasscode,
+  unlockWithRecoveryCode
+} from 'redux-modules/secrets/unlock';
 import { VaultClosedError } from 'storage/secrets/vault';
 import { saveNewFind } from '../support/finds';
 import { backgroundAndReturn, installProtection, PASSCODE, protectSecrets, RECOVERY_CODE } from '../support/secrets';
@@ -78,6 +83,13 @@ describe('unlock', () => {
     app.platform.faults.setFaultSelector(() => 'diskFull');
     await expect(dispatch(unlockWithPasscode(PASSCODE))).rejects.toThrow('disk is full');
     expect(select(selectIsLocked)).toBe(true);
+  });
+
+  it('accepts the passcode after a failed keychain read', async () => {
+    app.platform.keychain.getItem = () => Promise.reject(new Error('Keystore operation failed'));
+    await dispatch(checkPasscodeSlot());
+    expect(select(selectIsPasscodeMissing)).toBe(false);
+    expect(await dispatch(unlockWithPasscode(PASSCODE))).toBe('unlocked');
   });
 
   it('falls back to the passcode after each kind of biometric failure', async () => {

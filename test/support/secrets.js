@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { protectionChanged } from 'redux-modules/secrets';
 import { enableProtection } from 'redux-modules/secrets/protection';
-import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
+import { checkPasscodeSlot, unlockWithBiometrics } from 'redux-modules/secrets/unlock';
 import { insertProtection, readProtection } from 'storage/secrets/protection-repository';
 
 export const PASSCODE = '4826';
@@ -22,6 +22,7 @@ export async function installProtection(app) {
     insertProtection(app.database, cachedProtection.row);
     app.deviceState.set('keychain', cachedProtection.keychain);
     app.store.dispatch(protectionChanged({ isProtected: true, isBiometricsEnabled: true }));
+    await app.store.dispatch(checkPasscodeSlot());
     await app.store.dispatch(unlockWithBiometrics());
   } else {
     await protectSecrets(app);

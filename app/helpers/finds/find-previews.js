@@ -1,17 +1,22 @@
-// A preview is the part of a find that a list row or a map card shows:
-// `{ id, speciesId, customSpeciesName, weightGrams, foundAt, utcOffsetMinutes, photoPath, isSecret? }`.
+import { listAttachments } from 'helpers/find-form/draft';
 
-export function toSecretPreview({
-  id,
-  speciesId,
-  customSpeciesName,
-  weightGrams,
-  foundAt,
-  utcOffsetMinutes,
-  attachments
-}) {
-  const photoPath = attachments.find(attachment => attachment.kind === 'photo')?.filePath ?? null;
-  return { id, speciesId, customSpeciesName, weightGrams, foundAt, utcOffsetMinutes, photoPath, isSecret: true };
+/** A preview is the part of a find that a list row or a map card shows: these fields, `photoPath` and `isSecret`. */
+export const PREVIEW_FIELDS = [
+  'id',
+  'speciesId',
+  'customSpeciesName',
+  'scannerConfidence',
+  'weightGrams',
+  'foundAt',
+  'utcOffsetMinutes'
+];
+
+export function toSecretPreview(find) {
+  return {
+    ...Object.fromEntries(PREVIEW_FIELDS.map(field => [field, find[field]])),
+    photoPath: listAttachments(find, 'photo')[0]?.filePath ?? null,
+    isSecret: true
+  };
 }
 
 /**

@@ -1,7 +1,8 @@
 import { DOWNLOADED_AREA, SEASONS } from 'helpers/finds/find-filters';
+import { PREVIEW_FIELDS } from 'helpers/finds/find-previews';
 import { SPECIES_VALUE_SQL } from 'storage/migrations/001/find-totals';
 
-const PREVIEW_COLUMNS = `rowid AS seq, id, speciesId, customSpeciesName, weightGrams, foundAt, utcOffsetMinutes,
+const PREVIEW_COLUMNS = `rowid AS seq, ${PREVIEW_FIELDS},
   (SELECT filePath FROM photos WHERE findId = finds.id ORDER BY photos.rowid LIMIT 1) AS photoPath`;
 
 const IS_IN_AREA_SQL =

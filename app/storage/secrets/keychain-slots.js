@@ -9,11 +9,13 @@ const BIOMETRIC_SERVICE = 'baravik.biometrics';
 
 /** The passcode and biometric slots of the private key. Each write is read back and opened before it resolves. */
 export function createKeychainSlots(keychain) {
-  const cachedPasscodeSlots = [];
+  const cachedPasscodeSlots = PASSCODE_SERVICES.map(() => null);
 
-  /** Resolves to whether the slot exists. It stays cached, because a hung Android prompt blocks every later read. */
+  /** Resolves to whether the slot exists. It stays cached, because a later read can fail or hang behind a prompt. */
   async function loadPasscodeSlot(slotIndex) {
-    cachedPasscodeSlots[slotIndex] = await keychain.getItem(PASSCODE_SERVICES[slotIndex]).catch(() => null);
+    cachedPasscodeSlots[slotIndex] = await keychain
+      .getItem(PASSCODE_SERVICES[slotIndex])
+      .catch(() => cachedPasscodeSlots[slotIndex]);
     return cachedPasscodeSlots[slotIndex] !== null;
   }
 
@@ -34,6 +36,7 @@ export function createKeychainSlots(keychain) {
       if (!isValidPasscode(passcode)) {
         throw new RangeError(`passcode must be 4..6 digits, got ${passcode.length} characters`);
       }
+      cachedPasscodeSlots[slotIndex] = null;
       await keychain.setItem(
         PASSCODE_SERVICES[slotIndex],
         await createKeySlot(privateKey, passcode, PASSCODE_ITERATION_COUNT)

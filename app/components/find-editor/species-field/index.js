@@ -4,7 +4,7 @@ import { Row } from 'components/common/row';
 import { Section } from 'components/common/section';
 import { Stack } from 'components/common/stack';
 import { Text } from 'components/common/text';
-import { SpeciesBadges } from 'components/species/species-badges';
+import { FindBadges } from 'components/finds/find-badges';
 import { SpeciesDrawing } from 'components/species/species-drawing';
 import { getFindName } from 'helpers/finds/get-find-name';
 import { formatConfidence } from 'helpers/scanner/format-confidence';
@@ -32,10 +32,7 @@ export function SpeciesField({ draft, speciesById, recentSpecies, error, onSelec
         trailingIcon="chevron-right"
         onPress={onOpenPicker}
       >
-        {/* A scanned species has not been identified, so only a warning is shown for it. */}
-        {species && (draft.scannerConfidence === null || species.edible === 'poisonous') && (
-          <SpeciesBadges species={species} />
-        )}
+        <FindBadges species={species} scannerConfidence={draft.scannerConfidence} />
       </Row>
       <Stack isPadded>
         {error && (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from 'components/common/button';
+import { FindBadges } from 'components/finds/find-badges';
 import { FindDetails } from 'components/finds/find-details';
-import { SpeciesBadges } from 'components/species/species-badges';
 import styles from './styles';
 
 /** The content of a find's sheet on the map. `species` is undefined for a custom name. */
@@ -14,7 +14,7 @@ export function FindCard({ preview, species, thumbnail, onOpen, onSendSms }) {
         {thumbnail}
         <View style={styles.details}>
           <FindDetails preview={preview} />
-          {species && <SpeciesBadges species={species} />}
+          <FindBadges species={species} scannerConfidence={preview.scannerConfidence} />
         </View>
       </View>
       <Button label={t('finds.open')} onPress={onOpen} />

@@ -5,13 +5,13 @@ import { computeDistance } from 'helpers/geo/compute-distance';
 import { useMapComponents } from 'hooks/use-platform';
 import { FIND_LAYERS } from './styles';
 
-const toFeature = ({ lat, lon, findCount, secretFinds }) =>
+const createMarkerFeature = ({ lat, lon, findCount, secretFinds }) =>
   point([lon, lat], { findCount, hasSecretFind: secretFinds.length > 0 });
 
 /** Draws the `markers` of `clusterFinds`. `onMarkerPress` receives the one nearest to the touch. */
 export function FindLayer({ markers, onMarkerPress }) {
   const { GeoJSONSource, Layer } = useMapComponents();
-  const data = useMemo(() => JSON.stringify(featureCollection(markers.map(toFeature))), [markers]);
+  const data = useMemo(() => JSON.stringify(featureCollection(markers.map(createMarkerFeature))), [markers]);
 
   function handlePress(event) {
     event.stopPropagation();

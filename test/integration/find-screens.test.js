@@ -2,6 +2,8 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { SCREENS } from 'config/screens';
 import { selectActiveScreenName } from 'redux-modules/app';
 import { selectDraft } from 'redux-modules/find-editor';
+import { findsChanged } from 'redux-modules/events';
+import { openFindMarker, selectFindMarkers } from 'redux-modules/find-markers';
 import { openCredentialChange } from 'redux-modules/secrets/setup-screens';
 import { writeFind } from 'storage/finds/find-repository';
 import { createFind, createPhoto, openNewFind, openSavedFind, readStoredFind } from '../support/finds';
@@ -46,6 +48,20 @@ it('leaves the draft unmodified after a cancelled set-up, and does not save befo
   await pressText('Save');
   await waitForWrites();
   expect((await readStoredFind(app, findId)).contents).toEqual(['photo']);
+});
+
+it("shows a scanner's guess on the map card with a warning, but never as edible", async () => {
+  const { dispatch, getState } = app.store;
+  const { id } = createFind();
+  async function hasBadge(fields, badgeText) {
+    writeFind(app.database, createFind({ id, ...fields }));
+    await runStep(() => dispatch(findsChanged()));
+    await runStep(() => dispatch(openFindMarker(selectFindMarkers(getState())[0])));
+    return getTopScreen().queryByText(badgeText) !== null;
+  }
+  expect(await hasBadge({}, 'Edible')).toBe(true);
+  expect(await hasBadge({ scannerConfidence: 0.9 }, 'Edible')).toBe(false);
+  expect(await hasBadge({ scannerConfidence: 0.9, speciesId: 'amanita_virosa' }, 'Deadly poisonous')).toBe(true);
 });
 
 it('closes the species picker on a lock, and says that a find with an unsaved secret switch is visible', async () => {
