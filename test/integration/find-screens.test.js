@@ -1,9 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitForElementToBeRemoved, within } from '@testing-library/react-native';
 import { SCREENS } from 'config/screens';
 import { selectActiveScreenName } from 'redux-modules/app';
 import { selectDraft } from 'redux-modules/find-editor';
 import { findsChanged } from 'redux-modules/events';
 import { openFindMarker, selectFindMarkers } from 'redux-modules/find-markers';
+import { requireAuthentication } from 'redux-modules/secrets';
 import { openCredentialChange } from 'redux-modules/secrets/setup-screens';
 import { writeFind } from 'storage/finds/find-repository';
 import { createFind, createPhoto, openNewFind, openSavedFind, readStoredFind } from '../support/finds';
@@ -17,6 +18,7 @@ let app;
 const getTopScreen = () => within(screen.getByTestId('top-screen'));
 const pressElement = element => runStep(() => void fireEvent.press(element));
 const pressText = text => pressElement(getTopScreen().getByText(text));
+const typeText = (label, text) => runStep(() => fireEvent.changeText(getTopScreen().getByLabelText(label), text));
 const waitForWrites = () => runStep(() => app.mediaStore.drainDeletionQueue());
 const getScreenName = () => selectActiveScreenName(app.store.getState());
 
@@ -29,6 +31,40 @@ async function enterPasscode(passcode) {
 
 beforeEach(async () => {
   app = await renderApp(createTestDevice());
+});
+
+it('picks a listed species by search and a custom name', async () => {
+  const findId = await runStep(() => openNewFind(app));
+  await pressText('Choose species');
+  await typeText('Search or type a name', 'БЛЕДНАЯ');
+  const row = getTopScreen().getByRole('button', { name: /^Deathcap/ });
+  expect(row).toHaveTextContent(/Deadly poisonous/);
+  await pressElement(row);
+  expect(getScreenName()).toBe(SCREENS.findEditor);
+
+  await pressText('Deathcap');
+  await typeText('Search or type a name', 'x'.repeat(81));
+  expect(getTopScreen().getByText('Shorten the name to 80 characters.')).toBeOnTheScreen();
+  expect(getTopScreen().queryByText('Use this name')).toBeNull();
+  await typeText('Search or type a name', ' Lurid  bolete ');
+  await pressText('Use this name');
+  await pressText('Save');
+  await waitForWrites();
+  expect((await readStoredFind(app, findId)).customSpeciesName).toBe('Lurid bolete');
+  await runStep(() => app.router.selectTab(SCREENS.finds));
+  expect(getTopScreen().getByTestId('find-row')).toHaveTextContent(/Lurid bolete/);
+});
+
+it('shares the Mushroom of the day and changes it at midnight', async () => {
+  app.deviceState.set('wallTimeMs', new Date(2026, 8, 12, 23, 59, 59).getTime());
+  await runStep(() => app.router.selectTab(SCREENS.settings));
+  await pressText('Share');
+  const [, name] = /^My mushroom today: (.+) \(/.exec(app.deviceState.get('sharedText'));
+  expect(getTopScreen().getByText(name)).toBeOnTheScreen();
+
+  app.platform.clock.advanceWallTime(1000);
+  await waitForElementToBeRemoved(() => getTopScreen().getByText(name), { timeout: 20000 });
+  expect(getTopScreen().getByText('Which mushroom are you today?')).toBeOnTheScreen();
 });
 
 it('leaves the draft unmodified after a cancelled set-up, and does not save before a picked photo arrives', async () => {
@@ -78,12 +114,35 @@ it('closes the species picker on a lock, and says that a find with an unsaved se
   expect(getTopScreen().getByText('This find is not secret yet')).toBeOnTheScreen();
 });
 
+it('clears an unsubmitted passcode and a complete recovery code in the background', async () => {
+  async function renderInBackground() {
+    await runStep(() => app.deviceState.set('isBackgrounded', true));
+    await runStep(() => app.deviceState.set('isBackgrounded', false));
+  }
+  await runStep(() => installProtection(app));
+  app.deviceState.set('biometrics', 'cancelled');
+  await runStep(() => void app.store.dispatch(requireAuthentication()));
+  await pressText('4');
+  await renderInBackground();
+  expect(getTopScreen().getByLabelText('Digits entered: 0')).toBeOnTheScreen();
+
+  await pressText('Forgot your passcode?');
+  for (const [text, expectedText] of [
+    ['1029 3847', '1029 3847'],
+    [RECOVERY_CODE, '']
+  ]) {
+    await typeText('All 32 digits', text);
+    await renderInBackground();
+    expect(getTopScreen().getByLabelText('All 32 digits')).toHaveDisplayValue(expectedText);
+  }
+});
+
 it('asks for a new passcode once when the change is authenticated with the recovery code', async () => {
   await runStep(() => installProtection(app));
   app.deviceState.set('biometrics', 'cancelled');
   await runStep(() => void app.store.dispatch(openCredentialChange('passcode')));
   await pressText('Forgot your passcode?');
-  await runStep(() => fireEvent.changeText(getTopScreen().getByLabelText('All 32 digits'), RECOVERY_CODE));
+  await typeText('All 32 digits', RECOVERY_CODE);
   await pressText('Continue');
   await screen.findByText('New passcode', {}, { timeout: 20000 });
   await enterPasscode('1357');

@@ -6,6 +6,7 @@ import { PasscodeUnlock } from 'components/secrets/passcode-unlock';
 import { RecoveryCodeForm } from 'components/secrets/recovery-code-form';
 import { CredentialChangeContainer } from 'containers/credential-change';
 import { useAsyncAction } from 'hooks/use-async-action';
+import { selectIsForeground } from 'redux-modules/app';
 import { reportError } from 'redux-modules/messages';
 import { selectIsBiometricsEnabled, selectIsPasscodeMissing, selectLockoutEndMs } from 'redux-modules/secrets';
 import {
@@ -15,12 +16,16 @@ import {
   unlockWithRecoveryCode
 } from 'redux-modules/secrets/unlock';
 
-/** Closes with `{ isRecovery }` once the user has authenticated. The recovery code leads on to a new passcode. */
+/**
+ * Closes with `{ isRecovery }` once the user has authenticated. The recovery code leads on to a new passcode. A code
+ * that was typed but not submitted is cleared in the background, so that the next person cannot submit it.
+ */
 export function UnlockContainer({ onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isBiometricsEnabled = useSelector(selectIsBiometricsEnabled);
   const isPasscodeMissing = useSelector(selectIsPasscodeMissing);
+  const isForeground = useSelector(selectIsForeground);
   const lockoutEndMs = useSelector(selectLockoutEndMs);
   const [progress, setProgress] = useState({ step: 'passcode' });
   const { step, refusal } = progress;
@@ -52,6 +57,7 @@ export function UnlockContainer({ onClose }) {
         body={isPasscodeMissing ? t('secrets.passcodeMissing') : t('secrets.recovery.enterBody')}
         label={t('secrets.recovery.wholeCode')}
         error={error}
+        shouldClearCompleteCode={!isForeground}
         isBusy={isBusy}
         onSubmit={text =>
           runAction(() => attemptUnlock(unlockWithRecoveryCode(text), () => setProgress({ step: 'newPasscode' })))
@@ -71,6 +77,7 @@ export function UnlockContainer({ onClose }) {
   }
   return (
     <PasscodeUnlock
+      key={isForeground}
       error={error}
       lockoutEndMs={lockoutEndMs}
       isBusy={isBusy}

@@ -5,13 +5,18 @@ import { Screen } from 'components/common/screen';
 import { Section } from 'components/common/section';
 import { Text } from 'components/common/text';
 import { TextField } from 'components/common/text-field';
+import { normalizeRecoveryCode, RECOVERY_CODE_LENGTH } from 'helpers/secrets/recovery-code';
 
 const MAX_TEXT_LENGTH = 100;
 
 /** Asks for the recovery code or a part of it. */
-export function RecoveryCodeForm({ body, label, error, isBusy, onSubmit, onBack, children }) {
+export function RecoveryCodeForm({ body, label, error, isBusy, shouldClearCompleteCode, onSubmit, onBack, children }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  // A partial code stays, because the user may be copying it from another app.
+  if (shouldClearCompleteCode && normalizeRecoveryCode(text).length >= RECOVERY_CODE_LENGTH) {
+    setText('');
+  }
   return (
     <Screen
       title={t('secrets.recovery.title')}
