@@ -71,7 +71,14 @@ test('guides along a recording without a compass: shortest way, warning, lost si
   await expect(app.screen.getByText(/You are \d+\sm off the track/)).toBeVisible();
   expect(await app.getDeviceValue('vibrationCount')).toBe(1);
 
+  const interruptionNotice = app.screen.getByText('Recording was interrupted');
+  await app.setDeviceValue('isBackgrounded', true);
+  await app.walk({ durationSec: 120 });
+  await app.setDeviceValue('isBackgrounded', false);
+  await expect(interruptionNotice).toBeVisible();
+
   await app.setDeviceValue('gpsSignal', 'disabled');
+  await expect(interruptionNotice).toBeHidden();
   await expect(app.screen.getByText('No signal, distances are out of date')).toBeVisible();
   await expect(app.screen.getByRole('img', { name: /^Head / })).toBeHidden();
 

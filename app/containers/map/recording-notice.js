@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Notice } from 'components/common/notice';
 import { TOUCH_LOCK_ICON } from 'components/tracks/touch-lock';
 import { describeInterruption } from 'helpers/track/describe-interruption';
+import { selectLocationStatus } from 'redux-modules/location';
 import {
   dismissInterruptionNotice,
   dismissScreenLockHint,
@@ -12,12 +13,15 @@ import {
 } from 'redux-modules/recording';
 import { selectIsReturnActive } from 'redux-modules/return-path';
 
+/** A small phone has no room for another notice between the location notice and the return panel. */
+const selectIsNoticeDeferred = state => selectIsReturnActive(state) && selectLocationStatus(state) !== 'good';
+
 /** Shows the most urgent of the recording's notices. */
 export function RecordingNoticeContainer() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const hasUnsavedChanges = useSelector(selectHasUnsavedChanges);
-  const interruptionSec = useSelector(selectInterruptionSec);
+  const interruptionSec = useSelector(state => (selectIsNoticeDeferred(state) ? null : selectInterruptionSec(state)));
   const isHintShown = useSelector(state => selectIsScreenLockHintShown(state) && !selectIsReturnActive(state));
 
   if (hasUnsavedChanges) {
