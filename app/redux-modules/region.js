@@ -1,6 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { isWithinBounds } from 'helpers/geo/is-within-bounds';
-import { REGION_ZOOMS } from 'helpers/tiles/tile-sources';
 import { selectViewport, viewportChanged } from 'redux-modules/map';
 import { reportError } from 'redux-modules/messages';
 import { selectMapStyle } from 'redux-modules/settings';
@@ -72,7 +71,7 @@ export function selectDisplayedStyle(state) {
 export function selectRegionNotice(state) {
   const { readyRegion, download, isNoticeDismissed } = state.region;
   const viewport = selectViewport(state);
-  const isOutside = readyRegion && viewport?.zoom >= REGION_ZOOMS.min && !isCenteredOnRegion(viewport, readyRegion);
+  const isOutside = readyRegion && viewport && !isCenteredOnRegion(viewport, readyRegion);
   if (isNoticeDismissed || (readyRegion && !isOutside)) {
     return null;
   }

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { ZOOM_LEVELS } from 'config/map';
 import { isWithinBounds } from 'helpers/geo/is-within-bounds';
 import { MAX_CONCURRENT_REQUESTS } from 'helpers/tiles/fetch-source-tiles';
 import { viewportChanged } from 'redux-modules/map';
@@ -130,7 +131,7 @@ it('ignores a second request while a download is running', async () => {
 it('shows the notice outside the region, and again after a dismissal once the map has been inside', async () => {
   const { store } = (await launchWithTileSource()).app;
   function getNoticeAt(center) {
-    store.dispatch(viewportChanged({ center, zoom: 15, bounds: [...center, ...center] }));
+    store.dispatch(viewportChanged({ center, zoom: ZOOM_LEVELS.district, bounds: [...center, ...center] }));
     return selectRegionNotice(store.getState());
   }
   expect(getNoticeAt([26.9, 54.3])).toBe('missing');

@@ -42,7 +42,7 @@ function createLineLayer(id, sourceLayer, { kinds, ...lineOptions }) {
 
 const createStreetLayer = (id, options) => createLineLayer(id, 'streets', options);
 
-/** The scheme over Shortbread tiles, bottom to top. Tracks and paths are its darkest lines: they lead out of a forest. */
+/** The scheme over Shortbread tiles, bottom to top. Tracks and paths have the highest contrast. */
 export const SCHEME_LAYERS = [
   ...Object.entries(LAND_KINDS).map(([id, kinds]) => createFillLayer(id, 'land', kinds)),
   { ...createLineLayer('forestEdge', 'land', { kinds: FOREST_KINDS, widthStops: [12, 0.4, 16, 1.4] }), minzoom: 12 },

@@ -1,5 +1,6 @@
 import { waypointsChanged } from 'redux-modules/events';
 import { selectCurrentPosition } from 'redux-modules/location';
+import { followPosition } from 'redux-modules/map';
 import { reportError, showMessage } from 'redux-modules/messages';
 import { checkWaypointSecrecy, selectIsLocked } from 'redux-modules/secrets';
 import { recordVoiceNote } from 'redux-modules/voice-notes';
@@ -60,11 +61,15 @@ export function recordVoiceWaypoint(position) {
   };
 }
 
-/** Records a voice waypoint at the current position, or says that there is none. */
+/** Records a voice waypoint at the current position and moves the camera there, or says that there is no position. */
 export function recordVoiceWaypointHere() {
   return (dispatch, getState) => {
     const position = selectCurrentPosition(getState());
-    return dispatch(position ? recordVoiceWaypoint(position) : showMessage({ key: 'location.noPosition' }));
+    if (!position) {
+      return dispatch(showMessage({ key: 'location.noPosition' }));
+    }
+    dispatch(followPosition());
+    return dispatch(recordVoiceWaypoint(position));
   };
 }
 
