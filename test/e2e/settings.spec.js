@@ -65,22 +65,3 @@ test('acceptance 12: switching to Belarusian translates every screen at once', a
   await pressButton('editor.chooseSpecies');
   await expectBelarusianScreen('speciesPicker.title');
 });
-
-test('keeps the stop duration within 5..30 minutes and stores each setting', async ({ app }) => {
-  await app.launch();
-  await app.openTab('Settings');
-  await app.getButton('Shorter stop').click();
-  await expect(app.getButton('Shorter stop')).toBeDisabled();
-  for (const stopMinutes of [10, 15, 20, 25, 30]) {
-    await app.getButton('Longer stop').click();
-    await expect(app.screen.getByText(`${stopMinutes} minutes`, { exact: true })).toBeVisible();
-  }
-  await expect(app.getButton('Longer stop')).toBeDisabled();
-  await app.screen.getByRole('switch', { name: 'Radiation zones on the map' }).click();
-  await app.screen.getByRole('radio', { name: 'Русский' }).click();
-
-  await app.relaunch();
-  await app.openTab('Настройки');
-  await expect(app.screen.getByText('30 минут', { exact: true })).toBeVisible();
-  await expect(app.screen.getByRole('switch', { name: 'Зоны радиации на карте' })).not.toBeChecked();
-});

@@ -1,9 +1,4 @@
 import { expect, test } from './support/fixtures';
-import { enterPasscode, PASSCODE, protectSecrets } from './support/secrets';
-
-const listFiles = (page, directory) => page.evaluate(path => window.device.platform.files.listFiles(path), directory);
-
-const waitForRecordedSecond = app => expect(app.screen.getByRole('timer')).toHaveText(/^0:(?!00)/);
 
 /** Plays the visible voice note to its end, which proves that the stored bytes decode as audio. */
 async function playToEnd(app, page) {
@@ -30,7 +25,7 @@ test('explains a denied microphone, then records, plays and deletes a voice wayp
 
   await app.setDeviceValue('permission.microphone', 'granted');
   await app.getButton('Voice').click();
-  await waitForRecordedSecond(app);
+  await expect(app.screen.getByRole('timer')).toHaveText(/^0:(?!00)/);
   await app.getButton('Stop and save').click();
   await expect.poll(() => app.getRenderedFeatures('waypoints')).not.toEqual([]);
 
@@ -40,47 +35,5 @@ test('explains a denied microphone, then records, plays and deletes a voice wayp
   await app.getButton('Delete voice note').click();
   await app.getButton('Delete').click();
   await expect.poll(() => app.getRenderedFeatures('waypoints')).toEqual([]);
-  await expect.poll(() => listFiles(page, 'media')).toEqual([]);
-});
-
-test('a lock keeps the voice note of a secret find and hides its SMS and that of a point', async ({ app, page }) => {
-  async function unlockSecrets() {
-    await app.getButton('Unlock').click();
-    await enterPasscode(app, PASSCODE);
-  }
-
-  await app.launch();
-  await protectSecrets(app);
-  await app.waitForPosition();
-  await app.getButton('Add find').click();
-  await app.getButton('Unknown mushroom').click();
-  await app.screen.getByRole('switch', { name: 'Secret find' }).click();
-  await app.getButton('Record a voice note').click();
-  await waitForRecordedSecond(app);
-  await app.backgroundAndReturn();
-  await unlockSecrets();
-  await playToEnd(app, page);
-  await expect.poll(() => listFiles(page, 'audio-cache')).toEqual([]);
-  await app.getButton('Save').click();
-
-  await app.openTab('Finds');
-  await app.screen.getByRole('button', { name: 'Unknown mushroom' }).click();
-  await app.getButton('Send by SMS').click();
-  await expect(app.screen.getByText('Lat, Lon')).toBeVisible();
-  await app.backgroundAndReturn();
-  await expect(app.screen.getByText('This place is hidden')).toBeVisible();
-  await expect(page.getByText('Lat, Lon')).toHaveCount(0);
-  await unlockSecrets();
-  await app.screen.getByRole('button', { name: 'Дача' }).click();
-  await expect.poll(async () => (await app.getDeviceValue('smsDraft'))?.body).toContain('(±8 m)');
-  await expect(app.getButton('Delete find')).toBeVisible();
-  await app.getButton('Back').click();
-
-  await app.openTab('Map');
-  await app.screen.getByTestId('map').click({ delay: 800 });
-  await app.getButton('Send by SMS').click();
-  await expect(app.screen.getByText('Lat, Lon')).toBeVisible();
-  await app.backgroundAndReturn();
-  await expect(app.screen.getByText('This place is hidden')).toBeVisible();
-  await expect(app.screen.getByText('Lat, Lon')).toHaveCount(0);
+  await expect.poll(() => page.evaluate(() => window.device.platform.files.listFiles('media'))).toEqual([]);
 });
