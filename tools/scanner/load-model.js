@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { compileFunction } from 'node:vm';
-import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
+import { loadLiteRt } from '@litertjs/core';
+import { compileModel } from '../../dev/stand-ins/scanner/compile-model';
 
 const WASM_DIRECTORY = path.join(path.dirname(require.resolve('@litertjs/core/package.json')), 'wasm');
 
@@ -22,15 +23,5 @@ function installWorkerGlobals() {
 export async function loadModel(modelPath) {
   installWorkerGlobals();
   await loadLiteRt(WASM_DIRECTORY);
-  const model = await loadAndCompile(new Uint8Array(readFileSync(modelPath)), { accelerator: 'wasm' });
-  const inputShape = Array.from(model.getInputDetails()[0].shape);
-
-  return async function runModel(input) {
-    const inputTensor = new Tensor(input, inputShape);
-    const [outputTensor] = await model.run(inputTensor);
-    const output = Float32Array.from(outputTensor.toTypedArray());
-    inputTensor.delete();
-    outputTensor.delete();
-    return output;
-  };
+  return compileModel(new Uint8Array(readFileSync(modelPath)));
 }
