@@ -61,7 +61,10 @@ for (const configuration of CONFIGURATIONS) {
 
       await visitScreen('map.addFind', 'editor.newTitle');
       await visitScreen('editor.chooseSpecies', 'speciesPicker.title', 'common.back', 'editor.unknownSpecies');
+      await visitScreen('editor.scan', 'scanner.hint');
       await choosePhoto(page, await getButton('editor.gallery'));
+      await checkScreen('scanner.confirm');
+      await visitScreen('scanner.confirm', 'editor.newTitle');
       await app.screen.getByRole('switch').click();
       await typePasscode();
       await typePasscode();
