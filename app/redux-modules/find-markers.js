@@ -3,6 +3,7 @@ import bbox from '@turf/bbox';
 import { multiPoint } from '@turf/helpers';
 import { clusterFinds, getExpansionTarget } from 'helpers/finds/cluster-finds';
 import { mergePreviews, toSecretPreview } from 'helpers/finds/find-previews';
+import { toCoordinates } from 'helpers/geo/to-coordinates';
 import { secretsLocked } from 'redux-modules/events';
 import { moveCamera, openMapSheet } from 'redux-modules/map';
 import { selectSecretFinds } from 'redux-modules/secrets';
@@ -34,7 +35,7 @@ export const selectFindMarkers = createSelector(
 /** Zooms in on a cluster. Opens the card instead for one find, or for several that no zoom separates. */
 export function openFindMarker({ cells, secretFinds }) {
   return (dispatch, getState, { database }) => {
-    const coordinates = [...readCellCorners(database, cells), ...secretFinds.map(find => [find.lon, find.lat])];
+    const coordinates = [...readCellCorners(database, cells), ...secretFinds.map(toCoordinates)];
     const cameraTarget = getExpansionTarget(bbox(multiPoint(coordinates)), selectCellRange(getState()).zoom);
     if (cameraTarget) {
       dispatch(moveCamera(cameraTarget));

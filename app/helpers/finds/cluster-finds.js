@@ -1,3 +1,4 @@
+import { clamp } from 'helpers/numbers/clamp';
 import { GRID_ZOOMS, toGridPoint } from './marker-grid';
 
 /** In cells: about 48 px, so markers neither overlap nor share a touch target. */
@@ -50,6 +51,6 @@ export function getExpansionTarget([west, south, east, north], gridZoom) {
   const fittingZoom = Math.floor(GRID_ZOOMS.max - Math.log2(extent / EXPANDED_EXTENT));
   return {
     center: [(west + east) / 2, (south + north) / 2],
-    zoom: Math.min(Math.max(fittingZoom, gridZoom + 1), GRID_ZOOMS.max)
+    zoom: clamp(fittingZoom, gridZoom + 1, GRID_ZOOMS.max)
   };
 }

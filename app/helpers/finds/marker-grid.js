@@ -1,3 +1,5 @@
+import { clamp } from 'helpers/numbers/clamp';
+
 // The map's finds are counted in a grid whose cells are about 31 px wide at every integer zoom, and square at the
 // latitude of Belarus. The `find_cells` table stores this grid, so changing a constant needs a migration.
 
@@ -17,7 +19,7 @@ export function toGridPoint({ lat, lon }, gridZoom) {
 
 /** Returns the cells of a viewport, extended on each side by `marginRatio` of its size. */
 export function getCellRange({ zoom, bounds: [west, south, east, north] }, marginRatio) {
-  const gridZoom = Math.min(Math.max(Math.floor(zoom + ZOOM_TOLERANCE), GRID_ZOOMS.min), GRID_ZOOMS.max);
+  const gridZoom = clamp(Math.floor(zoom + ZOOM_TOLERANCE), GRID_ZOOMS.min, GRID_ZOOMS.max);
   const min = toGridPoint({ lat: south, lon: west }, gridZoom);
   const max = toGridPoint({ lat: north, lon: east }, gridZoom);
   const marginX = (max.x - min.x) * marginRatio;
