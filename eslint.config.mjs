@@ -59,6 +59,7 @@ export default [
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import-x/named': 'error',
       'import-x/no-duplicates': 'error',
+      'import-x/no-extraneous-dependencies': ['error', { devDependencies: ['!app/**'] }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': ['error', { zones: restrictedZones }]
     }

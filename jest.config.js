@@ -18,5 +18,6 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup-jest.js'],
   transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  sandboxInjectedGlobals: ['Math'],
   testTimeout: 60000
 };
