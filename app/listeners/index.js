@@ -1,6 +1,7 @@
 import { registerAppListeners } from 'listeners/app';
 import { registerFindEditorListeners } from 'listeners/find-editor';
 import { registerFindListeners } from 'listeners/finds';
+import { registerKeepAwakeListener } from 'listeners/keep-awake';
 import { registerLocationListeners } from 'listeners/location';
 import { registerRecordingListeners } from 'listeners/recording';
 import { registerRegionListeners } from 'listeners/region';
@@ -22,6 +23,7 @@ export function registerListeners(startListening) {
   registerRegionListeners(startListening);
   registerLocationListeners(startListening);
   registerRecordingListeners(startListening);
+  registerKeepAwakeListener(startListening);
   registerTrackListeners(startListening);
   registerWaypointListeners(startListening);
   registerReturnPathListeners(startListening);

@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { ZOOM_LEVELS } from 'config/map';
 import { expandBounds } from 'helpers/geo/expand-bounds';
 import { isWithinBounds } from 'helpers/geo/is-within-bounds';
 import { findsChanged, secretsLocked, secretsUnlocked, waypointsChanged } from 'redux-modules/events';
@@ -9,7 +10,7 @@ import { waypointsLoaded } from 'redux-modules/waypoints';
 import { listVisibleWaypoints } from 'storage/waypoints';
 
 /** Farther out, the waypoints of a walk would cover one another. */
-const MIN_WAYPOINT_ZOOM = 9;
+const MIN_WAYPOINT_ZOOM = ZOOM_LEVELS.district - 1;
 
 const MAX_WAYPOINT_COUNT = 500;
 

@@ -39,7 +39,12 @@ export function createPermissionsAdapter({ Permissions, os }) {
 
   return {
     checkPermission: name => resolveStatus(name, Permissions.checkMultiple),
-    requestPermission: name => resolveStatus(name, Permissions.requestMultiple),
+    /** A refusal at iOS's one prompt resolves to 'denied', so that callers do not open the system settings on it. */
+    async requestPermission(name) {
+      const isFirstIosPrompt = os === 'ios' && (await resolveStatus(name, Permissions.checkMultiple)) === 'denied';
+      const status = await resolveStatus(name, Permissions.requestMultiple);
+      return isFirstIosPrompt && status === 'blocked' ? 'denied' : status;
+    },
     openSettings: () => Permissions.openSettings()
   };
 }

@@ -1,12 +1,16 @@
 import { tabsShown } from 'redux-modules/events';
 import { selectIsRecording } from 'redux-modules/recording';
+import { selectIsDownloading } from 'redux-modules/region';
 import { selectIsReturnActive } from 'redux-modules/return-path';
 import { selectIsVoiceRecording } from 'redux-modules/voice-notes';
 
 const selectIsScreenNeeded = state =>
-  selectIsRecording(state) || selectIsReturnActive(state) || selectIsVoiceRecording(state);
+  selectIsRecording(state) ||
+  selectIsReturnActive(state) ||
+  selectIsVoiceRecording(state) ||
+  selectIsDownloading(state);
 
-/** Keeps the screen on while the GPS or the microphone is in use. Android forgets the flag when it recreates the activity. */
+/** Keeps the screen on while a timeout would interrupt work. Android forgets the flag when it recreates the activity. */
 export function registerKeepAwakeListener(startListening) {
   startListening({
     predicate: (action, state, previousState) =>
