@@ -7,7 +7,7 @@ import { dismissMessage, selectMessage } from 'redux-modules/messages';
 const BASE_DURATION_MS = 1500;
 const DURATION_PER_CHARACTER_MS = 80;
 
-export function MessageContainer() {
+export function MessageContainer({ isAtTop }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const message = useSelector(selectMessage);
@@ -23,5 +23,5 @@ export function MessageContainer() {
     }
   }, [dispatch, message, text]);
 
-  return message && <Toast text={text} />;
+  return message && <Toast text={text} isAtTop={isAtTop} />;
 }

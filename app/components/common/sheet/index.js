@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from 'components/common/icon-button';
 import { Text } from 'components/common/text';
 import { Touchable } from 'components/common/touchable';
-import { useIsScreenVisible } from 'hooks/use-is-screen-visible';
+import { useScreen } from 'hooks/use-screen';
 import styles from './styles';
 
 const SLIDE_DISTANCE = 120;
@@ -60,12 +60,13 @@ function SheetCard({ title, isPadded, onDismiss, children }) {
  */
 export function Sheet({ isPadded = true, onDismiss, ...props }) {
   const { t } = useTranslation();
-  const isScreenVisible = useIsScreenVisible();
+  const { isVisible, registerSheet } = useScreen();
+  useEffect(() => registerSheet(), [registerSheet]);
   return (
     <Portal>
       <Modal
         // A visible Modal consumes Android's back action, also from under another screen.
-        visible={isScreenVisible}
+        visible={isVisible}
         onDismiss={() => onDismiss()}
         overlayAccessibilityLabel={t('common.dismissSheet')}
         style={styles.modal}

@@ -6,12 +6,13 @@ export default StyleSheet.create({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    bottom: 108,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.text,
     pointerEvents: 'none',
     ...shadows.floating
-  }
+  },
+  top: { top: spacing.sm },
+  bottom: { bottom: 108 }
 });
