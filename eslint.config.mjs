@@ -34,7 +34,7 @@ const restrictedZones = [
 ];
 
 export default [
-  { ignores: ['android/', 'ios/', 'coverage/', 'test-results/', 'playwright-report/'] },
+  { ignores: ['android/', 'ios/', 'build/', 'coverage/', 'test-results/', 'playwright-report/'] },
   js.configs.recommended,
   eslintReact.configs.recommended,
   reactHooks.configs.flat.recommended,

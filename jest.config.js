@@ -19,5 +19,6 @@ module.exports = {
   transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   sandboxInjectedGlobals: ['Math'],
+  maxWorkers: '100%',
   testTimeout: 60000
 };

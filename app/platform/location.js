@@ -23,7 +23,6 @@ function toFix({ coords, timestamp }) {
     lon: coords.longitude,
     accuracyM: coords.accuracy,
     timestamp: Math.round(timestamp),
-    speedMps: coords.speed >= 0 ? coords.speed : null,
     courseDeg: coords.heading > 0 && coords.speed >= MIN_COURSE_SPEED_MPS ? coords.heading : null
   };
 }

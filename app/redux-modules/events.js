@@ -12,7 +12,7 @@ export const appBackgrounded = createAction('events/appBackgrounded');
 
 export const appForegrounded = createAction('events/appForegrounded');
 
-/** Payload: `{ lat, lon, accuracyM, timestamp, speedMps, courseDeg }` of any accuracy; the last two may be null. */
+/** Payload: `{ lat, lon, accuracyM, timestamp, courseDeg }` of any accuracy; `courseDeg` may be null. */
 export const fixReceived = createAction('events/fixReceived');
 
 /** A find, ordinary or secret, was saved or deleted. Which tracks and waypoints are hidden may have changed too. */

@@ -3,6 +3,7 @@ import { findsChanged } from 'redux-modules/events';
 import { secretFindsLoaded, selectDamagedFindIds, selectIsLocked, selectSecretFinds } from 'redux-modules/secrets';
 import { isEncryptedPath, readAttachmentFile } from 'storage/documents/attachment-files';
 import { deleteStoredFind, storeFind } from 'storage/documents/find-storage';
+import { readFind } from 'storage/finds/find-repository';
 
 /** Updates the store after the find `findId` was stored as `storedFind`, or deleted when that is null. */
 function publishFindChange(findId, storedFind) {
@@ -61,4 +62,9 @@ export function loadPhotoUri(findId, photo) {
     }
     return createPhotoDataUri(await dispatch(readAttachment(findId, photo)));
   };
+}
+
+/** Returns null for a secret find, which is only in the store and only while unlocked. */
+export function loadOrdinaryFind(findId) {
+  return (dispatch, getState, { database }) => readFind(database, findId);
 }

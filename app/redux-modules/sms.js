@@ -1,16 +1,10 @@
 import { SCREENS } from 'config/screens';
 import { createRecipients } from 'helpers/sms/recipients';
 import { showMessage } from 'redux-modules/messages';
-import { readFind } from 'storage/finds/find-repository';
 
 /** `target` is `{ findId }` or `{ position }`; without it the screen sends the current position. */
 export function openSmsScreen(target) {
   return (dispatch, getState, { router }) => router.pushScreen(SCREENS.sms, target);
-}
-
-/** Returns null for a secret find, which is only in the store and only while unlocked. */
-export function loadOrdinaryFind(findId) {
-  return (dispatch, getState, { database }) => readFind(database, findId);
 }
 
 /**

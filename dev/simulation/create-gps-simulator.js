@@ -41,7 +41,6 @@ export function createGpsSimulator({ deviceState, clock }) {
         lon,
         accuracyM: getReportedAccuracy(accuracyM),
         timestamp: lastFixTimeMs,
-        speedMps: null,
         courseDeg: null
       };
       watchers.forEach(watcher => watcher.onFix(fix));

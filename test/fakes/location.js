@@ -3,7 +3,7 @@ export function createFakeLocation({ clock }) {
   const watchers = new Set();
 
   function emitFix({ elapsedSec, ...fields }) {
-    const fix = { accuracyM: 8, timestamp: clock.getWallTimeMs(), speedMps: null, courseDeg: null, ...fields };
+    const fix = { accuracyM: 8, timestamp: clock.getWallTimeMs(), courseDeg: null, ...fields };
     watchers.forEach(watcher => watcher.onFix(fix));
   }
 

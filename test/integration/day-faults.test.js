@@ -23,7 +23,7 @@ import { expectJournalIntegrity } from '../support/journal-integrity';
 import { BBOX_A, BBOX_B, expectOnlyRegion, listArchivePaths } from '../support/regions';
 import { protectSecrets, RECOVERY_CODE } from '../support/secrets';
 import { createTestDevice, flushPromises } from '../support/test-device';
-import { feedLegs, TRACK_START } from '../support/tracks';
+import { feedSections, TRACK_START } from '../support/tracks';
 import { saveVoiceWaypoint } from '../support/voice-waypoints';
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
@@ -37,8 +37,8 @@ function noteTrackProgress({ store }, saved) {
   }
 }
 
-const createWalkStep = leg => (app, saved) => {
-  saved.position = feedLegs(app, saved.position, leg);
+const createWalkStep = section => (app, saved) => {
+  saved.position = feedSections(app, saved.position, section);
   noteTrackProgress(app, saved);
 };
 

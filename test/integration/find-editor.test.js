@@ -22,7 +22,7 @@ import {
 import { expectJournalIntegrity } from '../support/journal-integrity';
 import { backgroundAndReturn, installProtection, protectSecrets, readDiskBytes } from '../support/secrets';
 import { createTestDevice } from '../support/test-device';
-import { feedLegs, recordTrack, TRACK_START } from '../support/tracks';
+import { feedSections, recordTrack, TRACK_START } from '../support/tracks';
 import { createViewport } from '../support/viewports';
 import { waitForState } from '../support/wait-for-state';
 
@@ -226,7 +226,7 @@ describe('editor of a secret find', () => {
   it('keeps the track of a covered draft that is saved during the next recording', async () => {
     app.store.dispatch(startRecording());
     const trackId = selectActiveTrack(app.store.getState()).id;
-    const findId = openNewFind(app, feedLegs(app, TRACK_START, { northM: 60 }));
+    const findId = openNewFind(app, feedSections(app, TRACK_START, { northM: 60 }));
     app.store.dispatch(editDraft({ isSecret: true, speciesId: 'lepista_nuda' }));
     backgroundAndReturn(app);
     app.router.openScreens[0].close();
@@ -261,7 +261,7 @@ describe('editor of a secret find', () => {
     app.store.dispatch(lockSecrets());
     app.store.dispatch(startRecording());
     await saveNewFind(app, { isSecret: true, position: TRACK_START });
-    feedLegs(app, TRACK_START, { durationSec: 660 });
+    feedSections(app, TRACK_START, { durationSec: 660 });
     expect(app.database.execute('SELECT isNearSecretFind FROM waypoints')).toEqual([{ isNearSecretFind: 1 }]);
   });
 

@@ -8,7 +8,7 @@ import { requireAuthentication } from 'redux-modules/secrets';
 import { openCredentialChange } from 'redux-modules/secrets/setup-screens';
 import { writeFind } from 'storage/finds/find-repository';
 import { createFind, createPhoto, openNewFind, openSavedFind, readStoredFind } from '../support/finds';
-import { renderApp, runStep } from '../support/rendered-app';
+import { pressText, renderApp, runStep } from '../support/rendered-app';
 import { backgroundAndReturn, installProtection, RECOVERY_CODE } from '../support/secrets';
 import { createTestDevice } from '../support/test-device';
 import { waitForState } from '../support/wait-for-state';
@@ -17,7 +17,6 @@ let app;
 
 const getTopScreen = () => within(screen.getByTestId('top-screen'));
 const pressElement = element => runStep(() => void fireEvent.press(element));
-const pressText = text => pressElement(getTopScreen().getByText(text));
 const typeText = (label, text) => runStep(() => fireEvent.changeText(getTopScreen().getByLabelText(label), text));
 const waitForWrites = () => runStep(() => app.mediaStore.drainDeletionQueue());
 const getScreenName = () => selectActiveScreenName(app.store.getState());

@@ -5,7 +5,7 @@ import { dismissWaypoint } from 'redux-modules/waypoints';
 import { generateRecording } from '../support/generated-recordings';
 import { createStraightRoute } from '../support/routes';
 import { createTestDevice } from '../support/test-device';
-import { feedLegs, TRACK_START } from '../support/tracks';
+import { feedSections, TRACK_START } from '../support/tracks';
 
 const listMarks = ({ database }) => database.execute(`SELECT * FROM waypoints WHERE kind = 'promising'`);
 
@@ -19,17 +19,17 @@ async function startRecordingApp(device = createTestDevice()) {
 describe('promising marks', () => {
   it('marks a stop at its centroid when it reaches stopMinutes', async () => {
     const app = await startRecordingApp();
-    feedLegs(app, TRACK_START, { eastM: 25 }, { eastM: -50 }, { eastM: 25 }, { durationSec: 190 });
+    feedSections(app, TRACK_START, { eastM: 25 }, { eastM: -50 }, { eastM: 25 }, { durationSec: 190 });
     expect(listMarks(app)).toEqual([]);
-    feedLegs(app, TRACK_START, { durationSec: 10 });
+    feedSections(app, TRACK_START, { durationSec: 10 });
     expect(computeDistance(listMarks(app)[0], TRACK_START)).toBeLessThan(1);
   });
 
   it('creates another mark only after the user has been over 50 m away', async () => {
     const app = await startRecordingApp();
-    feedLegs(app, TRACK_START, { durationSec: 320 }, { eastM: 45 }, { eastM: -45 }, { durationSec: 320 });
+    feedSections(app, TRACK_START, { durationSec: 320 }, { eastM: 45 }, { eastM: -45 }, { durationSec: 320 });
     expect(listMarks(app)).toHaveLength(1);
-    feedLegs(app, TRACK_START, { eastM: 60 }, { eastM: -60 }, { durationSec: 320 });
+    feedSections(app, TRACK_START, { eastM: 60 }, { eastM: -60 }, { durationSec: 320 });
     expect(listMarks(app)).toHaveLength(2);
   });
 
@@ -41,7 +41,7 @@ describe('promising marks', () => {
   });
 
   it.each([
-    ['a fix beyond 30 m', app => feedLegs(app, TRACK_START, { eastM: 40 }, { eastM: -40 })],
+    ['a fix beyond 30 m', app => feedSections(app, TRACK_START, { eastM: 40 }, { eastM: -40 })],
     ['a pause', ({ store }) => [pauseRecording(), resumeRecording()].forEach(action => store.dispatch(action))],
     ['a lost signal', ({ platform }) => platform.clock.advanceWallTime(120000)],
     [
@@ -53,20 +53,20 @@ describe('promising marks', () => {
     ]
   ])('creates no mark for a stop interrupted by %s', async (name, interruptStop) => {
     const app = await startRecordingApp();
-    feedLegs(app, TRACK_START, { durationSec: 200 });
+    feedSections(app, TRACK_START, { durationSec: 200 });
     interruptStop(app);
-    feedLegs(app, TRACK_START, { durationSec: 200 });
+    feedSections(app, TRACK_START, { durationSec: 200 });
     expect(listMarks(app)).toEqual([]);
   });
 
   it('does not repeat a dismissed mark after a restart', async () => {
     const device = createTestDevice();
     const app = await startRecordingApp(device);
-    feedLegs(app, TRACK_START, { durationSec: 320 });
+    feedSections(app, TRACK_START, { durationSec: 320 });
     await app.store.dispatch(dismissWaypoint(listMarks(app)[0].id));
     const restartedApp = await device.launchApp();
     restartedApp.store.dispatch(resumeRecording());
-    feedLegs(restartedApp, TRACK_START, { durationSec: 320 });
+    feedSections(restartedApp, TRACK_START, { durationSec: 320 });
     expect(listMarks(restartedApp)).toMatchObject([{ dismissed: 1 }]);
   });
 });

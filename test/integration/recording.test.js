@@ -18,7 +18,7 @@ import { selectReturnRoute, startReturn } from 'redux-modules/return-path';
 import { selectSelectedTrack } from 'redux-modules/tracks';
 import { createStraightRoute, offsetPosition } from '../support/routes';
 import { createTestDevice, flushPromises } from '../support/test-device';
-import { feedLegs, TRACK_START } from '../support/tracks';
+import { feedSections, TRACK_START } from '../support/tracks';
 
 const listPoints = ({ database }) => database.execute('SELECT * FROM track_points ORDER BY seq');
 
@@ -43,16 +43,16 @@ async function startWalk() {
   const app = await device.launchApp();
   app.store.dispatch(startRecording());
   await flushPromises();
-  return { device, app, position: feedLegs(app, TRACK_START, { northM: 200 }) };
+  return { device, app, position: feedSections(app, TRACK_START, { northM: 200 }) };
 }
 
 describe('recording', () => {
   it('excludes a pause from the distance and the duration', async () => {
     const { app, position } = await startWalk();
     app.store.dispatch(pauseRecording());
-    const resumePosition = feedLegs(app, position, { eastM: 100 });
+    const resumePosition = feedSections(app, position, { eastM: 100 });
     app.store.dispatch(resumeRecording());
-    feedLegs(app, resumePosition, { northM: 100 }, { durationSec: 50 });
+    feedSections(app, resumePosition, { northM: 100 }, { durationSec: 50 });
     const track = finishTrack(app, '  Pine ridge ');
     expect(track.name).toBe('Pine ridge');
     expect(track.distanceM).toBeCloseTo(300, 0);
@@ -86,16 +86,16 @@ describe('recording', () => {
       app.store.dispatch(requestStop());
       const expectedPoints = listPoints(app);
       app.platform.faults.setFaultSelector(kind => (kind === writeKind ? 'kill' : null));
-      const restartPosition = feedLegs(app, position, { northM: 300 });
+      const restartPosition = feedSections(app, position, { northM: 300 });
       consoleError.mockRestore();
 
       const restartedApp = await device.launchApp();
       expect(selectRestoreOffer(restartedApp.store.getState()).interruptionSec).toBeGreaterThanOrEqual(300);
-      feedLegs(restartedApp, restartPosition, { durationSec: 20 });
+      feedSections(restartedApp, restartPosition, { durationSec: 20 });
       expect(listPoints(restartedApp)).toEqual(expectedPoints);
 
       restartedApp.store.dispatch(resumeRecording());
-      feedLegs(restartedApp, restartPosition, { northM: 100 });
+      feedSections(restartedApp, restartPosition, { northM: 100 });
       const track = finishTrack(restartedApp);
       expect(track.distanceM).toBeCloseTo(600, 0);
       expect(getTrackDurationSec(track)).toBe(624);
@@ -129,14 +129,14 @@ describe('recording', () => {
     const finalApp = await device.launchApp();
     finalApp.store.dispatch(resumeRecording());
     finalApp.platform.clock.advanceWallTime(100000);
-    feedLegs(finalApp, offsetPosition(position, { eastM: 100 }), { northM: 100 });
+    feedSections(finalApp, offsetPosition(position, { eastM: 100 }), { northM: 100 });
     expect(finishTrack(finalApp).distanceM).toBeCloseTo(300, 0);
   });
 
   it('warns once while the disk is full, refuses to finish, and stores every point when space returns', async () => {
     const { device, app, position } = await startWalk();
     app.platform.faults.setFaultSelector(() => 'diskFull');
-    const nextPosition = feedLegs(app, position, { northM: 300 });
+    const nextPosition = feedSections(app, position, { northM: 300 });
     expect(selectHasUnsavedChanges(app.store.getState())).toBe(true);
     expect(device.deviceState.get('vibrationCount')).toBe(1);
     app.store.dispatch(finishRecording());
@@ -146,7 +146,7 @@ describe('recording', () => {
     expect(computeDistance(selectReturnRoute(app.store.getState())[0], nextPosition)).toBeLessThan(20);
 
     app.platform.faults.setFaultSelector(() => null);
-    feedLegs(app, nextPosition, { northM: 100 });
+    feedSections(app, nextPosition, { northM: 100 });
     expect(selectHasUnsavedChanges(app.store.getState())).toBe(false);
     expect(finishTrack(app).distanceM).toBeCloseTo(600, 0);
     expect(listPoints(app).every((point, index) => point.seq === index)).toBe(true);
@@ -155,7 +155,7 @@ describe('recording', () => {
   it('stores the pending points of a paused track when the user comes back from freeing space', async () => {
     const { device, app, position } = await startWalk();
     app.platform.faults.setFaultSelector(() => 'diskFull');
-    feedLegs(app, position, { northM: 100 });
+    feedSections(app, position, { northM: 100 });
     app.store.dispatch(pauseRecording());
     device.deviceState.set('isBackgrounded', true);
     app.platform.faults.setFaultSelector(() => null);

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SCREENS } from 'config/screens';
 import { createFakeTileSource } from '../fakes/tile-source';
-import { renderApp, runStep } from '../support/rendered-app';
-import { pressText } from '../support/scanner';
+import { pressText, renderApp, runStep } from '../support/rendered-app';
 import { createTestDevice } from '../support/test-device';
 
 async function renderWithTileSource(configOverrides) {

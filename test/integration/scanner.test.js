@@ -2,8 +2,8 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { selectDraft } from 'redux-modules/find-editor';
 import { readAttachment } from 'redux-modules/find-records';
 import { createPhoto, openNewFind } from '../support/finds';
-import { renderApp, runStep } from '../support/rendered-app';
-import { createScannablePhoto, openScanner, pressText, scanGalleryPhotos } from '../support/scanner';
+import { pressText, renderApp, runStep } from '../support/rendered-app';
+import { createScannablePhoto, openScanner, scanGalleryPhotos } from '../support/scanner';
 import { createTestDevice } from '../support/test-device';
 import { waitForState } from '../support/wait-for-state';
 

@@ -3,7 +3,7 @@ import { SCREENS } from 'config/screens';
 import { selectActiveTrack, startRecording } from 'redux-modules/recording';
 import { renderApp, runStep } from '../support/rendered-app';
 import { createTestDevice } from '../support/test-device';
-import { feedLegs, TRACK_START } from '../support/tracks';
+import { feedSections, TRACK_START } from '../support/tracks';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -14,9 +14,9 @@ it('shows a message when the map screen throws, and keeps recording', async () =
   await runStep(() => app.store.dispatch(startRecording()));
 
   app.platform.mapComponents = null;
-  const position = await runStep(() => feedLegs(app, TRACK_START, { northM: 20 }));
+  const position = await runStep(() => feedSections(app, TRACK_START, { northM: 20 }));
   expect(screen.getByText('This screen failed to open')).toBeTruthy();
-  await runStep(() => feedLegs(app, position, { northM: 200 }));
+  await runStep(() => feedSections(app, position, { northM: 200 }));
   expect(selectActiveTrack(app.store.getState()).distanceM).toBeGreaterThan(180);
 
   await runStep(() => app.router.selectTab(SCREENS.finds));

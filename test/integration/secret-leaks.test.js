@@ -10,11 +10,11 @@ import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
 import { openSmsScreen } from 'redux-modules/sms';
 import { playVoiceNote } from 'redux-modules/voice-notes';
 import { attachPhoto, createPhoto, openNewFind, openSavedFind, readStoredFind } from '../support/finds';
-import { renderApp, runStep } from '../support/rendered-app';
-import { createScannablePhoto, openScanner, pressText, scanGalleryPhotos } from '../support/scanner';
+import { pressText, renderApp, runStep } from '../support/rendered-app';
+import { createScannablePhoto, openScanner, scanGalleryPhotos } from '../support/scanner';
 import { backgroundAndReturn, protectSecrets, readDiskBytes } from '../support/secrets';
 import { createTestDevice } from '../support/test-device';
-import { feedLegs, TRACK_START } from '../support/tracks';
+import { feedSections, TRACK_START } from '../support/tracks';
 import { createViewport } from '../support/viewports';
 import { saveVoiceWaypoint } from '../support/voice-waypoints';
 import { waitForState } from '../support/wait-for-state';
@@ -73,7 +73,7 @@ async function pressSave(app) {
 async function saveMarkedFind(app, isSecret) {
   const { dispatch } = app.store;
   await runStep(() => dispatch(startRecording()));
-  await runStep(() => feedLegs(app, TRACK_START, { northM: 60 }));
+  await runStep(() => feedSections(app, TRACK_START, { northM: 60 }));
   await runStep(() => saveVoiceWaypoint(app, WAYPOINT_POSITION, 'waypoint audio'));
   const findId = await runStep(() => openNewFind(app, FIND_POSITION));
   await runStep(async () => {

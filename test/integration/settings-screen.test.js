@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SCREENS } from 'config/screens';
-import { renderApp, runStep } from '../support/rendered-app';
-import { pressText } from '../support/scanner';
+import { pressText, renderApp, runStep } from '../support/rendered-app';
 import { createTestDevice } from '../support/test-device';
 
 it('keeps the stop duration within 5..30 minutes and stores each setting', async () => {

@@ -6,7 +6,7 @@ import { selectActiveTrack, startRecording } from 'redux-modules/recording';
 import { startReturn } from 'redux-modules/return-path';
 import { SAMPLE_POSITIONS } from '../../dev/simulation/sample-positions';
 import { createTestDevice } from '../support/test-device';
-import { feedLegs, TRACK_START } from '../support/tracks';
+import { feedSections, TRACK_START } from '../support/tracks';
 
 function readWarnings({ store, i18n }) {
   const { result, unmount } = renderHook(useWarnings, {
@@ -23,12 +23,12 @@ function readWarnings({ store, i18n }) {
 it('explains each vibration and an interruption while the map is covered', async () => {
   const app = await createTestDevice().launchApp();
   app.store.dispatch(startRecording());
-  const endPosition = feedLegs(app, TRACK_START, { northM: 60 });
+  const endPosition = feedSections(app, TRACK_START, { northM: 60 });
   app.store.dispatch(startReturn(selectActiveTrack(app.store.getState()).id));
-  const offRoutePosition = feedLegs(app, endPosition, { eastM: 60 });
+  const offRoutePosition = feedSections(app, endPosition, { eastM: 60 });
   expect(readWarnings(app)).toEqual([expect.stringContaining('off the track')]);
 
-  feedLegs(app, offRoutePosition, { eastM: -60, northM: -60 });
+  feedSections(app, offRoutePosition, { eastM: -60, northM: -60 });
   expect(readWarnings(app)).toEqual(['You are back at the start of the track.']);
 
   app.platform.location.emitFix(SAMPLE_POSITIONS.high);

@@ -15,7 +15,7 @@ import { createWaypoint, selectWaypoints } from 'redux-modules/waypoints';
 import { isTrackVisible, RETURN_WINDOW_MS } from 'storage/tracks/track-visibility';
 import { offsetPosition } from '../support/routes';
 import { createTestDevice } from '../support/test-device';
-import { feedLegs, recordTrack, TRACK_START } from '../support/tracks';
+import { feedSections, recordTrack, TRACK_START } from '../support/tracks';
 
 const ROUND_TRIP = [{ northM: 150 }, { durationSec: 620 }, { northM: -150 }];
 const VIEWPORT = { center: [26.9, 54.3], zoom: 14, bounds: [26.89, 54.29, 26.91, 54.31] };
@@ -112,7 +112,7 @@ describe('while secret finds are locked', () => {
     const app = await launchWithTrackList();
     app.store.dispatch(startRecording());
     const { id } = selectActiveTrack(app.store.getState());
-    feedLegs(app, TRACK_START, { northM: 95 });
+    feedSections(app, TRACK_START, { northM: 95 });
     insertSecretDocument(app, id);
     app.store.dispatch(secretsLocked());
     expect(isTrackVisible(app.database, id, { isLocked: true, nowMs: 0 })).toBe(true);
@@ -130,9 +130,9 @@ describe('while secret finds are locked', () => {
 
   it('keeps a track stopped over 100 m from its start until the user gets there', async () => {
     const app = await lockAwayFromStart();
-    const position = feedLegs(app, offsetPosition(TRACK_START, { northM: 105 }), { northM: -80 });
+    const position = feedSections(app, offsetPosition(TRACK_START, { northM: 105 }), { northM: -80 });
     expect(selectSelectedTrack(app.store.getState())).not.toBeNull();
-    feedLegs(app, position, { northM: -10 });
+    feedSections(app, position, { northM: -10 });
     expect(selectSelectedTrack(app.store.getState())).toBeNull();
     expect(listTrackIds(app)).toEqual([]);
   });

@@ -5,8 +5,7 @@ import { commitFind } from 'redux-modules/find-records';
 import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
 import { openSmsScreen } from 'redux-modules/sms';
 import { createFind, openNewFind } from '../support/finds';
-import { renderApp, runStep } from '../support/rendered-app';
-import { pressText } from '../support/scanner';
+import { pressText, renderApp, runStep } from '../support/rendered-app';
 import { backgroundAndReturn, protectSecrets } from '../support/secrets';
 import { createTestDevice } from '../support/test-device';
 

@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { startApp } from '../../app/main';
 import { createNavigationStandIn } from '../../dev/stand-ins/navigation';
 import { flushPromises } from './test-device';
@@ -28,4 +28,9 @@ export async function renderApp(device) {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(rootElement);
   return app;
+}
+
+/** Presses the last element with `text`, which is the one in the top screen. */
+export function pressText(text) {
+  return runStep(() => void fireEvent.press(screen.getAllByText(text).at(-1)));
 }

@@ -1,9 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { SCREENS } from 'config/screens';
 import { MIN_IMAGE_SIZE } from 'helpers/scanner/create-input-tensor';
 import { selectActiveScreenName } from 'redux-modules/app';
 import { createPhoto } from './finds';
-import { runStep } from './rendered-app';
+import { pressText, runStep } from './rendered-app';
 import { waitForState } from './wait-for-state';
 
 export const createScannablePhoto = content => ({
@@ -11,11 +10,6 @@ export const createScannablePhoto = content => ({
   width: MIN_IMAGE_SIZE,
   height: MIN_IMAGE_SIZE
 });
-
-/** Presses the last element with `text`, which is the one in the top screen. */
-export function pressText(text) {
-  return runStep(() => void fireEvent.press(screen.getAllByText(text).at(-1)));
-}
 
 /** Opens the scanner from the open editor. */
 export async function openScanner({ store }) {

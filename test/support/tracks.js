@@ -4,7 +4,7 @@ import { createStraightRoute } from './routes';
 export const TRACK_START = { lat: 54.3, lon: 26.9 };
 
 /** Feeds consecutive `sections` (options of `createStraightRoute`) from `origin`, and returns the final position. */
-export function feedLegs({ platform }, origin, ...sections) {
+export function feedSections({ platform }, origin, ...sections) {
   return sections.reduce((position, section) => {
     const route = createStraightRoute(position, section);
     platform.location.feedRoute(route);
@@ -16,7 +16,7 @@ export function feedLegs({ platform }, origin, ...sections) {
 export function recordTrack(app, ...sections) {
   app.store.dispatch(startRecording());
   const { id } = selectActiveTrack(app.store.getState());
-  feedLegs(app, TRACK_START, ...sections);
+  feedSections(app, TRACK_START, ...sections);
   app.store.dispatch(finishRecording());
   return id;
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
-import { EmptyState } from 'components/common/empty-state';
+import { useSelector } from 'react-redux';
 import { Screen } from 'components/common/screen';
 import { ResultView } from 'components/scanner/result-view';
+import { DraftCoverContainer } from 'containers/draft-cover';
 import { selectEditor } from 'redux-modules/find-editor';
-import { requireUnlock } from 'redux-modules/secrets';
 import { selectSpeciesById } from 'redux-modules/species';
 import { CaptureContainer } from './capture';
 import { useCameraPermission } from './use-camera-permission';
@@ -13,7 +12,6 @@ import { useScan } from './use-scan';
 /** Closes with `{ speciesId, scannerConfidence, photo }` or `{ isManual: true, photo }`. */
 export function ScannerContainer({ onClose }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const isCovered = useSelector(state => selectEditor(state).isCovered);
   const speciesById = useSelector(selectSpeciesById);
   const permissionStatus = useCameraPermission();
@@ -23,13 +21,7 @@ export function ScannerContainer({ onClose }) {
   if (isCovered) {
     return (
       <Screen title={t('scanner.title')} onBack={onClose}>
-        <EmptyState
-          icon="lock-outline"
-          title={t('editor.coveredTitle')}
-          body={t('editor.coveredBody')}
-          actionLabel={t('editor.unlock')}
-          onAction={() => dispatch(requireUnlock())}
-        />
+        <DraftCoverContainer />
       </Screen>
     );
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Notice } from 'components/common/notice';
 import { selectIsLocked, selectSecretFinds } from 'redux-modules/secrets';
-import { loadOrdinaryFind } from 'redux-modules/sms';
+import { loadOrdinaryFind } from 'redux-modules/find-records';
 import { LockedSmsContainer } from './locked-sms';
 import { SmsFormContainer } from './sms-form';
 

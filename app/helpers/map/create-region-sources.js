@@ -2,6 +2,7 @@ import bboxPolygon from '@turf/bbox-polygon';
 import { featureCollection, polygon } from '@turf/helpers';
 import { LAYER_ANCHORS } from 'config/map';
 import { colors } from 'config/theme';
+import { clamp } from 'helpers/numbers/clamp';
 import { computeAreaKm2 } from 'helpers/tiles/plan-download';
 import { REGION_ZOOMS } from 'helpers/tiles/tile-sources';
 import { getRangeBbox, listTileRanges } from 'helpers/tiles/tile-ranges';
@@ -16,7 +17,7 @@ const MAX_ZOOM_DEFERRAL = 3;
 /** A small region is drawn from a higher zoom, because its low-zoom tiles would hide the overview far around it. */
 function getMinDrawnZoom(bbox) {
   const zoomDeferral = Math.round(Math.log2(MIN_DRAWN_AREA_KM2 / computeAreaKm2(bbox)) / 2);
-  return REGION_ZOOMS.min + Math.min(Math.max(zoomDeferral, 0), MAX_ZOOM_DEFERRAL);
+  return REGION_ZOOMS.min + clamp(zoomDeferral, 0, MAX_ZOOM_DEFERRAL);
 }
 
 const getRing = bbox => bboxPolygon(bbox).geometry.coordinates[0];

@@ -1,4 +1,5 @@
 import { pointToTileFraction, tileToBBOX } from '@mapbox/tilebelt';
+import { clamp } from 'helpers/numbers/clamp';
 
 // A frame is `{ left, top, right, bottom }` in points from the centre of its map view.
 
@@ -11,8 +12,6 @@ const MAX_LATITUDE = 85;
 const VIEW_MARGIN = 28;
 const BOTTOM_MARGIN = 80;
 const MIN_FRAME_SIZE = 64;
-
-const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 function constrainEdges([start, end], min, max) {
   return [clamp(start, min, max - MIN_FRAME_SIZE), clamp(end, min + MIN_FRAME_SIZE, max)];

@@ -31,9 +31,7 @@ describe('location adapter', () => {
     const coords = { latitude: 53.9, longitude: 27.5, speed: -1, heading: -1 };
     onPosition({ coords: { ...coords, accuracy: -1 }, timestamp: 1000.4 });
     onPosition({ coords: { ...coords, accuracy: 8 }, timestamp: 2000.4 });
-    expect(onFix.mock.calls).toEqual([
-      [{ lat: 53.9, lon: 27.5, accuracyM: 8, timestamp: 2000, speedMps: null, courseDeg: null }]
-    ]);
+    expect(onFix.mock.calls).toEqual([[{ lat: 53.9, lon: 27.5, accuracyM: 8, timestamp: 2000, courseDeg: null }]]);
   });
 
   it.each([
@@ -85,9 +83,7 @@ describe('location adapter without Google services', () => {
     deviceState.set('gpsPosition', position);
     clearWatch();
     deviceState.set('gpsPosition', { ...position, timestamp: 3000 });
-    expect(onFix.mock.calls).toEqual([
-      [{ lat: 53.9, lon: 27.5, accuracyM: 6, timestamp: 1000, speedMps: 1, courseDeg: 90 }]
-    ]);
+    expect(onFix.mock.calls).toEqual([[{ lat: 53.9, lon: 27.5, accuracyM: 6, timestamp: 1000, courseDeg: 90 }]]);
     expect(deviceState.get('gpsIntervalMs')).toBeNull();
   });
 
@@ -125,4 +121,14 @@ it.each([
 ])('on %s with %j the location permission is %s', async (os, deviceValues, expectedStatus) => {
   const permissions = createPermissionsAdapter(createLibraries(os, deviceValues));
   expect(await permissions.checkPermission('location')).toBe(expectedStatus);
+});
+
+it("reports a refusal at iOS's prompt as denied, and later requests as blocked", async () => {
+  const libraries = createLibraries('ios', {});
+  let status = 'denied';
+  libraries.Permissions.checkMultiple = async ([name]) => ({ [name]: status });
+  libraries.Permissions.requestMultiple = async ([name]) => ({ [name]: (status = 'blocked') });
+  const permissions = createPermissionsAdapter(libraries);
+  expect(await permissions.requestPermission('contacts')).toBe('denied');
+  expect(await permissions.requestPermission('contacts')).toBe('blocked');
 });

@@ -11,7 +11,13 @@ export default StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.floating
   },
-  active: { flexWrap: 'wrap', alignContent: 'center', columnGap: spacing.md, paddingLeft: spacing.sm, paddingRight: spacing.md },
+  active: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.md,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md
+  },
   paused: { backgroundColor: colors.warningSurface },
   finished: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   state: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
