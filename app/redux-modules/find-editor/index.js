@@ -2,7 +2,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { getSpeciesValue } from 'helpers/finds/find-filters';
 import { selectIsLocked, selectSecretFinds } from 'redux-modules/secrets';
 
-const RECENT_SPECIES_COUNT = 4;
+const RECENT_SPECIES_COUNT = 3;
 
 const CLOSED_STATE = {
   findId: null,
