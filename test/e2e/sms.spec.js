@@ -21,7 +21,7 @@ test('acceptance 11: a chosen contact opens the composer with the coordinates', 
 test('sends a long-pressed point to a typed number when contacts are denied', async ({ app }) => {
   await app.launch({ 'permission.contacts': 'blocked' });
   await app.waitForPosition();
-  await app.screen.getByTestId('map').click({ delay: 800 });
+  await app.longPressMap();
   await app.getButton('Send by SMS').click();
   await app.screen.getByText('Allow access to contacts').click();
   await expect.poll(() => app.getDeviceValue('settingsOpenCount')).toBe(1);

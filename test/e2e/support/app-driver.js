@@ -70,7 +70,14 @@ export function createAppDriver(page) {
       ),
 
     pressMap: async position => mapElement.click({ position: await projectPosition(position) }),
-    longPressMap: async position =>
-      mapElement.click({ position: await projectPosition(position), delay: 800, force: true })
+
+    /** Holds the map's centre until its sheet opens; a busy page may handle a timed release before its own timer. */
+    async longPressMap() {
+      await page.waitForFunction(() => document.querySelector('[data-testid="map"]').map?.loaded());
+      await mapElement.hover();
+      await page.mouse.down();
+      await screen.getByRole('dialog').waitFor();
+      await page.mouse.up();
+    }
   };
 }
