@@ -18,6 +18,12 @@ export function createDatabase(connection) {
       execute(`INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})`, Object.values(row));
     },
 
+    /** Sets the columns in `changes` on the row with `id`. The identifiers are restricted as in `insertRow`. */
+    updateRow(table, id, changes) {
+      const assignments = Object.keys(changes).map(column => `${column} = ?`);
+      execute(`UPDATE ${table} SET ${assignments} WHERE id = ?`, [...Object.values(changes), id]);
+    },
+
     /** Runs the synchronous `operation` atomically. A nested call joins the outer transaction. */
     runTransaction(operation) {
       if (isInTransaction) {

@@ -11,8 +11,7 @@ export function insertTrack(database, track) {
 
 /** The keys of `fields` are column names from the source code. */
 export function updateTrack(database, { id, ...fields }) {
-  const assignments = Object.keys(fields).map(column => `${column} = ?`);
-  database.execute(`UPDATE tracks SET ${assignments} WHERE id = ?`, [...Object.values(fields), id]);
+  database.updateRow('tracks', id, fields);
 }
 
 /** Foreign keys unlink the track's finds and remove its points and waypoints. */
