@@ -48,6 +48,7 @@ describe('find editor', () => {
       true,
       false
     ]);
+    expect(selectMessage(app.store.getState()).key).toBe('editor.saved');
     expect(app.database.execute('SELECT * FROM finds')).toMatchObject([
       {
         customSpeciesName: "'); DROP TABLE finds; --",
