@@ -7,7 +7,7 @@ import { enterPasscode } from './support/secrets';
 // Each configuration is language:width:height:textScale. The default has the least room. Screenshots go to test-results/.
 const CONFIGURATIONS = (process.env.SCREEN_CONFIGURATIONS ?? 'be:360:640:1.3').split(',');
 
-function createTour(page, app, testInfo) {
+function createScreenDriver(page, app, testInfo) {
   let screenCount = 0;
   const translateKey = key => page.evaluate(name => window.device.app.i18n.t(name), key);
   const getButton = async key =>
@@ -52,7 +52,7 @@ for (const configuration of CONFIGURATIONS) {
     test.slow();
 
     test('a first walk', async ({ app, page }, testInfo) => {
-      const { checkScreen, getButton, typePasscode, visitScreen } = createTour(page, app, testInfo);
+      const { checkScreen, getButton, typePasscode, visitScreen } = createScreenDriver(page, app, testInfo);
       await app.launch({ isOnboarded: false, textScale });
       await checkScreen('disclaimer.title');
       await visitScreen('onboarding.accept', 'onboarding.locationTitle', 'onboarding.allowLocation');
@@ -83,7 +83,7 @@ for (const configuration of CONFIGURATIONS) {
     });
 
     test('the demo journal', async ({ app, page }, testInfo) => {
-      const { checkScreen, pressButtons, typePasscode, visitScreen } = createTour(page, app, testInfo);
+      const { checkScreen, pressButtons, typePasscode, visitScreen } = createScreenDriver(page, app, testInfo);
       await app.launch({ isOnboarded: false, textScale });
       await page.getByRole('button', { name: 'Device', exact: true }).click();
       await page.getByRole('button', { name: 'Load demo' }).click();

@@ -8,8 +8,8 @@ import { RecordingNoticeContainer } from './recording-notice';
 import { RegionNoticeContainer } from './region-notice';
 import { ZoneStatusContainer } from './zone-status';
 
-/** A denied permission can last for good, so it does not displace the region's notice. */
-const selectIsMapCrowded = state =>
+/** A denied permission can be permanent, so it does not displace the region's notice. */
+const selectIsRegionNoticeDeferred = state =>
   !['good', 'denied'].includes(selectLocationStatus(state)) ||
   selectEntryWarningLevel(state) !== null ||
   selectHasRecordingNotice(state) ||
@@ -17,13 +17,13 @@ const selectIsMapCrowded = state =>
 
 /** The region's notice waits for the more urgent ones; together they would cover the position on a small phone. */
 export function NoticesContainer() {
-  const isMapCrowded = useSelector(selectIsMapCrowded);
+  const isRegionNoticeDeferred = useSelector(selectIsRegionNoticeDeferred);
   return (
     <>
       <ZoneStatusContainer />
       <LocationNoticeContainer />
       <RecordingNoticeContainer />
-      {!isMapCrowded && <RegionNoticeContainer />}
+      {!isRegionNoticeDeferred && <RegionNoticeContainer />}
     </>
   );
 }

@@ -11,7 +11,7 @@ function readDraft(findId) {
   return async (dispatch, getState, dependencies) => {
     const storedDraft = await loadDraft(dependencies, findId).catch(error => {
       if (error instanceof DamagedCiphertextError) {
-        // Left in place, it would block the editor of its find for good.
+        // A damaged draft row would otherwise block the editor of `findId` permanently.
         deleteDocument(dependencies.database, 'draft', findId);
       }
       throw error;

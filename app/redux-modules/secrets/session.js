@@ -18,7 +18,7 @@ export function lockSecrets() {
 }
 
 /**
- * Reads every secret find into the store. It runs in the write queue, so no save can overtake it.
+ * Reads every secret find into the store. It runs in the write queue, so no save runs concurrently.
  * @throws {VaultClosedError} When protection is on and the vault is closed.
  */
 export function loadSecretFinds() {

@@ -21,7 +21,7 @@ export function createVault() {
     /** Counts every call of `close`, so that an unlock in progress can detect a lock. */
     getCloseCount: () => closeCount,
 
-    /** Lends `operation` a copy, so that it never wraps a key that `close` has zeroed meanwhile. */
+    /** Passes `operation` a copy, so that it never wraps a key that `close` has zeroed meanwhile. */
     async runWithPrivateKey(operation) {
       const privateKey = getSession().privateKey.slice();
       try {
