@@ -16,7 +16,7 @@ export const LAYER_ANCHORS = {
   zones: 'anchor-zones',
   labels: 'anchor-labels',
   track: 'anchor-track',
-  returnPath: 'anchor-return-path',
+  guidance: 'anchor-guidance',
   waypoints: 'anchor-waypoints',
   finds: 'anchor-finds',
   position: 'anchor-position'

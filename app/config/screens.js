@@ -14,6 +14,6 @@ export const SCREENS = {
   scanner: 'Baravik.Scanner',
   sms: 'Baravik.Sms',
   speciesPicker: 'Baravik.SpeciesPicker',
-  touchLock: 'Baravik.TouchLock',
+  pocketMode: 'Baravik.PocketMode',
   unlock: 'Baravik.Unlock'
 };

@@ -17,8 +17,8 @@ export const colors = {
   danger: '#B02A1C',
   dangerSurface: '#FBE7E3',
   backdrop: 'rgba(36, 40, 31, 0.35)',
-  touchLockBackground: '#000000',
-  touchLockText: '#8C8C8C',
+  pocketModeBackground: '#000000',
+  pocketModeText: '#8C8C8C',
   zones: { low: '#F2D16B', elevated: '#F08A3C', high: '#D6402F', prohibited: '#5E1A45' }
 };
 

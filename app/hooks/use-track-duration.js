@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { getTrackDurationSec } from 'helpers/track/get-track-duration';
+import { getTrackDurationSec } from 'helpers/tracks/get-track-duration';
 import { usePlatform } from 'hooks/use-platform';
 
 /** Returns the track's duration in seconds, and renders again each second while it is recording. */

@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { isDraftSecret } from 'helpers/find-form/draft';
+import { isDraftSecret } from 'helpers/find-editor/draft';
 import {
   appBackgrounded,
   appForegrounded,

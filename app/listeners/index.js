@@ -5,7 +5,7 @@ import { registerKeepAwakeListener } from 'listeners/keep-awake';
 import { registerLocationListeners } from 'listeners/location';
 import { registerRecordingListeners } from 'listeners/recording';
 import { registerRegionListeners } from 'listeners/region';
-import { registerReturnPathListeners } from 'listeners/return-path';
+import { registerGuidanceListeners } from 'listeners/guidance';
 import { registerSecretListeners } from 'listeners/secrets';
 import { registerShortcutListeners } from 'listeners/shortcuts';
 import { registerSpeciesListeners } from 'listeners/species';
@@ -26,7 +26,7 @@ export function registerListeners(startListening) {
   registerKeepAwakeListener(startListening);
   registerTrackListeners(startListening);
   registerWaypointListeners(startListening);
-  registerReturnPathListeners(startListening);
+  registerGuidanceListeners(startListening);
   registerZoneListeners(startListening);
   registerFindListeners(startListening);
   registerFindEditorListeners(startListening);

@@ -1,12 +1,12 @@
 import { tabsShown } from 'redux-modules/events';
 import { selectIsRecording } from 'redux-modules/recording';
 import { selectIsDownloading } from 'redux-modules/region';
-import { selectIsReturnActive } from 'redux-modules/return-path';
+import { selectIsGuidanceActive } from 'redux-modules/guidance';
 import { selectIsVoiceRecording } from 'redux-modules/voice-notes';
 
 const selectIsScreenNeeded = state =>
   selectIsRecording(state) ||
-  selectIsReturnActive(state) ||
+  selectIsGuidanceActive(state) ||
   selectIsVoiceRecording(state) ||
   selectIsDownloading(state);
 

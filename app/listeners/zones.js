@@ -1,6 +1,6 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { isFixAccurate } from 'helpers/geo/is-fix-accurate';
-import { MAX_FIX_INTERVAL_MS } from 'helpers/track/signal-gap';
+import { MAX_FIX_INTERVAL_MS } from 'helpers/tracks/signal-gap';
 import { findNearbyLevel } from 'helpers/zones/find-nearby-level';
 import { getLevelRank, isWarningLevel } from 'helpers/zones/zone-levels';
 import { fixReceived } from 'redux-modules/events';

@@ -8,7 +8,7 @@ import { mapSlice } from 'redux-modules/map';
 import { messagesSlice } from 'redux-modules/messages';
 import { recordingSlice } from 'redux-modules/recording';
 import { regionSlice } from 'redux-modules/region';
-import { returnPathSlice } from 'redux-modules/return-path';
+import { guidanceSlice } from 'redux-modules/guidance';
 import { secretsSlice } from 'redux-modules/secrets';
 import { settingsSlice } from 'redux-modules/settings';
 import { speciesSlice } from 'redux-modules/species';
@@ -27,7 +27,7 @@ export const rootReducer = combineSlices(
   messagesSlice,
   recordingSlice,
   regionSlice,
-  returnPathSlice,
+  guidanceSlice,
   secretsSlice,
   settingsSlice,
   speciesSlice,

@@ -1,5 +1,5 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
-import { EMPTY_TRACK_LINE } from 'helpers/track/track-line';
+import { EMPTY_TRACK_LINE } from 'helpers/tracks/track-line';
 
 const initialState = {
   track: null,

@@ -3,7 +3,7 @@ import { isWithinBounds } from 'helpers/geo/is-within-bounds';
 import { selectViewport, viewportChanged } from 'redux-modules/map';
 import { reportError } from 'redux-modules/messages';
 import { selectMapStyle } from 'redux-modules/settings';
-import { deleteReadyRegion } from 'storage/regions/region-repository';
+import { deleteReadyRegion } from 'storage/region/region-repository';
 
 const isCenteredOnRegion = ({ center: [lon, lat] }, region) => isWithinBounds({ lat, lon }, region.bbox);
 

@@ -1,8 +1,8 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { SCREENS } from 'config/screens';
 import { expandBounds } from 'helpers/geo/expand-bounds';
-import { computeTrackBounds } from 'helpers/track/compute-track-bounds';
-import { createTrackLine } from 'helpers/track/track-line';
+import { computeTrackBounds } from 'helpers/tracks/compute-track-bounds';
+import { createTrackLine } from 'helpers/tracks/track-line';
 import { findsChanged, secretsLocked } from 'redux-modules/events';
 import { closeMapSheet, followPosition, moveCamera } from 'redux-modules/map';
 import { reportError } from 'redux-modules/messages';

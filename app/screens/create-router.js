@@ -7,10 +7,10 @@ const MANUAL_BACK_OPTIONS = { popGesture: false, hardwareBackButton: { popStackO
 
 const OPTIONS_BY_SCREEN = {
   [SCREENS.findEditor]: MANUAL_BACK_OPTIONS,
-  [SCREENS.touchLock]: {
+  [SCREENS.pocketMode]: {
     ...MANUAL_BACK_OPTIONS,
     statusBar: { visible: false },
-    navigationBar: { backgroundColor: colors.touchLockBackground }
+    navigationBar: { backgroundColor: colors.pocketModeBackground }
   }
 };
 

@@ -6,7 +6,7 @@ import { CredentialChangeContainer } from 'containers/credential-change';
 import { FindEditorContainer } from 'containers/find-editor';
 import { FindsContainer } from 'containers/finds';
 import { MapContainer } from 'containers/map';
-import { OfflineRegionContainer } from 'containers/offline-region';
+import { OfflineRegionContainer } from 'containers/region';
 import { OnboardingContainer } from 'containers/onboarding';
 import { ProtectionContainer } from 'containers/protection';
 import { ProtectionSetupContainer } from 'containers/protection-setup';
@@ -14,7 +14,7 @@ import { ScannerContainer } from 'containers/scanner';
 import { SettingsContainer } from 'containers/settings';
 import { SmsContainer } from 'containers/sms';
 import { SpeciesPickerContainer } from 'containers/species-picker';
-import { TouchLockContainer } from 'containers/touch-lock';
+import { PocketModeContainer } from 'containers/pocket-mode';
 import { TracksContainer } from 'containers/tracks';
 import { UnlockContainer } from 'containers/unlock';
 import { ScreenHost } from 'screens/screen-host';
@@ -34,7 +34,7 @@ const CONTAINERS = {
   [SCREENS.settings]: SettingsContainer,
   [SCREENS.sms]: SmsContainer,
   [SCREENS.speciesPicker]: SpeciesPickerContainer,
-  [SCREENS.touchLock]: TouchLockContainer,
+  [SCREENS.pocketMode]: PocketModeContainer,
   [SCREENS.tracks]: TracksContainer,
   [SCREENS.unlock]: UnlockContainer
 };

@@ -1,4 +1,4 @@
-import { createEmptyFind } from 'helpers/find-form/draft';
+import { createEmptyFind } from 'helpers/find-editor/draft';
 import { normalizeRecoveryCode } from 'helpers/secrets/recovery-code';
 import { acceptDisclaimer, showTabs } from 'redux-modules/app';
 import { commitFind } from 'redux-modules/find-records';

@@ -1,6 +1,6 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { createLocalProjection } from 'helpers/geo/create-local-projection';
-import { summarizeTrack } from 'helpers/track/summarize-track';
+import { summarizeTrack } from 'helpers/tracks/summarize-track';
 import { insertTrackPoint } from 'storage/tracks/track-points';
 import { insertTrack } from 'storage/tracks/track-repository';
 import { SIMULATED_ACCURACY_M } from '../simulation/create-routes';

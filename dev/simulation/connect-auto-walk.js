@@ -1,5 +1,5 @@
 import { selectActiveTrack, selectIsSaveSheetOpen, selectRestoreOffer } from 'redux-modules/recording';
-import { selectReturnRoute } from 'redux-modules/return-path';
+import { selectReturnRoute } from 'redux-modules/guidance';
 import { playReturnWalk, playWalk } from './walk-commands';
 
 const selectIsRecordingSheetOpen = state => selectIsSaveSheetOpen(state) || selectRestoreOffer(state) !== null;

@@ -1,6 +1,6 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { selectActiveTrack } from 'redux-modules/recording';
-import { selectReturnRoute } from 'redux-modules/return-path';
+import { selectReturnRoute } from 'redux-modules/guidance';
 import { selectSelectedTrack } from 'redux-modules/tracks';
 import { listTrackPoints } from 'storage/tracks/track-points';
 import { BUILT_IN_WALK } from './built-in-walk';

@@ -1,7 +1,7 @@
 import { createLocalProjection } from 'helpers/geo/create-local-projection';
-import { computeBearing, normalizeDegrees } from 'helpers/return-path/bearings';
-import { computeDeclination } from 'helpers/return-path/compute-declination';
-import { computePlanarDistance } from 'helpers/return-path/compute-planar-distance';
+import { computeBearing, normalizeDegrees } from 'helpers/guidance/bearings';
+import { computeDeclination } from 'helpers/guidance/compute-declination';
+import { computePlanarDistance } from 'helpers/guidance/compute-planar-distance';
 
 const MIN_STEP_M = 5;
 

@@ -75,9 +75,9 @@ for (const configuration of CONFIGURATIONS) {
       await visitScreen('secrets.setup.declineBiometrics', 'secrets.recovery.shownOnce', 'common.back');
       await visitScreen('common.save', 'zones.saveAnyway', 'zones.saveAnyway');
 
-      await visitScreen('returnPath.start', 'returnPath.shortest');
+      await visitScreen('guidance.start', 'guidance.shortest');
       await visitScreen('recording.buttons.stop', 'recording.saveTitle', 'common.close');
-      await visitScreen('touchLock.title', 'touchLock.exit');
+      await visitScreen('pocketMode.title', 'pocketMode.exit');
       await app.relaunch();
       await checkScreen('recording.restoreTitle');
     });
@@ -89,7 +89,7 @@ for (const configuration of CONFIGURATIONS) {
       await page.getByRole('button', { name: 'Load demo' }).click();
       await page.getByText(SAMPLE_PASSCODE).waitFor({ timeout: 120000 });
       await page.getByRole('button', { name: 'Device', exact: true }).click();
-      await checkScreen('returnPath.start');
+      await checkScreen('guidance.start');
       await visitScreen('map.layers', 'zones.layer', 'common.close');
       await visitScreen('zones.title', 'zones.advice.low', 'common.close');
       await visitScreen('voiceNotes.mapButton', 'voiceNotes.recordingHint', 'voiceNotes.discard');

@@ -1,5 +1,5 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
-import { getTrackDurationSec } from 'helpers/track/get-track-duration';
+import { getTrackDurationSec } from 'helpers/tracks/get-track-duration';
 import { showTabs } from 'redux-modules/app';
 import { selectMessage } from 'redux-modules/messages';
 import {
@@ -14,7 +14,7 @@ import {
   selectRestoreOffer,
   startRecording
 } from 'redux-modules/recording';
-import { selectReturnRoute, startReturn } from 'redux-modules/return-path';
+import { selectReturnRoute, startReturn } from 'redux-modules/guidance';
 import { selectSelectedTrack } from 'redux-modules/tracks';
 import { createStraightRoute, offsetPosition } from '../support/routes';
 import { createTestDevice, flushPromises } from '../support/test-device';

@@ -13,7 +13,7 @@ import {
   selectRegionNotice
 } from 'redux-modules/region';
 import { updateSetting } from 'redux-modules/settings';
-import { MAX_BATCH_TILE_COUNT } from 'storage/regions/write-archive';
+import { MAX_BATCH_TILE_COUNT } from 'storage/region/write-archive';
 import { installDemoRegion } from '../../dev/demo/install-demo-region';
 import { runRegionDownload } from '../../dev/demo/run-region-download';
 import { BUILT_IN_WALK } from '../../dev/simulation/built-in-walk';

@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { validateArchive } from 'storage/regions/validate-archive';
-import { writeArchive } from 'storage/regions/write-archive';
+import { validateArchive } from 'storage/region/validate-archive';
+import { writeArchive } from 'storage/region/write-archive';
 import { createTestDevice } from '../support/test-device';
 
 const PAGE_SIZE = 4096;

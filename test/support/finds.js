@@ -1,4 +1,4 @@
-import { createEmptyFind } from 'helpers/find-form/draft';
+import { createEmptyFind } from 'helpers/find-editor/draft';
 import { selectDraft, selectEditor } from 'redux-modules/find-editor';
 import { addVoiceNote, pickPhotos } from 'redux-modules/find-editor/attachments';
 import { editDraft } from 'redux-modules/find-editor/draft';

@@ -1,6 +1,6 @@
 import { createLocalProjection } from 'helpers/geo/create-local-projection';
-import { matchRemainingRoute } from 'helpers/return-path/match-route';
-import { advanceSession, createSession } from 'helpers/return-path/return-session';
+import { matchRemainingRoute } from 'helpers/guidance/match-route';
+import { advanceSession, createSession } from 'helpers/guidance/return-session';
 import { createRandom } from '../../dev/simulation/random';
 import { TRACK_START } from './tracks';
 

@@ -1,4 +1,4 @@
-import { computeReturnDistances } from 'helpers/return-path/compute-return-distances';
+import { computeReturnDistances } from 'helpers/guidance/compute-return-distances';
 import { finishRecording, startRecording } from 'redux-modules/recording';
 import { selectSelectedTrack } from 'redux-modules/tracks';
 import { listTrackPoints } from 'storage/tracks/track-points';

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { DetailsFields } from 'components/find-editor/details-fields';
 import { VoiceNotesFieldContainer } from 'containers/voice-notes-field';
-import { listAttachments } from 'helpers/find-form/draft';
+import { listAttachments } from 'helpers/find-editor/draft';
 import { addVoiceNote, removeAttachment } from 'redux-modules/find-editor/attachments';
 import { editDraft } from 'redux-modules/find-editor/draft';
 import { normalizeCoordinates } from 'redux-modules/find-editor/save';

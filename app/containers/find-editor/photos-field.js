@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { PhotosField } from 'components/find-editor/photos-field';
 import { FindPhotoContainer } from 'containers/find-photo';
-import { listAttachments } from 'helpers/find-form/draft';
+import { listAttachments } from 'helpers/find-editor/draft';
 import { usePlatform } from 'hooks/use-platform';
 import { pickPhotos, removeAttachment } from 'redux-modules/find-editor/attachments';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { validateDraft } from 'helpers/find-form/validate-draft';
+import { validateDraft } from 'helpers/find-editor/validate-draft';
 import { usePlatform } from 'hooks/use-platform';
 
 /** Returns `[messagesByField, showErrors]`. Messages appear after the first refused save, and then follow each edit. */

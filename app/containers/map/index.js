@@ -15,17 +15,17 @@ import { RecordingButtonsContainer } from './recording-buttons';
 import { ReturnButtonContainer } from './return-button';
 import { ReturnPanelContainer } from './return-panel';
 import { SmsButtonContainer } from './sms-button';
-import { TouchLockButtonContainer } from './touch-lock-button';
+import { PocketModeButtonContainer } from './pocket-mode-button';
 import { TrackPanelContainer } from './track-panel';
 import { VoiceButtonContainer } from './voice-button';
 
 export function MapContainer() {
   const viewKey = useSelector(selectMapViewKey);
-  const isTouchLocked = useSelector(state => selectActiveScreenName(state) === SCREENS.touchLock);
+  const isPocketModeActive = useSelector(state => selectActiveScreenName(state) === SCREENS.pocketMode);
   return (
     <>
       <MapLayout
-        map={!isTouchLocked && <MapViewContainer key={viewKey} />}
+        map={!isPocketModeActive && <MapViewContainer key={viewKey} />}
         notices={<NoticesContainer />}
         tools={
           <>
@@ -33,7 +33,7 @@ export function MapContainer() {
             <LocateButtonContainer />
             <LockButtonContainer isFloating />
             <SmsButtonContainer />
-            <TouchLockButtonContainer />
+            <PocketModeButtonContainer />
           </>
         }
         panels={

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { selectLocationStatus } from 'redux-modules/location';
 import { selectHasRecordingNotice } from 'redux-modules/recording';
-import { selectIsReturnActive } from 'redux-modules/return-path';
+import { selectIsGuidanceActive } from 'redux-modules/guidance';
 import { selectEntryWarningLevel } from 'redux-modules/zones';
 import { LocationNoticeContainer } from './location-notice';
 import { RecordingNoticeContainer } from './recording-notice';
@@ -13,7 +13,7 @@ const selectIsRegionNoticeDeferred = state =>
   !['good', 'denied'].includes(selectLocationStatus(state)) ||
   selectEntryWarningLevel(state) !== null ||
   selectHasRecordingNotice(state) ||
-  selectIsReturnActive(state);
+  selectIsGuidanceActive(state);
 
 /** The region's notice waits for the more urgent ones; together they would cover the position on a small phone. */
 export function NoticesContainer() {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Notice } from 'components/common/notice';
-import { TOUCH_LOCK_ICON } from 'components/tracks/touch-lock';
-import { describeInterruption } from 'helpers/track/describe-interruption';
+import { TOUCH_LOCK_ICON } from 'components/pocket-mode';
+import { describeInterruption } from 'helpers/tracks/describe-interruption';
 import { selectLocationStatus } from 'redux-modules/location';
 import {
   dismissInterruptionNotice,
@@ -11,10 +11,10 @@ import {
   selectInterruptionSec,
   selectIsScreenLockHintShown
 } from 'redux-modules/recording';
-import { selectIsReturnActive } from 'redux-modules/return-path';
+import { selectIsGuidanceActive } from 'redux-modules/guidance';
 
 /** A small phone has no room for another notice between the location notice and the return panel. */
-const selectIsNoticeDeferred = state => selectIsReturnActive(state) && selectLocationStatus(state) !== 'good';
+const selectIsNoticeDeferred = state => selectIsGuidanceActive(state) && selectLocationStatus(state) !== 'good';
 
 /** Shows the most urgent of the recording's notices. */
 export function RecordingNoticeContainer() {
@@ -22,7 +22,7 @@ export function RecordingNoticeContainer() {
   const dispatch = useDispatch();
   const hasUnsavedChanges = useSelector(selectHasUnsavedChanges);
   const interruptionSec = useSelector(state => (selectIsNoticeDeferred(state) ? null : selectInterruptionSec(state)));
-  const isHintShown = useSelector(state => selectIsScreenLockHintShown(state) && !selectIsReturnActive(state));
+  const isHintShown = useSelector(state => selectIsScreenLockHintShown(state) && !selectIsGuidanceActive(state));
 
   if (hasUnsavedChanges) {
     return <Notice tone="danger" text={t('recording.unsaved')} />;

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { MapButton } from 'components/map/map-button';
-import { TrackChoiceSheet } from 'components/return-path/track-choice-sheet';
+import { TrackChoiceSheet } from 'components/guidance/track-choice-sheet';
 import { selectIsLocationDenied } from 'redux-modules/location';
 import { selectActiveTrack } from 'redux-modules/recording';
-import { selectIsReturnActive, startReturn } from 'redux-modules/return-path';
+import { selectIsGuidanceActive, startReturn } from 'redux-modules/guidance';
 import { selectSelectedTrack } from 'redux-modules/tracks';
 
 export function ReturnButtonContainer() {
@@ -14,7 +14,7 @@ export function ReturnButtonContainer() {
   const [isChoosingTrack, setIsChoosingTrack] = useState(false);
   const activeTrack = useSelector(selectActiveTrack);
   const selectedTrack = useSelector(selectSelectedTrack);
-  const isReturnActive = useSelector(selectIsReturnActive);
+  const isReturnActive = useSelector(selectIsGuidanceActive);
   const isLocationDenied = useSelector(selectIsLocationDenied);
   const track = activeTrack ?? selectedTrack;
   const hasTwoTracks = Boolean(activeTrack && selectedTrack);
@@ -28,7 +28,7 @@ export function ReturnButtonContainer() {
     <>
       <MapButton
         icon="arrow-u-left-top"
-        label={t('returnPath.start')}
+        label={t('guidance.start')}
         disabled={isLocationDenied}
         onPress={() => (hasTwoTracks ? setIsChoosingTrack(true) : dispatch(startReturn(track.id)))}
       />

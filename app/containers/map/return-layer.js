@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
-import { ApproachLayer } from 'components/return-path/approach-layer';
-import { ReturnLayer } from 'components/return-path/return-layer';
+import { ApproachLayer } from 'components/guidance/approach-layer';
+import { ReturnLayer } from 'components/guidance/return-layer';
 import { selectCurrentPosition } from 'redux-modules/location';
-import { selectGuidance, selectIsGuidanceCurrent, selectReturnRoute } from 'redux-modules/return-path';
+import { selectGuidance, selectIsGuidanceCurrent, selectReturnRoute } from 'redux-modules/guidance';
 
 export function ReturnLayerContainer() {
   const route = useSelector(selectReturnRoute);

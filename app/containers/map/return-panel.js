@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmationSheet } from 'components/common/confirmation-sheet';
 import { Notice } from 'components/common/notice';
-import { ReturnPanel } from 'components/return-path/return-panel';
+import { ReturnPanel } from 'components/guidance/return-panel';
 import {
   endReturn,
   selectGuidance,
@@ -13,7 +13,7 @@ import {
   selectIsShortestReturn,
   selectReturnStatus,
   setShortestReturn
-} from 'redux-modules/return-path';
+} from 'redux-modules/guidance';
 import { requireUnlock } from 'redux-modules/secrets';
 
 function GuidancePanelContainer() {
@@ -38,9 +38,9 @@ function GuidancePanelContainer() {
       />
       {isConfirmingEnd && (
         <ConfirmationSheet
-          title={t('returnPath.endTitle')}
-          body={t('returnPath.endBody')}
-          confirmLabel={t('returnPath.endConfirm')}
+          title={t('guidance.endTitle')}
+          body={t('guidance.endBody')}
+          confirmLabel={t('guidance.endConfirm')}
           onConfirm={() => dispatch(endReturn())}
           onCancel={() => setIsConfirmingEnd(false)}
         />
@@ -58,13 +58,13 @@ export function ReturnPanelContainer() {
     case 'active':
       return <GuidancePanelContainer />;
     case 'arrived':
-      return <Notice icon="flag-checkered" text={t('returnPath.arrived')} onDismiss={dismissNotice} />;
+      return <Notice icon="flag-checkered" text={t('guidance.arrived')} onDismiss={dismissNotice} />;
     case 'suspended':
       return (
         <Notice
           icon="lock-outline"
-          text={t('returnPath.suspended')}
-          actionLabel={t('returnPath.resume')}
+          text={t('guidance.suspended')}
+          actionLabel={t('guidance.resume')}
           onAction={() => dispatch(requireUnlock())}
           onDismiss={dismissNotice}
         />

@@ -1,13 +1,13 @@
 import { useSelector } from 'react-redux';
 import { TrackLayers } from 'components/tracks/track-layers';
 import { selectActiveTrackLine } from 'redux-modules/recording';
-import { selectIsReturnActive } from 'redux-modules/return-path';
+import { selectIsGuidanceActive } from 'redux-modules/guidance';
 import { selectSelectedTrackLine } from 'redux-modules/tracks';
 
 export function TrackLayerContainer() {
   const activeLine = useSelector(selectActiveTrackLine);
   const selectedLine = useSelector(selectSelectedTrackLine);
-  const isReturnActive = useSelector(selectIsReturnActive);
+  const isReturnActive = useSelector(selectIsGuidanceActive);
   return (
     <>
       {selectedLine?.start && (

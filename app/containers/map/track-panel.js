@@ -1,14 +1,14 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { ActiveTrackPanel, FinishedTrackPanel } from 'components/tracks/track-panel';
 import { selectActiveTrack } from 'redux-modules/recording';
-import { selectIsReturnActive } from 'redux-modules/return-path';
+import { selectIsGuidanceActive } from 'redux-modules/guidance';
 import { closeTrack, selectSelectedTrack } from 'redux-modules/tracks';
 
 export function TrackPanelContainer() {
   const dispatch = useDispatch();
   const activeTrack = useSelector(selectActiveTrack);
   const selectedTrack = useSelector(selectSelectedTrack);
-  const isReturnActive = useSelector(selectIsReturnActive);
+  const isReturnActive = useSelector(selectIsGuidanceActive);
   if (isReturnActive) {
     return null;
   }

@@ -1,4 +1,4 @@
-import { listAttachments } from 'helpers/find-form/draft';
+import { listAttachments } from 'helpers/find-editor/draft';
 
 /** A preview is the part of a find that a list row or a map card shows: these fields, `photoPath` and `isSecret`. */
 export const PREVIEW_FIELDS = [

@@ -25,7 +25,7 @@ function resolveStopTrack({ trackState, isTabVisible }) {
 
 function resolveMarkFind({ screenName, isTabVisible, locationStatus, hasPosition }) {
   // Any other screen may be, or may cover, an editor with unsaved input.
-  if (!isTabVisible && screenName !== SCREENS.touchLock) {
+  if (!isTabVisible && screenName !== SCREENS.pocketMode) {
     return { messageKey: 'shortcuts.closeScreenFirst' };
   }
   if (UNAVAILABLE_STATUSES.includes(locationStatus)) {

@@ -1,7 +1,7 @@
 import { getSeason } from 'helpers/dates/local-time';
 import { getFindName } from 'helpers/finds/get-find-name';
 import { createFormatters } from 'helpers/i18n/create-formatters';
-import { getTrackDurationMs } from 'helpers/track/get-track-duration';
+import { getTrackDurationMs } from 'helpers/tracks/get-track-duration';
 
 /**
  * Returns the localised texts of the widgets and the live activity. They are readable without unlocking the phone, so

@@ -1,4 +1,4 @@
-import { getDefaultTrackName } from 'helpers/track/get-default-track-name';
+import { getDefaultTrackName } from 'helpers/tracks/get-default-track-name';
 import { appBackgrounded, appForegrounded, appStarted, fixReceived } from 'redux-modules/events';
 import { selectCurrentPosition, selectIsLocationDenied } from 'redux-modules/location';
 import { followPosition } from 'redux-modules/map';

@@ -1,14 +1,14 @@
-import { getTrackDurationMs } from 'helpers/track/get-track-duration';
-import { createStopDetector, detectDeparture, detectStop } from 'helpers/track/stop-detector';
-import { summarizeTrack } from 'helpers/track/summarize-track';
+import { getTrackDurationMs } from 'helpers/tracks/get-track-duration';
+import { createStopDetector, detectDeparture, detectStop } from 'helpers/tracks/stop-detector';
+import { summarizeTrack } from 'helpers/tracks/summarize-track';
 import {
   addFix,
   closeSegment,
   createTrackBuilder,
   flushPendingFixes,
   isSegmentClosed
-} from 'helpers/track/track-builder';
-import { createTrackLine, extendTrackLine } from 'helpers/track/track-line';
+} from 'helpers/tracks/track-builder';
+import { createTrackLine, extendTrackLine } from 'helpers/tracks/track-line';
 import { waypointsChanged } from 'redux-modules/events';
 import { reportError } from 'redux-modules/messages';
 import { recordingChanged, selectHasUnsavedChanges } from 'redux-modules/recording';

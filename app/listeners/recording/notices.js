@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { MAX_FIX_INTERVAL_MS } from 'helpers/track/signal-gap';
+import { MAX_FIX_INTERVAL_MS } from 'helpers/tracks/signal-gap';
 import { appBackgrounded, appForegrounded } from 'redux-modules/events';
 import {
   dismissInterruptionNotice,

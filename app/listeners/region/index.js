@@ -2,8 +2,8 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import { appStarted } from 'redux-modules/events';
 import { discardDownload, downloadStarted, regionsLoaded } from 'redux-modules/region';
-import { deleteUnusedFiles } from 'storage/regions/archive-files';
-import { deletePendingRegion, readPendingRegion, readReadyRegion } from 'storage/regions/region-repository';
+import { deleteUnusedFiles } from 'storage/region/archive-files';
+import { deletePendingRegion, readPendingRegion, readReadyRegion } from 'storage/region/region-repository';
 import { recordFailure, runDownload } from './run-download';
 
 export function registerRegionListeners(startListening) {

@@ -6,14 +6,14 @@ import { selectActiveScreenName } from 'redux-modules/app';
 import { showMessage } from 'redux-modules/messages';
 import { downloadCompleted, downloadFailed, downloadProgressed } from 'redux-modules/region';
 import { isStorageFullError } from 'storage/errors';
-import { deleteRegionFiles } from 'storage/regions/archive-files';
-import { downloadArchives } from 'storage/regions/download-archives';
+import { deleteRegionFiles } from 'storage/region/archive-files';
+import { downloadArchives } from 'storage/region/download-archives';
 import {
   markRegionFailed,
   markRegionReady,
   readReadyRegion,
   replacePendingRegion
-} from 'storage/regions/region-repository';
+} from 'storage/region/region-repository';
 
 const PROGRESS_INTERVAL_MS = 250;
 

@@ -1,10 +1,10 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { computeDistance } from 'helpers/geo/compute-distance';
-import { ARRIVAL_DISTANCE_M } from 'helpers/return-path/return-session';
+import { ARRIVAL_DISTANCE_M } from 'helpers/guidance/return-session';
 import { appForegrounded, appStarted, fixReceived } from 'redux-modules/events';
 import { selectCurrentPosition } from 'redux-modules/location';
 import { recordingEnded } from 'redux-modules/recording';
-import { selectIsReturnActive } from 'redux-modules/return-path';
+import { selectIsGuidanceActive } from 'redux-modules/guidance';
 import { markTrackReturned, trackDeleted } from 'redux-modules/tracks';
 import { listTracksAwaitingReturn } from 'storage/tracks/track-visibility';
 
@@ -35,7 +35,7 @@ export function registerAwaitingReturnListeners(startListening) {
   // Return guidance reports its own arrival, and must not lose its track a fix earlier.
   startListening({
     predicate: (action, state) =>
-      fixReceived.match(action) && awaitingTracks.length > 0 && !selectIsReturnActive(state),
+      fixReceived.match(action) && awaitingTracks.length > 0 && !selectIsGuidanceActive(state),
     effect(action, { dispatch, getState }) {
       const position = selectCurrentPosition(getState());
       releaseTracks(dispatch, start => position && computeDistance(start, position) <= ARRIVAL_DISTANCE_M);

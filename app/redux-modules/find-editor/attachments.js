@@ -1,4 +1,4 @@
-import { listAttachments, MAX_PHOTO_COUNT } from 'helpers/find-form/draft';
+import { listAttachments, MAX_PHOTO_COUNT } from 'helpers/find-editor/draft';
 import { editDraft, getCurrentDraft, persistDraft } from 'redux-modules/find-editor/draft';
 import { runPicker } from 'redux-modules/find-editor/run-picker';
 import { showMessage } from 'redux-modules/messages';

@@ -1,4 +1,4 @@
-import { isDraftSecret } from 'helpers/find-form/draft';
+import { isDraftSecret } from 'helpers/find-editor/draft';
 import { secretsLocked } from 'redux-modules/events';
 import { editorChanged, selectDraft, selectIsPickerOpen } from 'redux-modules/find-editor';
 import { selectIsLocked } from 'redux-modules/secrets';

@@ -1,5 +1,5 @@
 import { SCREENS } from 'config/screens';
-import { createDraft, createEmptyFind } from 'helpers/find-form/draft';
+import { createDraft, createEmptyFind } from 'helpers/find-editor/draft';
 import { isWithinSecretRadius } from 'helpers/secrets/is-within-secret-radius';
 import { editorChanged, selectIsEditing, selectIsEditorOpen } from 'redux-modules/find-editor';
 import { closeEditor, getCurrentDraft, persistDraft } from 'redux-modules/find-editor/draft';

@@ -1,5 +1,5 @@
 import { DamagedCiphertextError } from 'helpers/encryption/errors';
-import { createDraft } from 'helpers/find-form/draft';
+import { createDraft } from 'helpers/find-editor/draft';
 import { editorChanged, selectEditor, selectIsEditing } from 'redux-modules/find-editor';
 import { coverDraft } from 'redux-modules/find-editor/cover';
 import { deleteDocument } from 'storage/documents/document-repository';

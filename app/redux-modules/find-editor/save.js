@@ -1,4 +1,4 @@
-import { splitCoordinatePair, validateDraft } from 'helpers/find-form/validate-draft';
+import { splitCoordinatePair, validateDraft } from 'helpers/find-editor/validate-draft';
 import { secretsLocked } from 'redux-modules/events';
 import { editorChanged, selectDraft, selectEditor } from 'redux-modules/find-editor';
 import { closeEditor, editDraft, getCurrentDraft } from 'redux-modules/find-editor/draft';

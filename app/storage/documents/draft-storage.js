@@ -1,4 +1,4 @@
-import { isDraftSecret } from 'helpers/find-form/draft';
+import { isDraftSecret } from 'helpers/find-editor/draft';
 import { stageAttachments } from 'storage/documents/attachment-files';
 import { decodeDocument, encodeDocument, readEncryptionKey } from 'storage/documents/document-codec';
 import { readDocument, writeDocument } from 'storage/documents/document-repository';

@@ -3,7 +3,7 @@ import { FIND_QUERY_STATEMENTS } from './001/find-queries';
 import { FIND_STATEMENTS } from './001/finds';
 import { MEDIA_STATEMENTS } from './001/media';
 import { REGION_STATEMENTS } from './001/regions';
-import { RETURN_STATEMENTS } from './001/return-path';
+import { RETURN_STATEMENTS } from './001/guidance';
 import { SETTING_STATEMENTS } from './001/settings';
 import { SPECIES_STATEMENTS } from './001/species';
 import { TRACK_STATEMENTS } from './001/tracks';

@@ -8,7 +8,7 @@ import { Sheet } from 'components/common/sheet';
 import { Stack } from 'components/common/stack';
 import { Text } from 'components/common/text';
 import { Touchable } from 'components/common/touchable';
-import { MAX_PHOTO_COUNT } from 'helpers/find-form/draft';
+import { MAX_PHOTO_COUNT } from 'helpers/find-editor/draft';
 import styles from './styles';
 
 /** `renderPhoto(photo, imageProps)` draws one photo. A tap on a thumbnail shows it large, with Delete. */

@@ -3,7 +3,7 @@ import { Button } from 'components/common/button';
 import { Sheet } from 'components/common/sheet';
 import { Text } from 'components/common/text';
 import { TrackStats } from 'components/tracks/track-stats';
-import { describeInterruption } from 'helpers/track/describe-interruption';
+import { describeInterruption } from 'helpers/tracks/describe-interruption';
 
 /** Shown at launch for an unfinished track. `interruptionSec` is null when it had been paused. */
 export function RestoreTrackSheet({ track, interruptionSec, onContinue, onFinish, onDismiss }) {

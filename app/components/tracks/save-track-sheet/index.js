@@ -5,7 +5,7 @@ import { Sheet } from 'components/common/sheet';
 import { TextField } from 'components/common/text-field';
 import { DeleteTrackSheet } from 'components/tracks/delete-track-sheet';
 import { TrackStats } from 'components/tracks/track-stats';
-import { getDefaultTrackName } from 'helpers/track/get-default-track-name';
+import { getDefaultTrackName } from 'helpers/tracks/get-default-track-name';
 
 const MAX_NAME_LENGTH = 80;
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { colors } from 'config/theme';
-import { serializeLineSources } from 'helpers/track/track-line';
+import { serializeLineSources } from 'helpers/tracks/track-line';
 import { LineSource } from './line-source';
 import { StartMarker } from './start-marker';
 

@@ -12,7 +12,7 @@ export const StartMarker = memo(function StartMarker({ id, position, color }) {
       <Layer
         id={`${id}-ring`}
         type="circle"
-        beforeId={LAYER_ANCHORS.returnPath}
+        beforeId={LAYER_ANCHORS.guidance}
         paint={{
           'circle-color': colors.surface,
           'circle-radius': 4,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from 'components/common/icon';
 import { IconButton } from 'components/common/icon-button';
 import { Text } from 'components/common/text';
-import { getTrackDurationSec } from 'helpers/track/get-track-duration';
+import { getTrackDurationSec } from 'helpers/tracks/get-track-duration';
 import { useFormatters } from 'hooks/use-formatters';
 import { useTrackDuration } from 'hooks/use-track-duration';
 import styles from './styles';

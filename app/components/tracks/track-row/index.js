@@ -3,7 +3,7 @@ import { IconButton } from 'components/common/icon-button';
 import { Row } from 'components/common/row';
 import { Text } from 'components/common/text';
 import { TrackThumbnail } from 'components/tracks/track-thumbnail';
-import { getTrackDurationSec } from 'helpers/track/get-track-duration';
+import { getTrackDurationSec } from 'helpers/tracks/get-track-duration';
 import { useFormatters } from 'hooks/use-formatters';
 
 export function TrackRow({ track, onOpen, onDelete }) {

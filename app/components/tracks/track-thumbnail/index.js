@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors } from 'config/theme';
-import { THUMBNAIL_EXTENT } from 'helpers/track/create-thumbnail-path';
+import { THUMBNAIL_EXTENT } from 'helpers/tracks/create-thumbnail-path';
 import styles from './styles';
 
 const MARGIN = 16;
