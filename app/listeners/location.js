@@ -6,6 +6,8 @@ import {
   locationPermissionChecked,
   locationPermissionRequested,
   POSITION_TIMEOUT_MS,
+  positionAccepted,
+  roughPositionAccepted,
   selectCurrentPosition,
   selectIsLocationDenied,
   selectLocationStatus,
@@ -32,6 +34,8 @@ async function runLocationWatch({ delay, dispatch, getState, extra }) {
       if (fix.timestamp !== staleTimestamp) {
         lastFixTimeMs = clock.getMonotonicTimeMs();
         lastAccurateFixTimeMs = isFixAccurate(fix) ? lastFixTimeMs : lastAccurateFixTimeMs;
+        const position = { ...fix, receivedAt: clock.getWallTimeMs() };
+        dispatch(isFixAccurate(fix) ? positionAccepted(position) : roughPositionAccepted(position));
         dispatch(fixReceived(fix));
       }
     },

@@ -1,50 +1,76 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
-import { isFixAccurate } from 'helpers/geo/is-fix-accurate';
-import { appBackgrounded, fixReceived } from 'redux-modules/events';
+import { appBackgrounded } from 'redux-modules/events';
 
-/** After this long without an accurate fix, the last position no longer counts as the current one. */
+/** After this long without a trusted fix, the last position no longer counts as the current one. */
 export const POSITION_TIMEOUT_MS = 30000;
 
 export const locationSlice = createSlice({
   name: 'location',
-  initialState: { permission: null, signal: 'searching', lastPosition: null, isPositionCurrent: false },
+  initialState: {
+    permission: null,
+    signal: 'searching',
+    lastPosition: null,
+    isPositionCurrent: false,
+    roughPosition: null
+  },
   reducers: {
     locationPermissionChecked(state, { payload: permission }) {
       state.permission = permission;
     },
-    /** Payload: 'weak', 'lost' or 'disabled'. */
+    /** Payload: a fix that the filter trusts, with the phone's wall time in `receivedAt`. */
+    positionAccepted: ({ permission }, { payload: position }) => ({
+      permission,
+      signal: 'good',
+      lastPosition: position,
+      isPositionCurrent: true,
+      roughPosition: null
+    }),
+    /** Payload: a plausible fix that is too inaccurate to be trusted. */
+    roughPositionAccepted(state, { payload: position }) {
+      state.signal = 'weak';
+      state.roughPosition = position;
+      state.isPositionCurrent &&= position.timestamp - state.lastPosition.timestamp <= POSITION_TIMEOUT_MS;
+    },
+    /** Payload: 'searching', 'weak', 'disturbed', 'lost' or 'disabled'. */
     signalInterrupted(state, { payload: signal }) {
       state.signal = signal;
       state.isPositionCurrent = false;
+      state.roughPosition = signal === 'weak' ? state.roughPosition : null;
+    },
+    /** Removes the last position from the store, unless it is current. */
+    lastPositionCleared(state) {
+      state.lastPosition = state.isPositionCurrent ? state.lastPosition : null;
     }
   },
   extraReducers: builder =>
-    builder
-      .addCase(fixReceived, (state, { payload: fix }) => {
-        if (isFixAccurate(fix)) {
-          return { permission: state.permission, signal: 'good', lastPosition: fix, isPositionCurrent: true };
-        }
-        state.signal = 'weak';
-        state.isPositionCurrent &&= fix.timestamp - state.lastPosition.timestamp <= POSITION_TIMEOUT_MS;
-      })
-      .addCase(appBackgrounded, state => {
-        state.signal = 'searching';
-        state.isPositionCurrent = false;
-      })
+    builder.addCase(appBackgrounded, state => {
+      state.signal = 'searching';
+      state.isPositionCurrent = false;
+      state.roughPosition = null;
+    })
 });
 
-export const { locationPermissionChecked, signalInterrupted } = locationSlice.actions;
+export const {
+  locationPermissionChecked,
+  positionAccepted,
+  roughPositionAccepted,
+  signalInterrupted,
+  lastPositionCleared
+} = locationSlice.actions;
 export const locationPermissionRequested = createAction('location/locationPermissionRequested');
 
 export const selectIsLocationDenied = state => ['denied', 'blocked'].includes(state.location.permission);
 
-/** Returns the latest accurate fix, or null when it is out of date. */
+/** Returns the latest trusted fix, or null when it is out of date or in doubt. */
 export const selectCurrentPosition = state => (state.location.isPositionCurrent ? state.location.lastPosition : null);
 
-/** Returns the latest accurate fix of any age, for drawing only. */
+/** Returns the current position, or else a current and plausible fix of any accuracy, or null. */
+export const selectRoughPosition = state => selectCurrentPosition(state) ?? state.location.roughPosition;
+
+/** Returns the latest trusted fix of any age, or null. Its `receivedAt` is the phone's wall time. */
 export const selectLastPosition = state => (selectIsLocationDenied(state) ? null : state.location.lastPosition);
 
-/** Returns 'denied', 'approximate', 'disabled', 'searching', 'lost', 'weak' or 'good'. */
+/** Returns 'denied', 'approximate', 'disabled', 'searching', 'lost', 'weak', 'disturbed' or 'good'. */
 export function selectLocationStatus(state) {
   if (selectIsLocationDenied(state)) {
     return 'denied';

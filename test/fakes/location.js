@@ -9,6 +9,8 @@ export function createFakeLocation({ clock }) {
 
   return {
     emitFix,
+    /** Makes `position` the trusted one. */
+    jumpTo: emitFix,
     getWatchCount: () => watchers.size,
     disableService: () => watchers.forEach(watcher => watcher.onServiceDisabled()),
     /** Emits `{ elapsedSec, lat, lon, accuracyM }` fixes; the first is dated one second from now. */
