@@ -1,9 +1,13 @@
 import bboxPolygon from '@turf/bbox-polygon';
+import { coordAll } from '@turf/turf';
 import outlinesJson from 'assets/data/radiation-zone-outlines.json';
 import zoneCollection from 'assets/data/radiation-zones.json';
+import { computeDistance } from 'helpers/geo/compute-distance';
 import { createPolygonSearch } from 'helpers/geo/create-polygon-search';
 import { findOblastId, OBLASTS } from 'helpers/geo/find-oblast';
+import { findHighestZoneLevel } from 'helpers/zones/find-highest-zone-level';
 import { findNearbyLevel } from 'helpers/zones/find-nearby-level';
+import { findNearestZone } from 'helpers/zones/find-nearest-zone';
 import { findZone } from 'helpers/zones/find-zone';
 import { getZoneStatus } from 'helpers/zones/get-zone-status';
 import { getHighestZone, isWarningLevel, ZONE_LEVELS } from 'helpers/zones/zone-levels';
@@ -54,6 +58,42 @@ describe('findZone', () => {
   it('selects the highest level among overlapping polygons', () => {
     const features = ['low', 'high', 'elevated'].map(level => bboxPolygon([0, 0, 2, 2], { properties: { level } }));
     expect(getHighestZone(createPolygonSearch(features)({ lat: 1, lon: 1 }))).toEqual({ level: 'high' });
+  });
+});
+
+describe('findHighestZoneLevel', () => {
+  it('returns the highest level among dense samples of a line', () => {
+    const positions = createPositionsInBelarus(400).filter(findZone).slice(0, 25);
+    for (const from of positions) {
+      const getSample = fraction => ({ lat: from.lat + 0.1 * fraction, lon: from.lon + 0.3 * fraction });
+      const samples = Array.from({ length: 301 }, (_, index) => getSample(index / 300));
+      const expectedLevel = getHighestZone(samples.map(findZone)).level;
+      expect([findHighestZoneLevel([from, getSample(1)]), findHighestZoneLevel(samples)]).toEqual([
+        expectedLevel,
+        expectedLevel
+      ]);
+    }
+  });
+
+  it('accepts no position, one position and a line outside the zones', () => {
+    const { clear, high } = SAMPLE_POSITIONS;
+    expect([[], [high], [clear, clear, { lat: 55, lon: 28 }]].map(findHighestZoneLevel)).toEqual([null, 'high', null]);
+  });
+});
+
+describe('findNearestZone', () => {
+  it('returns a point on a zone that is no farther than any vertex', () => {
+    const vertices = coordAll(zoneCollection).map(([lon, lat]) => ({ lat, lon }));
+    for (const origin of createPositionsInBelarus(15).filter(position => !findZone(position))) {
+      const { position } = findNearestZone(origin);
+      const minVertexDistanceM = Math.min(...vertices.map(vertex => computeDistance(origin, vertex)));
+      expect(findNearbyLevel(position, 20)).not.toBeNull();
+      expect(computeDistance(origin, position)).toBeLessThan(1.01 * minVertexDistanceM);
+    }
+  });
+
+  it('returns null far from Belarus', () => {
+    expect(findNearestZone({ lat: 47.14, lon: 9.52 })).toBeNull();
   });
 });
 
