@@ -2,6 +2,7 @@ export const colors = {
   accent: '#3F6B2A',
   accentSurface: '#E6EEDD',
   accentTrack: '#9DB88A',
+  accentOnDark: '#C5E3A8',
   onAccent: '#FFFFFF',
   find: '#8A4B22',
   track: '#1F5FBF',

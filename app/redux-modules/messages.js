@@ -8,7 +8,10 @@ export const messagesSlice = createSlice({
   name: 'messages',
   initialState: { current: null },
   reducers: {
-    /** Payload: `{ key, values }`, a translation key and its optional interpolation values. */
+    /**
+     * Payload: `{ key, values, actions }`: a translation key, its optional interpolation values, and up to two buttons
+     * `{ labelKey, action }`, each of which closes the message and dispatches its `action` or thunk.
+     */
     showMessage: (state, { payload }) => ({ current: payload }),
     dismissMessage: () => ({ current: null })
   },

@@ -1,10 +1,12 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Portal } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { ErrorBoundary } from 'components/common/error-boundary';
+import { SCREENS } from 'config/screens';
 import { MessageContainer } from 'containers/message';
 import { usePlatform } from 'hooks/use-platform';
 import { ScreenContext } from 'hooks/use-screen';
+import { useTouchBlocker } from 'hooks/use-touch-blocker';
 import { selectActiveScreenName } from 'redux-modules/app';
 
 /** Renders a screen's container with its error boundary and messages, and gives it `onClose(result)`. */
@@ -15,14 +17,31 @@ export function ScreenHost({ Container, screenName, componentId, onResult, ...pr
   const handledRequestRef = useRef(null);
   const closeScreen = useCallback((result = null) => setCloseRequest(request => request ?? { result }), []);
 
+  // The screen that a closed one exposes is new under the finger. A first appearance is blocked from its mount.
+  const blockTouches = useTouchBlocker();
+  const hasAppearedRef = useRef(false);
+  useLayoutEffect(() => {
+    if (isVisible && hasAppearedRef.current) {
+      blockTouches();
+    }
+    hasAppearedRef.current ||= isVisible;
+  }, [isVisible, blockTouches]);
+
   const [sheetCount, setSheetCount] = useState(0);
   const registerSheet = useCallback(() => {
-    setSheetCount(count => count + 1);
-    return () => setSheetCount(count => count - 1);
-  }, []);
-  const screen = useMemo(() => ({ isVisible, registerSheet }), [isVisible, registerSheet]);
+    function changeSheetCount(difference) {
+      setSheetCount(count => count + difference);
+      blockTouches();
+    }
+    changeSheetCount(1);
+    return () => changeSheetCount(-1);
+  }, [blockTouches]);
+  const hasSheet = sheetCount > 0;
+  const screen = useMemo(() => ({ isVisible, hasSheet, registerSheet }), [isVisible, hasSheet, registerSheet]);
+  // The map's layout has a slot for messages, clear of its panels.
+  const hasMessageSlot = screenName === SCREENS.map && !hasSheet;
 
-  // `pop` removes the top of the stack, so a covered screen waits until it is on top.
+  // `pop` removes the top of the stack, so a lower screen waits until it is on top.
   useEffect(() => {
     if (closeRequest && isVisible && !handledRequestRef.current) {
       handledRequestRef.current = closeRequest;
@@ -40,7 +59,7 @@ export function ScreenHost({ Container, screenName, componentId, onResult, ...pr
           <Container {...props} onClose={closeScreen} />
         </Portal.Host>
       </ErrorBoundary>
-      {isVisible && <MessageContainer isAtTop={sheetCount > 0} />}
+      {isVisible && !hasMessageSlot && <MessageContainer placement={hasSheet ? 'top' : 'bottom'} />}
     </ScreenContext>
   );
 }

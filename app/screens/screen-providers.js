@@ -2,6 +2,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { TouchBlocker } from 'components/common/touch-blocker';
 import { paperTheme } from 'config/paper-theme';
 import { PlatformContext } from 'hooks/use-platform';
 import { RouterContext } from 'hooks/use-router';
@@ -16,7 +17,9 @@ export function ScreenProviders({ platform, i18n, router, children }) {
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics ?? EMPTY_METRICS}>
-              <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+              <TouchBlocker>
+                <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+              </TouchBlocker>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </I18nextProvider>

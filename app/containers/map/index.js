@@ -2,6 +2,8 @@ import { useSelector } from 'react-redux';
 import { MapLayout } from 'components/map/map-layout';
 import { SCREENS } from 'config/screens';
 import { LockButtonContainer } from 'containers/lock-button';
+import { MessageContainer } from 'containers/message';
+import { useScreen } from 'hooks/use-screen';
 import { selectActiveScreenName } from 'redux-modules/app';
 import { selectMapViewKey } from 'redux-modules/map';
 import { AddFindButtonContainer } from './add-find-button';
@@ -20,6 +22,7 @@ import { TrackPanelContainer } from './track-panel';
 import { VoiceButtonContainer } from './voice-button';
 
 export function MapContainer() {
+  const { isVisible, hasSheet } = useScreen();
   const viewKey = useSelector(selectMapViewKey);
   const isPocketModeActive = useSelector(state => selectActiveScreenName(state) === SCREENS.pocketMode);
   return (
@@ -36,6 +39,7 @@ export function MapContainer() {
             <PocketModeButtonContainer />
           </>
         }
+        message={isVisible && !hasSheet && <MessageContainer placement="inline" />}
         panels={
           <>
             <AttributionContainer />

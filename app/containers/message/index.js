@@ -6,22 +6,31 @@ import { dismissMessage, selectMessage } from 'redux-modules/messages';
 
 const BASE_DURATION_MS = 1500;
 const DURATION_PER_CHARACTER_MS = 80;
+const DURATION_PER_ACTION_MS = 3000;
 
-export function MessageContainer({ isAtTop }) {
+export function MessageContainer({ placement }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const message = useSelector(selectMessage);
   const text = message && t(message.key, message.values);
 
+  const actions = (message?.actions ?? []).map(({ labelKey, action }) => ({
+    label: t(labelKey),
+    onPress() {
+      dispatch(dismissMessage());
+      dispatch(action);
+    }
+  }));
+
   useEffect(() => {
     if (message) {
       const timeoutId = setTimeout(
         () => dispatch(dismissMessage()),
-        BASE_DURATION_MS + DURATION_PER_CHARACTER_MS * text.length
+        BASE_DURATION_MS + DURATION_PER_CHARACTER_MS * text.length + DURATION_PER_ACTION_MS * actions.length
       );
       return () => clearTimeout(timeoutId);
     }
-  }, [dispatch, message, text]);
+  }, [dispatch, message, text, actions.length]);
 
-  return message && <Toast text={text} isAtTop={isAtTop} />;
+  return message && <Toast text={text} actions={actions} placement={placement} />;
 }

@@ -5,7 +5,17 @@ export { expect };
 
 /** Adds the `app` fixture, and fails a test whose page logged or threw an error. */
 export const test = baseTest.extend({
-  async app({ page }, runTest) {
+  /** When false, controls that have just appeared take a click at once, which saves 400 ms at each step. */
+  blocksChangedAreas: [false, { option: true }],
+
+  async app({ page, blocksChangedAreas }, runTest) {
+    if (!blocksChangedAreas) {
+      await page.addInitScript(() => {
+        const styleSheet = new CSSStyleSheet();
+        styleSheet.replaceSync('[data-testid="changed-area"] { display: none !important }');
+        document.adoptedStyleSheets.push(styleSheet);
+      });
+    }
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
     // LiteRT.js writes its INFO lines to console.error.

@@ -12,6 +12,7 @@ export function Button({ label, icon, variant = 'primary', disabled, isBusy, sty
   const color = disabled ? 'secondaryText' : CONTENT_COLORS[variant];
   return (
     <Touchable
+      meaning={label}
       disabled={disabled || isBusy}
       style={[styles.button, styles[variant], disabled && styles.disabled, style]}
       {...props}

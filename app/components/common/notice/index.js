@@ -32,7 +32,7 @@ export function Notice({ text, tone = 'info', icon = TONES[tone].icon, actionLab
   return (
     <View role={tone === 'info' ? 'status' : 'alert'} style={[styles.notice, styles[tone]]}>
       {onAction ? (
-        <Touchable style={styles.body} onPress={onAction}>
+        <Touchable meaning={actionLabel} style={styles.body} onPress={onAction}>
           {content}
         </Touchable>
       ) : (

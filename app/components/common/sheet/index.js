@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -61,7 +61,7 @@ function SheetCard({ title, isPadded, onDismiss, children }) {
 export function Sheet({ isPadded = true, onDismiss, ...props }) {
   const { t } = useTranslation();
   const { isVisible, registerSheet } = useScreen();
-  useEffect(() => registerSheet(), [registerSheet]);
+  useLayoutEffect(() => registerSheet(), [registerSheet]);
   return (
     <Portal>
       <Modal

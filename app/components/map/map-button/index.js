@@ -9,7 +9,7 @@ import styles from './styles';
 export function MapButton({ icon, label, fillColor = 'surface', ...props }) {
   const iconColor = fillColor === 'surface' ? 'text' : 'onAccent';
   return (
-    <Touchable style={styles.button} {...props}>
+    <Touchable meaning={label} style={styles.button} {...props}>
       <View style={[styles.disc, { backgroundColor: colors[props.disabled ? 'disabledSurface' : fillColor] }]}>
         <Icon name={icon} color={props.disabled ? 'outline' : iconColor} size={30} />
       </View>
