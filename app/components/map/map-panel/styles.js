@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, shadows, sizes } from 'config/theme';
+
+export default StyleSheet.create({
+  panel: { minHeight: sizes.touchTarget, borderRadius: radii.card, backgroundColor: colors.surface, ...shadows.floating },
+  row: { flexDirection: 'row', alignItems: 'center' }
+});
