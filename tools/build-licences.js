@@ -5,6 +5,9 @@ import { dependencies } from '../package.json';
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'app/assets/data/licences.json');
 
+/** For packages whose manifest names no licence, the one in their licence file. */
+const UNDECLARED_LICENCES = { suncalc: 'BSD-2-Clause' };
+
 /** Returns the text of a licence file with its hard line breaks joined for a narrow screen. */
 function readLicenceText(relativePath) {
   const paragraphs = readFileSync(path.join(ROOT_DIRECTORY, relativePath), 'utf8')
@@ -21,7 +24,7 @@ function describePackage(name) {
   const text = fileName
     ? readLicenceText(path.join('node_modules', name, fileName))
     : [license, author?.name ?? author, homepage].filter(Boolean).join('\n\n');
-  return { name, licence: license, text };
+  return { name, licence: license ?? UNDECLARED_LICENCES[name], text };
 }
 
 const describeFont = (name, licencePath) => ({ name, licence: 'OFL-1.1', text: readLicenceText(licencePath) });
