@@ -1,0 +1,142 @@
+import { BELARUS_BOUNDS } from 'config/map';
+import { isWithinBounds } from 'helpers/geo/is-within-bounds';
+
+const LETTER = 'a-zа-яёіў';
+const matchWord = source => new RegExp(`(?<![${LETTER}])(?:${source})(?![${LETTER}])\\.?`, 'g');
+
+const REPLACEMENTS = [
+  // Zero-width and direction marks, which messengers and browsers add to copied text.
+  [/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, ''],
+  [/\s+/g, ' '],
+  [/[−–—]/g, '-'],
+  [/[º˚]/g, '°'],
+  [/[′’‘`´]/g, "'"],
+  [/[″”“«»]|''/g, '"'],
+  [matchWord('град|градус(?:а|ы|ов|аў)?|deg'), '°'],
+  [matchWord('(?:с|пн)\\.? ?ш|северной широты|паўночнай шыраты|north'), 'n'],
+  [matchWord('(?:ю|пд)\\.? ?ш|южной широты|паўднёвай шыраты|south'), 's'],
+  [matchWord('(?:в|[уў]с?)\\.? ?д|восточной долготы|[уў]сходняй даўгаты|east|е'), 'e'],
+  [matchWord('зх?\\.? ?д|западной долготы|заходняй даўгаты|west'), 'w'],
+  [matchWord('lat|latitude|ш|шир|широта|шырата'), 'lat'],
+  [matchWord('lon|lng|long|longitude|д|долг|долгота|даўгата'), 'lon']
+];
+
+const AXIS_MARKS = { lat: ['n', 's', 'с', 'ю', 'lat'], lon: ['e', 'w', 'в', 'з', 'lon'] };
+const NEGATIVE_PATTERN = /^-|[swюз]/;
+
+const HEMISPHERE = `(?<![${LETTER}])[nsewсювз](?![${LETTER}])`;
+// A number that continues another, as in a date, is no angle. A hyphen after a word is no minus.
+const START = String.raw`(?:(?<![${LETTER}\d])[+-])?(?<!\d|\d[.:])`;
+const END = String.raw`(?!\d|[.:]\d)`;
+const FRACTION = String.raw`[.,]\d{1,20}`;
+const SEPARATOR = '(?: ?[,;/|] ?| [-иі] | )';
+
+const DECIMAL_ANGLE = String.raw`${START}\d{1,3}${FRACTION}${END}`;
+const MARKED_ANGLE = String.raw`(?:${DECIMAL_ANGLE} ?°|${START}\d{1,3} ?°(?: ?\d{1,2}(?: ?' ?\d{1,2})?(?:${FRACTION})?${END}(?! ?°)(?: ?['"])?)?)`;
+const ANY_ANGLE = String.raw`${START}\d{1,3}(?:[°' :-]{1,3}\d{1,2}){0,2}(?:${FRACTION})?${END}(?: ?[°'"])?`;
+const SIGNED_ANGLE = `(?:${HEMISPHERE} ?${ANY_ANGLE}|${ANY_ANGLE}(?: ?[nsew](?![${LETTER}]))?)`;
+
+const matchPair = (angle, separator) => new RegExp(`(?<!\\d[°'] ?)(${angle})${separator}(${angle})`, 'g');
+
+/** From the most explicit notation to the least. */
+const PAIR_PATTERNS = [
+  matchPair(`(?:lat|lon)(?: - |[ :="]{0,5})${SIGNED_ANGLE}`, String.raw`\D{0,8}?`),
+  matchPair(`${HEMISPHERE}:? ?${ANY_ANGLE}`, `${SEPARATOR}?`),
+  matchPair(`${ANY_ANGLE} ?${HEMISPHERE}`, `${SEPARATOR}?`),
+  matchPair(MARKED_ANGLE, SEPARATOR),
+  matchPair(DECIMAL_ANGLE, SEPARATOR),
+  matchPair(String.raw`${START}\d{2,3} \d\d?(?:${FRACTION}| \d\d?(?:${FRACTION})?)${END}`, SEPARATOR)
+];
+
+const SINGLE_ANGLE_PATTERN = new RegExp(
+  String.raw`^(?:${HEMISPHERE} ?${ANY_ANGLE}|${ANY_ANGLE} ?${HEMISPHERE}|${MARKED_ANGLE}(?<!° [\d.,]+)|${DECIMAL_ANGLE}|[+-]?\d+)$`
+);
+
+export function normalizeAngleText(text) {
+  return REPLACEMENTS.reduce((result, replacement) => result.replace(...replacement), text.toLowerCase()).replace(
+    /^[ (["]{1,9}|[ )\],;.]{1,9}$/g,
+    ''
+  );
+}
+
+/** Returns `{ degrees, axis, partCount, fractionDigitCount }`, or null. Only a hemisphere or a label sets `axis`. */
+function readAngle(text) {
+  const marks = text.match(new RegExp(`[${LETTER}]+`, 'g')) ?? [];
+  const axes = Object.keys(AXIS_MARKS).filter(axis => marks.some(mark => AXIS_MARKS[axis].includes(mark)));
+  const value = text.replace(/^(?:lat|lon)(?: - |[ :="]*)/, '');
+  const partTexts = value.match(/\d+(?:[.,]\d+)?/g);
+  const parts = partTexts.map(part => Number(part.replace(',', '.')));
+  const hasTwoSigns = /^\D*-/.test(value) && /[nsewсювз]/.test(value);
+  if (axes.length > 1 || hasTwoSigns || parts.slice(1).some(part => part >= 60)) {
+    return null;
+  }
+  return {
+    degrees: (NEGATIVE_PATTERN.test(value) ? -1 : 1) * parts.reduce((sum, part, index) => sum + part / 60 ** index, 0),
+    axis: axes[0],
+    partCount: parts.length,
+    fractionDigitCount: partTexts.at(-1).split(/[.,]/)[1]?.length ?? 0
+  };
+}
+
+/** Returns `{ degrees, axis }` when all of the normalized `text` is one angle, or else null. */
+export function readSingleAngle(text) {
+  return SINGLE_ANGLE_PATTERN.test(text) ? readAngle(text) : null;
+}
+
+/** Tests that two numbers are a position, and not times, dates or weights. `с` and `в` are also prepositions. */
+function isEvidentPosition({ 0: pairText, input }, angles, position) {
+  const digitCounts = angles.map(angle => angle.fractionDigitCount + 2 * (angle.partCount - 1));
+  const isNearBelarus = [position, { lat: position.lon, lon: position.lat }].some(candidate =>
+    isWithinBounds(candidate, BELARUS_BOUNDS)
+  );
+  if (/[a-z°]/.test(pairText)) {
+    return Math.max(...digitCounts) > 0 || pairText === input;
+  }
+  if (angles[0].partCount > 1) {
+    return isWithinBounds(position, BELARUS_BOUNDS);
+  }
+  if (pairText === input) {
+    return !angles.every(({ degrees, fractionDigitCount }) => fractionDigitCount === 2 && degrees > 0 && degrees < 32);
+  }
+  return (
+    Math.min(...digitCounts) >= 4 || (isNearBelarus && Math.max(...digitCounts) >= 3 && position.lat > position.lon)
+  );
+}
+
+/** Returns `{ value }` or `{ error }` for a match of one of PAIR_PATTERNS, or null when it is no position. */
+function readPair(match) {
+  const angles = [readAngle(match[1]), readAngle(match[2])];
+  const [first, second] = angles;
+  // Without degree signs, angles of unequal form have taken a neighbouring number or lost one of their own.
+  const areBothMarked = match[1].includes('°') && match[2].includes('°');
+  if (!first || !second || (first.partCount !== second.partCount && !areBothMarked)) {
+    return null;
+  }
+  const isLonFirst =
+    first.axis === 'lon' || (!first.axis && /lon\W+lat\W*$/.test(match.input.slice(0, match.index).slice(-16)));
+  const [lat, lon] = isLonFirst ? [second, first] : angles;
+  const value = { lat: lat.degrees, lon: lon.degrees };
+  if (!isEvidentPosition(match, angles, value)) {
+    return null;
+  }
+  return first.axis && first.axis === second.axis ? { error: 'wrongAxis' } : { value };
+}
+
+/** Returns a `{ value }` or `{ error }` for each pair of angles in the normalized `text`. */
+export function readAnglePairs(text) {
+  const results = [];
+  let remainingText = text;
+  for (const pattern of PAIR_PATTERNS) {
+    for (let match = pattern.exec(remainingText); match; match = pattern.exec(remainingText)) {
+      const result = readPair(match);
+      if (result) {
+        results.push(result);
+        remainingText = `${remainingText.slice(0, match.index)}#${remainingText.slice(pattern.lastIndex)}`;
+      }
+      pattern.lastIndex = match.index + match[0].search(/\d/) + 1;
+    }
+  }
+  // A third precise angle could belong to the position. `53 54.07` could be a pair, or degrees and minutes.
+  const ambiguousPattern = results.length > 0 ? /(?<!\d|\d\.)\d\d[.,]\d{5}/ : /^-?[\d.]+°?[,;]? -?[\d.,]+$/;
+  return ambiguousPattern.test(remainingText) ? [...results, { error: 'ambiguous' }] : results;
+}
