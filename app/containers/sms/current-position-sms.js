@@ -3,36 +3,31 @@ import { useSelector } from 'react-redux';
 import { Notice } from 'components/common/notice';
 import { LocationNoticeContainer } from 'containers/map/location-notice';
 import { useFormatters } from 'hooks/use-formatters';
-import { selectCurrentPosition, selectLastPosition } from 'redux-modules/location';
+import { selectCurrentPosition, selectLastPosition, selectRoughPosition } from 'redux-modules/location';
 import { SmsFormContainer } from './sms-form';
 
-/** Follows the position. Without a signal it offers the last known one with its time, which still helps a search. */
-export function CurrentPositionSmsContainer({ onClose }) {
+/** Follows the position at any accuracy. Without one it sends the last, with its time, which still helps a search. */
+export function CurrentPositionSmsContainer(props) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const position = useSelector(selectLastPosition);
-  const isCurrent = useSelector(selectCurrentPosition) !== null;
+  const isAccurate = useSelector(state => selectCurrentPosition(state) !== null);
+  const roughPosition = useSelector(selectRoughPosition);
+  const lastPosition = useSelector(selectLastPosition);
+  const outdatedTime = !roughPosition &&
+    lastPosition && { date: formatDate(lastPosition.receivedAt), time: formatTime(lastPosition.receivedAt) };
   const notices = (
     <>
       <LocationNoticeContainer />
-      {position && !isCurrent && (
-        <Notice
-          tone="danger"
-          icon="clock-alert-outline"
-          text={t('sms.outdatedPosition', {
-            date: formatDate(position.timestamp),
-            time: formatTime(position.timestamp)
-          })}
-        />
-      )}
+      {outdatedTime && <Notice tone="danger" icon="clock-alert-outline" text={t('sms.outdatedPosition')} />}
     </>
   );
   return (
     <SmsFormContainer
-      position={position}
+      {...props}
+      position={roughPosition ?? lastPosition}
+      note={outdatedTime && t('sms.outdatedNote', outdatedTime)}
       messageTitle={t('sms.messageTitles.currentPosition')}
-      notices={(!position || !isCurrent) && notices}
-      onClose={onClose}
+      notices={!isAccurate && notices}
     />
   );
 }

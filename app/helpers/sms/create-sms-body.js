@@ -1,13 +1,12 @@
 import { formatCoordinates } from 'helpers/geo/format-coordinates';
-
-const MAP_LINK_ZOOM = 16;
+import { encodeOsmCode } from 'helpers/geo/short-codes';
 
 /**
- * Returns the message for `position`, the same in every language. `accuracyM` is optional. The link has no `&`, `?` or
- * comma, at which composers and link detectors cut it.
+ * Returns the message for `position`. `accuracyM` and the line `note` are optional. The link shows a pin, and has no
+ * `&`, `+`, `%` or comma, at which composers and link detectors cut it.
  */
-export function createSmsBody({ lat, lon, accuracyM }) {
+export function createSmsBody({ lat, lon, accuracyM }, note) {
   const accuracyText = accuracyM > 0 ? ` (±${Math.max(1, Math.round(accuracyM))} m)` : '';
-  const mapLink = `https://www.openstreetmap.org/#map=${MAP_LINK_ZOOM}/${lat.toFixed(5)}/${lon.toFixed(5)}`;
-  return `Lat, Lon: ${formatCoordinates({ lat, lon })}${accuracyText}\n${mapLink}`;
+  const mapLink = `https://osm.org/go/${encodeOsmCode({ lat, lon })}?m`;
+  return [`Lat, Lon: ${formatCoordinates({ lat, lon })}${accuracyText}`, note, mapLink].filter(Boolean).join('\n');
 }

@@ -1,6 +1,8 @@
 import { parsePhoneNumber, removePhoneSeparators } from 'helpers/sms/parse-phone-number';
 import { normalizeSearchText } from 'helpers/text/normalize-search-text';
 
+const MIN_COMPLETED_DIGIT_COUNT = 4;
+
 /** Android lists a number once for each account and messenger that stores it. */
 function listDistinctPhones(phones) {
   return phones
@@ -29,10 +31,18 @@ export function createRecipients(contacts, language) {
 export function searchRecipients(recipients, query) {
   const words = normalizeSearchText(query).split(' ');
   const digits = removePhoneSeparators(query);
-  const internationalDigits = digits.replace(/^8?0/, '+375');
+  const internationalDigits = digits.replace(/^(?:\+?80?|0)(?=\d)/, '+375');
   const matchesNumber = ({ phoneNumber }) =>
     phoneNumber.includes(digits) || phoneNumber.startsWith(internationalDigits);
   return recipients.filter(
     ({ searchName, phones }) => words.every(word => searchName.includes(word)) || phones.some(matchesNumber)
   );
+}
+
+/** Returns the one number of `recipients` that ends in `query`, a number typed without its area code, or null. */
+export function completePhoneNumber(recipients, query) {
+  const digits = removePhoneSeparators(query);
+  const phoneNumbers = recipients.flatMap(({ phones }) => phones.map(phone => phone.phoneNumber));
+  const completions = new Set(phoneNumbers.filter(phoneNumber => phoneNumber.endsWith(digits)));
+  return digits.length >= MIN_COMPLETED_DIGIT_COUNT && completions.size === 1 ? [...completions][0] : null;
 }

@@ -4,14 +4,14 @@ import styles from './styles';
 
 /** Shows `body` as a message bubble, with its first line large enough to read out over the phone. */
 export function MessagePreview({ body }) {
-  const [coordinatesLine, mapLink] = body.split('\n');
+  const [coordinatesLine, ...otherLines] = body.split('\n');
   return (
     <View style={styles.bubble}>
       <Text variant="strong" selectable>
         {coordinatesLine}
       </Text>
       <Text variant="caption" color="secondaryText" selectable>
-        {mapLink}
+        {otherLines.join('\n')}
       </Text>
     </View>
   );

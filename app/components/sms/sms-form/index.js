@@ -10,15 +10,24 @@ import { MessagePreview } from 'components/sms/message-preview';
 import { PhoneChoiceSheet } from 'components/sms/phone-choice-sheet';
 import { RecipientRow } from 'components/sms/recipient-row';
 import { parsePhoneNumber } from 'helpers/sms/parse-phone-number';
-import { searchRecipients } from 'helpers/sms/recipients';
+import { completePhoneNumber, searchRecipients } from 'helpers/sms/recipients';
 import styles from './styles';
 
 const MAX_QUERY_LENGTH = 60;
 
 /** One field both searches `contacts` and takes a typed number. `body` is null while there is no position to send. */
-export function SmsForm({ messageTitle, body, notices, contacts, onRetryContacts, onSend, onBack }) {
+export function SmsForm({
+  messageTitle,
+  body,
+  notices,
+  contacts,
+  query,
+  onQueryChange,
+  onRetryContacts,
+  onSend,
+  onBack
+}) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
   const [error, setError] = useState(null);
   const [chosenRecipient, setChosenRecipient] = useState(null);
   const hasRecipients = contacts.recipients.length > 0;
@@ -29,7 +38,7 @@ export function SmsForm({ messageTitle, body, notices, contacts, onRetryContacts
   const readyStatus = hasRecipients ? 'noMatches' : 'empty';
 
   function changeQuery(text) {
-    setQuery(text);
+    onQueryChange(text);
     setError(null);
   }
 
@@ -51,8 +60,9 @@ export function SmsForm({ messageTitle, body, notices, contacts, onRetryContacts
 
   function submitQuery() {
     const result = parsePhoneNumber(query);
-    if (result.phoneNumber) {
-      sendMessage(result.phoneNumber);
+    const phoneNumber = result.phoneNumber ?? completePhoneNumber(matches, query);
+    if (phoneNumber) {
+      sendMessage(phoneNumber);
     } else if (result.error === 'characters' && matches.length === 1) {
       chooseRecipient(matches[0]);
     } else {
