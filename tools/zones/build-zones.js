@@ -9,9 +9,10 @@ import {
   transformScale
 } from '@turf/turf';
 import { ZONE_LEVELS } from 'helpers/zones/zone-levels';
-import { bufferFeature, intersectPolygons, simplifyGeometry, subtractPolygon } from '../geodata/geometry-operations';
+import { bufferFeature, intersectPolygons, simplifyGeometry, subtractPolygon, unitePolygons } from '../geodata/geometry-operations';
 import { buildContours } from './build-contours';
-import { buildTownCells } from './build-town-cells';
+import { buildVoronoiCells } from './build-voronoi-cells';
+import { buildInhabitedLand } from './inhabited-land';
 import { roundPartition } from './round-partition';
 
 /** Council of Ministers resolution 132, which lists the settlements. */
@@ -23,8 +24,10 @@ const ESTIMATE_SOURCE = { sourceDate: '2006-01-01', isEstimate: true };
 /** Keeps the boundary between the two sources away from the contours, where it would cut slivers. */
 const SOURCE_MARGIN_KM = 0.3;
 
-function splitBySource(band, settlementContour) {
-  const settlementMask = simplifyGeometry(bufferFeature(settlementContour, SOURCE_MARGIN_KM), SOURCE_MARGIN_KM / 3);
+function splitBySource(band, settlementContour, settlements) {
+  const contourMask = simplifyGeometry(bufferFeature(settlementContour, SOURCE_MARGIN_KM), SOURCE_MARGIN_KM / 3);
+  const inhabitedLand = buildInhabitedLand(settlements, subtractPolygon(band, contourMask));
+  const settlementMask = unitePolygons([contourMask, inhabitedLand]);
   return [
     { polygon: intersectPolygons(band, settlementMask), source: SETTLEMENT_SOURCE },
     { polygon: subtractPolygon(band, settlementMask), source: ESTIMATE_SOURCE }
@@ -47,14 +50,17 @@ function createZone(geometry, { name, level, source }) {
 
 /**
  * Cuts the nested `contours` into zones that do not overlap: one per level, source and nearest town. Ground that
- * reaches its level only through an uninhabited area is an estimate.
+ * reaches its level only through an uninhabited area is an estimate, unless it is a settlement's inhabited land.
  */
 export function buildZones({ contours, settlements, towns }) {
   const settlementContours = buildContours({ settlements, uninhabitedAreas: [] });
-  const townCells = buildTownCells(towns);
+  const townCells = buildVoronoiCells(towns).map((cell, index) => {
+    const { ru, be, en } = towns[index].properties;
+    return { cell, name: { ru, be, en } };
+  });
   const zones = ZONE_LEVELS.flatMap((level, rank) => {
     const band = subtractPolygon(contours[level], contours[ZONE_LEVELS[rank + 1]]);
-    return splitBySource(band, settlementContours[level]).flatMap(({ polygon, source }) =>
+    return splitBySource(band, settlementContours[level], settlements).flatMap(({ polygon, source }) =>
       townCells.flatMap(({ cell, name }) => {
         const piece = polygon && clipToCell(polygon, cell);
         return piece ? [createZone(piece.geometry, { name, level, source })] : [];

@@ -6,6 +6,7 @@ import { buildOutlines } from './build-outlines';
 import { buildZones } from './build-zones';
 import { checkRequirements } from './check-requirements';
 import { buildCoverage, clipContours } from './clip-contours';
+import { excludeInhabitedLand } from './inhabited-land';
 import { readReferencePoints, readSettlements, readUninhabitedAreas } from './read-inputs';
 
 function buildZoneFiles(inputDirectory) {
@@ -18,7 +19,8 @@ function buildZoneFiles(inputDirectory) {
   const towns = labels.features.filter(label => label.properties.kind === 'town');
 
   const coverage = buildCoverage(border);
-  const contours = clipContours(buildContours({ settlements, uninhabitedAreas }), coverage);
+  const fullContours = buildContours({ settlements, uninhabitedAreas });
+  const contours = clipContours(excludeInhabitedLand(fullContours, settlements), coverage);
   const zones = buildZones({ contours, settlements, towns });
 
   const checks = checkRequirements(zones, { settlements, referencePoints });
