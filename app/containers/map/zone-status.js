@@ -10,22 +10,33 @@ import {
   selectZoneStatus
 } from 'redux-modules/zones';
 
-export function ZoneStatusContainer() {
-  const { t } = useTranslation();
+export function ZoneChipContainer() {
   const dispatch = useDispatch();
   const status = useSelector(selectZoneStatus);
   const zone = useSelector(selectCurrentZone);
-  const warningLevel = useSelector(selectEntryWarningLevel);
+  return <ZoneChip status={status} zone={zone} onPress={() => dispatch(openCurrentZoneSheet())} />;
+}
+
+export function ZoneEntryNoticeContainer() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const level = useSelector(selectEntryWarningLevel);
+  return (
+    level && (
+      <Notice
+        tone="danger"
+        text={t(`zones.entryWarnings.${level}`)}
+        onDismiss={() => dispatch(dismissEntryWarning())}
+      />
+    )
+  );
+}
+
+export function ZoneStatusContainer() {
   return (
     <>
-      <ZoneChip status={status} zone={zone} onPress={() => dispatch(openCurrentZoneSheet())} />
-      {warningLevel && (
-        <Notice
-          tone="danger"
-          text={t(`zones.entryWarnings.${warningLevel}`)}
-          onDismiss={() => dispatch(dismissEntryWarning())}
-        />
-      )}
+      <ZoneChipContainer />
+      <ZoneEntryNoticeContainer />
     </>
   );
 }

@@ -1,4 +1,4 @@
-const ARCHIVE_DIRECTORY = 'regions';
+export const ARCHIVE_DIRECTORY = 'regions';
 
 const belongsToRegion = (file, regionId) => file.path.startsWith(`${ARCHIVE_DIRECTORY}/${regionId}-`);
 
