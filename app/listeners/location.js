@@ -1,12 +1,12 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { isFixAccurate } from 'helpers/geo/is-fix-accurate';
+import { createPositionFilter, isFixValid, POSITION_TIMEOUT_MS } from 'helpers/location/position-filter';
 import { selectAreTabsShown, selectIsForeground } from 'redux-modules/app';
 import { appBackgrounded, appForegrounded, fixReceived, tabsShown } from 'redux-modules/events';
 import {
   locationPermissionChecked,
   locationPermissionRequested,
-  POSITION_TIMEOUT_MS,
   positionAccepted,
+  positionsRevised,
   roughPositionAccepted,
   selectCurrentPosition,
   selectIsLocationDenied,
@@ -16,26 +16,45 @@ import {
 
 const SIGNAL_CHECK_INTERVAL_MS = 5000;
 
+function publishFilterResult({ revisions, positions, roughPosition, signal }, { dispatch, getState }) {
+  if (revisions.length > 0) {
+    dispatch(positionsRevised(revisions));
+  }
+  positions.forEach(position => dispatch(positionAccepted(position)));
+  if (roughPosition) {
+    dispatch(roughPositionAccepted(roughPosition));
+  } else if (positions.length === 0 && signal && signal !== selectLocationStatus(getState())) {
+    dispatch(signalInterrupted(signal));
+  }
+}
+
 /** Runs one location watch. Returns when location services are off, because such a watch never recovers. */
-async function runLocationWatch({ delay, dispatch, getState, extra }) {
+async function runLocationWatch(filter, listenerApi) {
+  const { delay, dispatch, getState, extra } = listenerApi;
   const { clock, location } = extra.platform;
   let lastFixTimeMs = clock.getMonotonicTimeMs();
-  let lastAccurateFixTimeMs = lastFixTimeMs;
+  let lastPositionTimeMs = lastFixTimeMs;
   let staleTimestamp = null;
+  let isFirstOfWatch = true;
   let isServiceDisabled = false;
 
   const isTimedOut = sinceMs => clock.getMonotonicTimeMs() - sinceMs >= POSITION_TIMEOUT_MS;
 
   const clearWatch = location.watchPosition({
     onFix(fix) {
+      if (!isFixValid(fix)) {
+        return;
+      }
+      const wallTimeMs = clock.getWallTimeMs();
       // A cached fix comes first, and may be repeated. Testing the age of later ones would drop them all under a wrong
       // wall clock.
-      staleTimestamp ??= clock.getWallTimeMs() - fix.timestamp > POSITION_TIMEOUT_MS ? fix.timestamp : -Infinity;
+      staleTimestamp ??= wallTimeMs - fix.timestamp > POSITION_TIMEOUT_MS ? fix.timestamp : -Infinity;
       if (fix.timestamp !== staleTimestamp) {
         lastFixTimeMs = clock.getMonotonicTimeMs();
-        lastAccurateFixTimeMs = isFixAccurate(fix) ? lastFixTimeMs : lastAccurateFixTimeMs;
-        const position = { ...fix, receivedAt: clock.getWallTimeMs() };
-        dispatch(isFixAccurate(fix) ? positionAccepted(position) : roughPositionAccepted(position));
+        const result = filter.addFix(fix, { wallTimeMs, monotonicTimeMs: lastFixTimeMs, isFirstOfWatch });
+        isFirstOfWatch = false;
+        lastPositionTimeMs = result.positions.length > 0 ? lastFixTimeMs : lastPositionTimeMs;
+        publishFilterResult(result, listenerApi);
         dispatch(fixReceived(fix));
       }
     },
@@ -50,7 +69,7 @@ async function runLocationWatch({ delay, dispatch, getState, extra }) {
       await delay(SIGNAL_CHECK_INTERVAL_MS);
       if (isTimedOut(lastFixTimeMs) && !isServiceDisabled && selectLocationStatus(getState()) !== 'lost') {
         dispatch(signalInterrupted('lost'));
-      } else if (isTimedOut(lastAccurateFixTimeMs) && selectCurrentPosition(getState())) {
+      } else if (isTimedOut(lastPositionTimeMs) && selectCurrentPosition(getState())) {
         dispatch(signalInterrupted('weak'));
       }
     } while (!isServiceDisabled);
@@ -61,6 +80,8 @@ async function runLocationWatch({ delay, dispatch, getState, extra }) {
 
 /** Keeps exactly one location watch while the tabs are in the foreground and permission is granted. */
 export function registerLocationListeners(startListening) {
+  const filter = createPositionFilter();
+
   startListening({
     matcher: isAnyOf(tabsShown, appForegrounded, appBackgrounded, locationPermissionRequested),
     async effect(action, listenerApi) {
@@ -71,7 +92,7 @@ export function registerLocationListeners(startListening) {
       }
       dispatch(locationPermissionChecked(await pause(extra.platform.permissions.checkPermission('location'))));
       while (!selectIsLocationDenied(getState())) {
-        await runLocationWatch(listenerApi);
+        await runLocationWatch(filter, listenerApi);
       }
     }
   });

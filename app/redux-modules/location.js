@@ -1,8 +1,6 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
+import { POSITION_TIMEOUT_MS } from 'helpers/location/position-filter';
 import { appBackgrounded } from 'redux-modules/events';
-
-/** After this long without a trusted fix, the last position no longer counts as the current one. */
-export const POSITION_TIMEOUT_MS = 30000;
 
 export const locationSlice = createSlice({
   name: 'location',
@@ -58,6 +56,9 @@ export const {
   lastPositionCleared
 } = locationSlice.actions;
 export const locationPermissionRequested = createAction('location/locationPermissionRequested');
+
+/** Payload: the `revisions` of a filter result. Accepted positions have proved to be interference, or real after all. */
+export const positionsRevised = createAction('location/positionsRevised');
 
 export const selectIsLocationDenied = state => ['denied', 'blocked'].includes(state.location.permission);
 

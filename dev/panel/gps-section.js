@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { formatCoordinates } from 'helpers/geo/format-coordinates';
 import { DEFAULT_REPLAY_SPEED } from '../simulation/create-gps-simulator';
+import { INTERFERENCE_KINDS } from '../simulation/interference';
 import { SAMPLE_POSITIONS } from '../simulation/sample-positions';
 import { loadWalkFile, playReturnWalk, playStop, playWalk, selectBuiltInWalk } from '../simulation/walk-commands';
 import { DeviceCheckbox, DeviceSelect, PanelSection, useDevice, useDeviceValue } from './controls';
@@ -74,6 +75,7 @@ export function GpsSection() {
         {speed}×
       </label>
       <DeviceSelect name="gpsSignal" label="Signal" options={['good', 'weak', 'lost', 'disabled']} />
+      <DeviceSelect name="gpsInterference" label="Disturb GPS (60 km off)" options={['off', ...INTERFERENCE_KINDS]} />
       <DeviceCheckbox name="isAutoWalkEnabled" label="Record starts the walk, and Return walks it back" defaultValue />
       <WalkFileInput />
       <p>Jump to a zone level:</p>

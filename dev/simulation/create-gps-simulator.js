@@ -1,10 +1,13 @@
 import { WALK_START } from './built-in-walk';
 import { SIMULATED_ACCURACY_M } from './create-routes';
+import { createInterference } from './interference';
+import { planRelocation } from './plan-relocation';
 
 const TICK_INTERVAL_MS = 250;
 const FIX_INTERVAL_MS = 1000;
 const WEAK_ACCURACY_M = 120;
 const APPROXIMATE_ACCURACY_M = 2000;
+const INTERFERENCE_OFFSET = { eastM: -42000, northM: 43000 };
 
 const DEFAULT_POSITION = { ...WALK_START, accuracyM: SIMULATED_ACCURACY_M };
 
@@ -12,7 +15,8 @@ export const DEFAULT_REPLAY_SPEED = 10;
 
 /**
  * The simulated GPS receiver. A route is an array of `{ elapsedSec, lat, lon, accuracyM }`. The position and the
- * progress along a route survive a reload. `gpsSignal` is 'good', 'weak', 'lost' or 'disabled'.
+ * progress along a route survive a reload. `gpsSignal` is 'good', 'weak', 'lost' or 'disabled';
+ * `gpsInterference` is 'off' or one of `INTERFERENCE_KINDS`.
  */
 export function createGpsSimulator({ deviceState, clock }) {
   const watchers = new Set();
@@ -30,6 +34,13 @@ export function createGpsSimulator({ deviceState, clock }) {
     return getSignal() === 'weak' ? WEAK_ACCURACY_M : accuracyM;
   }
 
+  function getReportedPosition(position) {
+    const kind = deviceState.get('gpsInterference', 'off');
+    return kind === 'off'
+      ? position
+      : createInterference({ kind, origin: WALK_START, ...INTERFERENCE_OFFSET })(position, lastFixTimeMs / 1000);
+  }
+
   /** Emits a fix dated `timestamp`, and advances the wall clock if that is in the future. */
   function emitFix({ lat, lon, accuracyM = DEFAULT_POSITION.accuracyM }, timestamp = clock.getWallTimeMs()) {
     lastFixTimeMs = Math.round(timestamp);
@@ -37,11 +48,11 @@ export function createGpsSimulator({ deviceState, clock }) {
     deviceState.set('position', { lat, lon, accuracyM });
     if (['good', 'weak'].includes(getSignal())) {
       const fix = {
-        lat,
-        lon,
+        ...getReportedPosition({ lat, lon }),
         accuracyM: getReportedAccuracy(accuracyM),
         timestamp: lastFixTimeMs,
-        courseDeg: null
+        courseDeg: null,
+        speedMps: null
       };
       watchers.forEach(watcher => watcher.onFix(fix));
     }
@@ -58,6 +69,8 @@ export function createGpsSimulator({ deviceState, clock }) {
     route = fixes;
     deviceState.set('routeIndex', 0);
   }
+
+  const feedRoute = fixes => fixes.forEach((fix, index) => emitFix(fix, getFixTimeMs(fixes, index)));
 
   function advanceSimulation() {
     let index = deviceState.get('routeIndex', 0);
@@ -89,10 +102,13 @@ export function createGpsSimulator({ deviceState, clock }) {
       isRouteSuspended = isSuspended;
     },
     /** Emits a whole route at once. */
-    feedRoute: fixes => fixes.forEach((fix, index) => emitFix(fix, getFixTimeMs(fixes, index))),
+    feedRoute,
+    /** Makes `position` the trusted one at once, and advances the wall clock by the travel time. */
     jumpTo(position) {
       playRoute([]);
-      emitFix(position);
+      const { travelSec, fixes } = planRelocation(getPosition(), position);
+      lastFixTimeMs = clock.getWallTimeMs() + travelSec * 1000;
+      feedRoute(fixes);
     },
     watchPosition(watcher) {
       watchers.add(watcher);

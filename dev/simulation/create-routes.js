@@ -6,13 +6,14 @@ export const FIX_INTERVAL_SEC = 2;
 
 const WALKING_SPEED_MPS = 1.2;
 
+/** Centimetres suffice, and a long route must fit in localStorage. */
+export const roundPosition = ({ lat, lon }) => ({ lat: Number(lat.toFixed(7)), lon: Number(lon.toFixed(7)) });
+
 /** Returns a route with one fix for each of `positions`. */
 export function createTimedRoute(positions) {
-  return positions.map(({ lat, lon }, index) => ({
+  return positions.map((position, index) => ({
     elapsedSec: index * FIX_INTERVAL_SEC,
-    // Centimetres suffice, and a long route must fit in localStorage.
-    lat: Number(lat.toFixed(7)),
-    lon: Number(lon.toFixed(7)),
+    ...roundPosition(position),
     accuracyM: SIMULATED_ACCURACY_M
   }));
 }

@@ -4,7 +4,7 @@ import { selectReturnRoute } from 'redux-modules/guidance';
 import { selectSelectedTrack } from 'redux-modules/tracks';
 import { listTrackPoints } from 'storage/tracks/track-points';
 import { BUILT_IN_WALK } from './built-in-walk';
-import { createStationaryRoute, createWalkingRoute } from './create-routes';
+import { createStationaryRoute, createWalkingRoute, roundPosition } from './create-routes';
 import { readRecording, RecordingError } from './read-recording';
 
 const LOADED_WALK_KEY = 'gps-loaded-walk';
@@ -17,7 +17,7 @@ const STOP_DURATION_SEC = 31 * 60;
 
 const ON_ROUTE_DISTANCE_M = 30;
 
-/** From farther away the walker jumps to the far end of the way back. */
+/** From farther away the walker jumps to the way back. */
 const MAX_APPROACH_DISTANCE_M = 500;
 
 const getWalk = () => JSON.parse(localStorage.getItem(LOADED_WALK_KEY)) ?? BUILT_IN_WALK;
@@ -30,13 +30,19 @@ function findNearestVertex(polyline, position) {
 
 const isNear = (vertex, position) => computeDistance(vertex, position) <= ON_ROUTE_DISTANCE_M;
 
-/** Plays the loaded or built-in walk: onwards when the walker stands in the middle of it, otherwise from its start. */
+/** Moves `route` so that it starts at `position`, since a jump to its own start would be interference. */
+function translateRoute(route, position) {
+  const [latOffset, lonOffset] = [position.lat - route[0].lat, position.lon - route[0].lon];
+  return route.map(fix => ({ ...fix, ...roundPosition({ lat: fix.lat + latOffset, lon: fix.lon + lonOffset }) }));
+}
+
+/** Plays the loaded or built-in walk: onwards when the walker stands in the middle of it, otherwise whole, from here. */
 export function playWalk({ gps }) {
   const walk = getWalk();
   const position = gps.getPosition();
   const { index } = findNearestVertex(walk, position);
   const isMidway = isNear(walk[index], position) && !isNear(walk[0], position) && !isNear(walk.at(-1), position);
-  gps.playRoute(isMidway ? walk.slice(index) : walk);
+  gps.playRoute(translateRoute(isMidway ? walk.slice(index) : walk, position));
 }
 
 function getReturnPolyline({ store, database }) {
@@ -51,11 +57,10 @@ export function playReturnWalk({ gps, app }) {
   const polyline = getReturnPolyline(app);
   const position = gps.getPosition();
   const nearest = isNear(polyline[0], position) ? { index: 0, distanceM: 0 } : findNearestVertex(polyline, position);
-  gps.playRoute(
-    createWalkingRoute(
-      nearest.distanceM > MAX_APPROACH_DISTANCE_M ? polyline : [position, ...polyline.slice(nearest.index)]
-    )
-  );
+  if (nearest.distanceM > MAX_APPROACH_DISTANCE_M) {
+    gps.jumpTo(polyline[nearest.index]);
+  }
+  gps.playRoute(createWalkingRoute([gps.getPosition(), ...polyline.slice(nearest.index)]));
 }
 
 export function playStop({ gps }) {

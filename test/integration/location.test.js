@@ -1,9 +1,5 @@
-import {
-  POSITION_TIMEOUT_MS,
-  selectCurrentPosition,
-  selectLastPosition,
-  selectLocationStatus
-} from 'redux-modules/location';
+import { POSITION_TIMEOUT_MS } from 'helpers/location/position-filter';
+import { selectCurrentPosition, selectLastPosition, selectLocationStatus } from 'redux-modules/location';
 import { createTestDevice, flushPromises } from '../support/test-device';
 
 const POSITION = { lat: 53.98, lon: 26.5 };
@@ -24,14 +20,14 @@ describe('location watch', () => {
     platform.location.emitFix({ ...POSITION, timestamp });
     platform.location.emitFix({ ...POSITION, timestamp });
     expect(selectCurrentPosition(store.getState())).toBeNull();
-    platform.location.emitFix({ ...POSITION, timestamp: timestamp + 1000 });
+    [1000, 2000, 3000].forEach(offsetMs => platform.location.emitFix({ ...POSITION, timestamp: timestamp + offsetMs }));
     expect(selectCurrentPosition(store.getState())).toMatchObject(POSITION);
   });
 
   it('reports a lost signal and keeps the last position for drawing only', async () => {
     jest.useFakeTimers();
     const { store, platform } = await createTestDevice().launchApp();
-    platform.location.emitFix(POSITION);
+    platform.location.jumpTo(POSITION);
     await jest.advanceTimersByTimeAsync(POSITION_TIMEOUT_MS);
     expect(selectLocationStatus(store.getState())).toBe('lost');
     expect(selectCurrentPosition(store.getState())).toBeNull();
@@ -41,7 +37,7 @@ describe('location watch', () => {
   it('expires the position 30 s after the last accurate fix, whatever inaccurate ones follow', async () => {
     jest.useFakeTimers();
     const { store, platform } = await createTestDevice().launchApp();
-    platform.location.emitFix(POSITION);
+    platform.location.jumpTo(POSITION);
     await jest.advanceTimersByTimeAsync(POSITION_TIMEOUT_MS - 1000);
     platform.location.emitFix({ ...POSITION, accuracyM: 80 });
     await jest.advanceTimersByTimeAsync(1000);
@@ -56,7 +52,7 @@ describe('location watch', () => {
     await jest.advanceTimersByTimeAsync(10000);
     expect(selectLocationStatus(store.getState())).toBe('disabled');
     expect(platform.location.getWatchCount()).toBe(1);
-    platform.location.emitFix(POSITION);
+    platform.location.jumpTo(POSITION);
     expect(selectLocationStatus(store.getState())).toBe('good');
   });
 

@@ -1,5 +1,6 @@
 import { createLocalProjection } from 'helpers/geo/create-local-projection';
 import { createGpsNoise } from '../../dev/simulation/gps-noise';
+import { createInterference } from '../../dev/simulation/interference';
 import { createRandom } from '../../dev/simulation/random';
 
 const ORIGIN = { lat: 54.2, lon: 27.1 };
@@ -40,3 +41,17 @@ export function generateRecording({
   }
   return { fixes, trueDistanceM };
 }
+
+/** Returns `fixes` with those from `startSec` to before `endSec` moved. `options` are those of `createInterference`. */
+export function addInterference(fixes, { startSec, endSec, ...options }) {
+  const getPosition = createInterference({ origin: fixes.find(fix => fix.elapsedSec >= startSec), ...options });
+  return fixes.map(fix =>
+    fix.elapsedSec >= startSec && fix.elapsedSec < endSec
+      ? { ...fix, ...getPosition(fix, fix.elapsedSec - startSec) }
+      : fix
+  );
+}
+
+/** Returns `fixes` without those from `startSec` to before `endSec`. */
+export const removeFixes = (fixes, startSec, endSec) =>
+  fixes.filter(fix => fix.elapsedSec < startSec || fix.elapsedSec >= endSec);

@@ -14,6 +14,7 @@ export function feedSections({ platform }, origin, ...sections) {
 
 /** Records and saves a track of `sections` from `TRACK_START`, and returns its id. */
 export function recordTrack(app, ...sections) {
+  app.platform.location.jumpTo(TRACK_START);
   app.store.dispatch(startRecording());
   const { id } = selectActiveTrack(app.store.getState());
   feedSections(app, TRACK_START, ...sections);

@@ -10,12 +10,14 @@ const COLUMN_NAMES = {
   time: ['time', 'timestamp', 'datetime'],
   lat: ['lat', 'latitude'],
   lon: ['lon', 'lng', 'long', 'longitude'],
-  accuracy: ['accuracym', 'accuracy']
+  accuracy: ['accuracym', 'accuracy'],
+  speed: ['speedmps']
 };
 
 /** Thirty days. A larger value is a Unix time or is in milliseconds. */
 const MAX_ELAPSED_SEC = 2592000;
 const MAX_REPORTED_ACCURACY_M = 1e6;
+const MAX_REPORTED_SPEED_MPS = 1e4;
 
 function findColumnIndexes(cells) {
   const names = cells.map(cell => cell.toLowerCase().replace(/[^\p{L}\d]/gu, ''));
@@ -38,6 +40,11 @@ function findHeader(lines) {
   throw new RecordingError('expected GPX, or CSV with the header elapsed_s,lat,lon,accuracy_m');
 }
 
+/** iOS reports an unknown speed as -1. */
+function parseSpeed(text, location) {
+  return text?.trim() ? { speedMps: parseNumber(text, `${location}: speed_mps`, [-1, MAX_REPORTED_SPEED_MPS]) } : {};
+}
+
 function parseRow(cells, { indexes, columnCount }, location) {
   if (cells.slice(columnCount).some(cell => cell.trim())) {
     throw new RecordingError(`${location}: expected ${columnCount} values, got ${cells.length}`);
@@ -49,11 +56,12 @@ function parseRow(cells, { indexes, columnCount }, location) {
         ? parseNumber(cells[indexes.elapsed], `${location}: elapsed_s`, [0, MAX_ELAPSED_SEC])
         : parseTimeSec(cells[indexes.time], `${location}: time`),
     ...parsePosition({ lat: cells[indexes.lat], lon: cells[indexes.lon] }, location),
-    accuracyM: parseNumber(accuracyText, `${location}: accuracy_m`, [0, MAX_REPORTED_ACCURACY_M])
+    accuracyM: parseNumber(accuracyText, `${location}: accuracy_m`, [0, MAX_REPORTED_ACCURACY_M]),
+    ...parseSpeed(cells[indexes.speed], location)
   };
 }
 
-/** Returns `{ timeSec, lat, lon, accuracyM }` for each row. */
+/** Returns `{ timeSec, lat, lon, accuracyM }` for each row, with `speedMps` where the row has one. */
 export function readCsv(text) {
   const lines = text.split(/\r\n?|\n/);
   const header = findHeader(lines);

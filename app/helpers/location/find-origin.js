@@ -1,0 +1,101 @@
+import { computeDistance } from 'helpers/geo/compute-distance';
+import { getIntervalSec, isReachableByVehicle, isReachableOnFoot, MAX_WALKING_SPEED_MPS } from './reachability';
+import { findNearestStretch, getDurationSec, isInterference, listBranch } from './stretch';
+
+/** A longer unobserved move counts as a drive, however long it took. */
+const MAX_WALK_LINK_M = 5000;
+
+/** A receiver that corrects its own error jumps by up to this distance; interference moves it farther. */
+const MAX_CORRECTION_M = 500;
+
+/** A move faster than walking must outlast a burst of reflected signals. */
+export const JUMP_CONFIRMATION_SEC = 20;
+
+/** Interference tends to recur within this distance of its last position, and within this time. */
+const INTERFERENCE_RADIUS_M = 2000;
+const INTERFERENCE_MEMORY_SEC = 3600;
+
+/** Returns how the phone could have come from `stretch` to `fix`, or null for an impossible jump. */
+export function classifyLink({ lastFix }, fix) {
+  const distanceM = computeDistance(lastFix, fix);
+  if (distanceM <= MAX_WALK_LINK_M && isReachableOnFoot(lastFix, fix)) {
+    return 'walk';
+  }
+  if (isReachableByVehicle(lastFix, fix)) {
+    return 'drive';
+  }
+  return distanceM <= MAX_CORRECTION_M ? 'correction' : null;
+}
+
+/** Tests whether `fix`, reached by `link`, shows that the `trusted` stretch was a short excursion of the signal. */
+function isExcursion(trusted, link, fix) {
+  const { parent } = trusted;
+  const jumpM = computeDistance(trusted.lastFix, fix);
+  // At 1 m/s, dropping the stretch loses less of a walk than the jump would add to it.
+  const isShort = getDurationSec(trusted) < jumpM;
+  if (!isShort || link === 'walk' || (link === 'drive' && (trusted.walkedM > 0 || !parent))) {
+    return false;
+  }
+  return (
+    !parent ||
+    (classifyLink(parent, fix) === 'walk' &&
+      computeDistance(parent.lastFix, fix) < jumpM &&
+      getIntervalSec(parent.lastFix, fix) <= INTERFERENCE_MEMORY_SEC)
+  );
+}
+
+/** Returns the interference that `fix` may continue although `link` also joins it to the trusted stretch, or null. */
+function findSuspectedSource({ stretches, trusted }, link, fix) {
+  const sources = stretches.filter(
+    stretch =>
+      isInterference(stretch) &&
+      getIntervalSec(stretch.lastFix, fix) <= INTERFERENCE_MEMORY_SEC &&
+      listBranch(stretch, trusted).length > 0
+  );
+  const nearbySources = sources.filter(
+    source => computeDistance(source.lastFix, fix) <= INTERFERENCE_RADIUS_M && classifyLink(source, fix)
+  );
+  const nearest = findNearestStretch([trusted, ...nearbySources], fix);
+  if (nearest !== trusted) {
+    return nearest;
+  }
+  const latestSource = sources.at(-1);
+  return link === 'drive' && latestSource?.lastFix.timestamp > trusted.lastFix.timestamp ? latestSource : null;
+}
+
+function getConfirmationSec(trusted, link, fix) {
+  if (link === 'correction') {
+    return Math.max(JUMP_CONFIRMATION_SEC, computeDistance(trusted.lastFix, fix) / MAX_WALKING_SPEED_MPS);
+  }
+  return link === 'walk' ? 0 : JUMP_CONFIRMATION_SEC;
+}
+
+/**
+ * Returns `{ parent, link, confirmationSec, isContested, suspectedSource, isReturn }` of a stretch that starts at `fix`.
+ * `isContested`: it and the trusted stretch cannot both be real. `isReturn`: it leaves a stretch that was not entered
+ * on foot, for a position within walking distance of an earlier one.
+ */
+export function findOrigin({ stretches, trusted }, fix) {
+  if (!trusted) {
+    return { parent: null, link: null, confirmationSec: 0 };
+  }
+  const link = classifyLink(trusted, fix);
+  if (!link) {
+    const parent = findNearestStretch(
+      stretches.filter(stretch => classifyLink(stretch, fix)),
+      fix
+    );
+    const parentLink = parent && classifyLink(parent, fix);
+    const isReturn = parentLink === 'walk' && trusted.link !== 'walk';
+    const confirmationSec = isReturn ? 0 : JUMP_CONFIRMATION_SEC;
+    return { parent, link: parentLink, confirmationSec, isContested: true, isReturn };
+  }
+  const confirmationSec = getConfirmationSec(trusted, link, fix);
+  if (isExcursion(trusted, link, fix)) {
+    const { parent } = trusted;
+    const isReturn = parent !== null && trusted.link !== 'walk';
+    return { parent, link: parent && 'walk', confirmationSec: isReturn ? 0 : confirmationSec, isReturn };
+  }
+  const suspectedSource = findSuspectedSource({ stretches, trusted }, link, fix);
+  return { parent: trusted, link, confirmationSec, suspectedSource };
+}

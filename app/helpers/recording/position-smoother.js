@@ -1,0 +1,74 @@
+import { computeDistance } from 'helpers/geo/compute-distance';
+import { interpolatePosition } from 'helpers/geo/interpolate-position';
+import { clamp } from 'helpers/numbers/clamp';
+
+/** Process noise of the Kalman filter: how far a walker moves per second. */
+const WALKING_SPEED_MPS = 1.5;
+
+/** GPS error drifts with about this time constant, and stays within this multiple of `accuracyM` 99% of the time. */
+const DRIFT_TIME_CONSTANT_MS = 120000;
+export const DRIFT_ACCURACY_RATIO = 2;
+
+const MIN_STEP_M = 5;
+const MAX_STEP_M = 50;
+
+/** A receiver that reports less than this speed, averaged with this weight per fix, suggests standing still. */
+const MAX_STANDING_SPEED_MPS = 0.3;
+const REPORTED_SPEED_WEIGHT = 0.2;
+
+/**
+ * A hold that has lasted `durationMs` at such a speed needs a step of `stepM`. That absorbs an error that `accuracyM`
+ * understates, and only delays a walker whose receiver always reports 0.
+ */
+const STANDING_HOLD = { durationMs: 40000, stepM: 25 };
+
+function createHold(position, startTimestamp, isAfterStep) {
+  return { position, startTimestamp, isAfterStep, mean: position, sampleCount: 1 };
+}
+
+/** Starts at `fix`, where the user is assumed to be standing. `hold.position` is the smoother's output. */
+export function createSmoother({ lat, lon, accuracyM, timestamp }) {
+  const estimate = { lat, lon };
+  const hold = createHold(estimate, timestamp, false);
+  return { timestamp, estimate, varianceM2: accuracyM ** 2, reportedSpeedMps: null, hold };
+}
+
+/** Returns how far drift alone can move the estimate within `durationMs`. */
+function computeDriftRadiusM(accuracyM, durationMs, reportedSpeedMps) {
+  const radiusM = DRIFT_ACCURACY_RATIO * accuracyM * Math.sqrt(1 - Math.exp(-durationMs / DRIFT_TIME_CONSTANT_MS));
+  const isStanding = (reportedSpeedMps ?? Infinity) < MAX_STANDING_SPEED_MPS && durationMs >= STANDING_HOLD.durationMs;
+  return clamp(radiusM, isStanding ? STANDING_HOLD.stepM : MIN_STEP_M, MAX_STEP_M);
+}
+
+function updateHold(hold, { estimate, reportedSpeedMps }, { accuracyM, timestamp }) {
+  const durationMs = timestamp - hold.startTimestamp;
+  const radiusM = computeDriftRadiusM(accuracyM, hold.isAfterStep ? durationMs : Infinity, reportedSpeedMps);
+  // `hold.position` is one noisy sample, so `hold.mean` must agree. At constant speed it lags by half of `radiusM`.
+  const meanRadiusM = durationMs > DRIFT_TIME_CONSTANT_MS ? radiusM : radiusM / 2;
+  if (computeDistance(hold.position, estimate) >= radiusM && computeDistance(hold.mean, estimate) >= meanRadiusM) {
+    return createHold(estimate, timestamp, true);
+  }
+  const sampleCount = hold.sampleCount + 1;
+  return { ...hold, sampleCount, mean: interpolatePosition(hold.mean, estimate, 1 / sampleCount) };
+}
+
+function averageReportedSpeed(averageMps, speedMps) {
+  if (!(Number.isFinite(speedMps) && speedMps >= 0)) {
+    return null;
+  }
+  return averageMps === null ? speedMps : averageMps + REPORTED_SPEED_WEIGHT * (speedMps - averageMps);
+}
+
+/** Smooths jitter with a scalar Kalman filter, then holds the position until drift cannot explain the displacement. */
+export function applySmoother(smoother, fix) {
+  const { timestamp } = fix;
+  const priorVarianceM2 = smoother.varianceM2 + ((WALKING_SPEED_MPS * (timestamp - smoother.timestamp)) / 1000) ** 2;
+  const gain = priorVarianceM2 / (priorVarianceM2 + fix.accuracyM ** 2);
+  const state = {
+    timestamp,
+    estimate: interpolatePosition(smoother.estimate, fix, gain),
+    varianceM2: priorVarianceM2 * (1 - gain),
+    reportedSpeedMps: averageReportedSpeed(smoother.reportedSpeedMps, fix.speedMps)
+  };
+  return { ...state, hold: updateHold(smoother.hold, state, fix) };
+}
