@@ -2,6 +2,7 @@ import { createLocalProjection } from 'helpers/geo/create-local-projection';
 import { createGpsNoise } from '../../dev/simulation/gps-noise';
 import { createInterference } from '../../dev/simulation/interference';
 import { createRandom } from '../../dev/simulation/random';
+import { createStraightRoute } from './routes';
 
 const ORIGIN = { lat: 54.2, lon: 27.1 };
 
@@ -55,3 +56,16 @@ export function addInterference(fixes, { startSec, endSec, ...options }) {
 /** Returns `fixes` without those from `startSec` to before `endSec`. */
 export const removeFixes = (fixes, startSec, endSec) =>
   fixes.filter(fix => fix.elapsedSec < startSec || fix.elapsedSec >= endSec);
+
+export const delayFixes = (fixes, delaySec) => fixes.map(fix => ({ ...fix, elapsedSec: fix.elapsedSec + delaySec }));
+
+/** Returns the noise-free fixes of consecutive `sections` (options of `createStraightRoute`) from `origin`. */
+export function createRoute(origin, ...sections) {
+  return sections.reduce(
+    (fixes, section) => [
+      ...fixes,
+      ...delayFixes(createStraightRoute(fixes.at(-1), section), fixes.at(-1).elapsedSec).slice(1)
+    ],
+    [{ accuracyM: 8, ...origin, elapsedSec: 0 }]
+  );
+}
