@@ -99,14 +99,16 @@ export function createPositionFilter(history = { points: [] }) {
       stretch => stretch === trusted || isConfirmed(stretch) || stretch === stretches.at(-1)
     );
     const origin = findOrigin({ stretches: stretches.filter(isConfirmed), trusted }, fix);
-    return markAsLatest(createStretch(fix, { ...origin, previousFix, judgedAgainst: trusted }));
+    return markAsLatest(createStretch(fix, { ...origin, previousFix }));
   }
 
   function assignToStretch(fix) {
-    const isOpen = stretch =>
-      stretch === trusted ||
-      (stretch.judgedAgainst === trusted && getIntervalSec(stretch.lastFix, fix) <= UNTRUSTED_STRETCH_TIMEOUT_SEC);
-    const candidates = stretches.filter(candidate => isOpen(candidate) && canExtendStretch(candidate, fix));
+    const isOpen = ({ lastFix }) =>
+      !(lastFix.timestamp < trusted?.lastFix.timestamp) &&
+      getIntervalSec(lastFix, fix) <= UNTRUSTED_STRETCH_TIMEOUT_SEC;
+    const candidates = stretches.filter(
+      candidate => (candidate === trusted || isOpen(candidate)) && canExtendStretch(candidate, fix)
+    );
     const stretch =
       candidates.find(candidate => candidate === stretches.at(-1) && isConfirmed(candidate)) ??
       findNearestStretch(candidates, fix);
