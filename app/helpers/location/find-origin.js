@@ -15,6 +15,8 @@ export const JUMP_CONFIRMATION_SEC = 20;
 const INTERFERENCE_RADIUS_M = 2000;
 const INTERFERENCE_MEMORY_SEC = 3600;
 
+const MIN_JAMMING_SEC = 20;
+
 /** Returns how the phone could have come from `stretch` to `fix`, or null for an impossible jump. */
 export function classifyLink({ lastFix }, fix) {
   const distanceM = computeDistance(lastFix, fix);
@@ -63,6 +65,15 @@ function findSuspectedSource({ stretches, trusted }, link, fix) {
   return link === 'drive' && latestSource?.lastFix.timestamp > trusted.lastFix.timestamp ? latestSource : null;
 }
 
+/** Tests whether `fix` needs a drive that began during `silentSec` of listening. That silence is jamming, not a drive. */
+function isAfterJamming({ lastFix, speedMps }, fix, silentSec) {
+  return (
+    silentSec >= MIN_JAMMING_SEC &&
+    speedMps <= MAX_WALKING_SPEED_MPS &&
+    !classifyLink({ lastFix }, { ...fix, timestamp: fix.timestamp - silentSec * 1000 })
+  );
+}
+
 function getConfirmationSec(trusted, link, fix) {
   if (link === 'correction') {
     return Math.max(JUMP_CONFIRMATION_SEC, computeDistance(trusted.lastFix, fix) / MAX_WALKING_SPEED_MPS);
@@ -71,11 +82,10 @@ function getConfirmationSec(trusted, link, fix) {
 }
 
 /**
- * Returns `{ parent, link, confirmationSec, isContested, suspectedSource, isReturn }` of a stretch that starts at `fix`.
- * `isContested`: it and the trusted stretch cannot both be real. `isReturn`: it leaves a stretch that was not entered
- * on foot, for a position within walking distance of an earlier one.
+ * Returns the origin fields of a stretch that starts at `fix`. `silentSec` is how long the receiver has been on without
+ * a trusted fix.
  */
-export function findOrigin({ stretches, trusted }, fix) {
+export function findOrigin({ stretches, trusted, silentSec }, fix) {
   if (!trusted) {
     return { parent: null, link: null, confirmationSec: 0 };
   }
@@ -97,5 +107,6 @@ export function findOrigin({ stretches, trusted }, fix) {
     return { parent, link: parent && 'walk', confirmationSec: isReturn ? 0 : confirmationSec, isReturn };
   }
   const suspectedSource = findSuspectedSource({ stretches, trusted }, link, fix);
-  return { parent: trusted, link, confirmationSec, suspectedSource };
+  const isSuspect = suspectedSource !== null || (link === 'drive' && isAfterJamming(trusted, fix, silentSec));
+  return { parent: trusted, link, confirmationSec, isSuspect, suspectedSource };
 }

@@ -5,7 +5,7 @@ import { getDurationSec, listBranch } from './stretch';
 const CONFIRMATION_FIX_COUNT = 3;
 const CONFIRMATION_SEC = 5;
 
-/** A stretch that may continue a rejected one must show one of these. */
+/** A suspect stretch must show one of these. */
 const SUSPECT_LIMITS = { walkedM: 40, rangeM: 3000, durationSec: 1200 };
 
 // Evidence is measured in metres walked.
@@ -40,8 +40,8 @@ export function isTrustworthy(stretch, trusted) {
     return computeEvidence(listBranch(stretch, trusted)) > HYSTERESIS.factor * trustedEvidence + HYSTERESIS.margin;
   }
   return (
-    !stretch.suspectedSource ||
-    stretch.walkedM >= SUSPECT_LIMITS.walkedM + HYSTERESIS.factor * stretch.suspectedSource.walkedM ||
+    !stretch.isSuspect ||
+    stretch.walkedM >= SUSPECT_LIMITS.walkedM + HYSTERESIS.factor * (stretch.suspectedSource?.walkedM ?? 0) ||
     stretch.rangeM >= SUSPECT_LIMITS.rangeM ||
     getDurationSec(stretch) >= SUSPECT_LIMITS.durationSec
   );

@@ -82,6 +82,9 @@ export function createPositionFilter(history = { points: [] }) {
   let stretches = [];
   let trusted = null;
   let ignoredFixCount = 0;
+  // Monotonic times of the latest fix, and of the latest that was trusted or began a watch.
+  let nowMs = 0;
+  let silentSinceMs = 0;
 
   function markAsLatest(stretch) {
     const others = stretches.filter(other => other !== stretch);
@@ -98,7 +101,8 @@ export function createPositionFilter(history = { points: [] }) {
     stretches = stretches.filter(
       stretch => stretch === trusted || isConfirmed(stretch) || stretch === stretches.at(-1)
     );
-    const origin = findOrigin({ stretches: stretches.filter(isConfirmed), trusted }, fix);
+    const silentSec = (nowMs - silentSinceMs) / 1000;
+    const origin = findOrigin({ stretches: stretches.filter(isConfirmed), trusted, silentSec }, fix);
     return markAsLatest(createStretch(fix, { ...origin, previousFix }));
   }
 
@@ -152,6 +156,7 @@ export function createPositionFilter(history = { points: [] }) {
 
   function acceptFixes(positions, revisions = []) {
     ignoredFixCount = 0;
+    silentSinceMs = nowMs;
     return { positions, revisions, roughPosition: null, signal: 'good' };
   }
 
@@ -211,6 +216,8 @@ export function createPositionFilter(history = { points: [] }) {
       if (timestamp === null) {
         return EMPTY_RESULT;
       }
+      nowMs = clocks.monotonicTimeMs;
+      silentSinceMs = clocks.isFirstOfWatch ? nowMs : silentSinceMs;
       const fix = { ...receiverFix, timestamp, receivedAt: clocks.wallTimeMs };
       return fix.accuracyM <= MAX_ACCURACY_M ? addAccurateFix(fix) : addRoughFix(fix);
     }

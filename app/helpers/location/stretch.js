@@ -6,6 +6,10 @@ import { getIntervalSec, isOnCourse, isReachableOnFoot, MAX_WALKING_SPEED_MPS } 
  *   from the trusted one to its root is where the phone has really been.
  * @property {?Stretch} parent The stretch that the phone came from if this one is real.
  * @property {?('walk'|'drive'|'correction')} link How it came from `parent`.
+ * @property {number} confirmationSec How long it must last to be trusted.
+ * @property {boolean} [isContested] It and the trusted stretch cannot both be real.
+ * @property {boolean} [isSuspect] It can follow the trusted stretch, but may be interference, such as `suspectedSource`.
+ * @property {boolean} [isReturn] It left a stretch that was not entered on foot, for walking distance from `parent`.
  * @property {number} walkedM The distance covered at walking speed, which a spoofed signal does not imitate.
  * @property {number} observedSec The time with fixes, without that spent circling at speed.
  * @property {number} rangeM The greatest distance from `firstFix`.
@@ -63,7 +67,7 @@ export function extendStretch(stretch, fix) {
 }
 
 /** Tests whether `stretch`, unless it is or precedes the trusted one, counts as interference. */
-export const isInterference = stretch => Boolean(stretch.isContested || stretch.suspectedSource);
+export const isInterference = stretch => Boolean(stretch.isContested || stretch.isSuspect);
 
 function listAncestry(stretch) {
   const ancestry = [];

@@ -120,6 +120,16 @@ describe('position filter', () => {
     expect(results.slice(-2)).toMatchObject([{ signal: 'searching' }, { signal: 'good', revisions: [] }]);
   });
 
+  it('doubts a distant position after ten silent minutes on screen, until the user walks there', () => {
+    const filter = createPositionFilter();
+    const arrival = createRoute(offsetPosition(WALK.at(-1), { eastM: 9000 }), { durationSec: 600 }, { northM: 50 });
+    const signals = [...WALK, ...delayFixes(arrival, 2100)].map(({ elapsedSec, ...fix }) => {
+      const timestamp = PIPELINE_START_MS + elapsedSec * 1000;
+      return filter.addFix({ ...fix, timestamp }, { wallTimeMs: timestamp, monotonicTimeMs: timestamp }).signal;
+    });
+    expect([signals.at(-25), signals.at(-1)]).toEqual(['disturbed', 'good']);
+  });
+
   it.each([
     { accuracyM: null },
     { accuracyM: -1 },
