@@ -66,7 +66,7 @@ export function registerShortcutListeners(startListening) {
   startListening({
     actionCreator: appStarted,
     effect(action, listenerApi) {
-      const unsubscribe = listenerApi.extra.platform.shortcuts.watchShortcuts(shortcutId => {
+      const unsubscribe = listenerApi.extra.platform.incoming.watchShortcuts(shortcutId => {
         if (SHORTCUT_IDS.includes(shortcutId)) {
           listenerApi.dispatch(shortcutReceived(shortcutId));
         }

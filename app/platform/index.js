@@ -1,8 +1,11 @@
 import * as FileSystem from '@dr.pogodin/react-native-fs';
 import * as MapLibre from '@maplibre/maplibre-react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import * as DocumentPicker from '@react-native-documents/picker';
 import * as KeepAwake from '@sayem314/react-native-keep-awake';
-import { AppState, Linking, NativeEventEmitter, NativeModules, Platform, Vibration } from 'react-native';
+import { AppState, Linking, NativeEventEmitter, NativeModules, Platform } from 'react-native';
 import CompassHeading from 'react-native-compass-heading';
 import Config from 'react-native-config';
 import Contacts from 'react-native-contacts';
@@ -13,12 +16,13 @@ import { getLocales } from 'react-native-localize';
 import { Navigation } from 'react-native-navigation';
 import { Images } from 'react-native-nitro-image';
 import Sound from 'react-native-nitro-sound';
-import { open as openSqlite } from 'react-native-nitro-sqlite';
+import { NitroSQLite } from 'react-native-nitro-sqlite';
 import * as Permissions from 'react-native-permissions';
 import * as Base64 from 'react-native-quick-base64';
 import { install as installCrypto } from 'react-native-quick-crypto';
 import Share from 'react-native-share';
 import * as VisionCamera from 'react-native-vision-camera';
+import * as ZipArchive from 'react-native-zip-archive';
 import { createPlatform } from './create-platform';
 
 /** The import throws on Android 7, where react-native.config.js leaves the native package out. */
@@ -33,9 +37,13 @@ export function createNativePlatform() {
     AppState,
     BaravikModule: NativeModules.BaravikModule,
     Base64,
+    Clipboard,
     CompassHeading,
     Config,
     Contacts,
+    DateTimePicker,
+    DateTimePickerAndroid,
+    DocumentPicker,
     FileSystem,
     Geolocation,
     ImagePicker,
@@ -46,17 +54,17 @@ export function createNativePlatform() {
     MapLibre,
     NativeEventEmitter,
     Navigation,
+    NitroSQLite,
     Permissions,
     Share,
     Sound,
-    Vibration,
     VisionCamera,
+    XMLHttpRequest: globalThis.XMLHttpRequest,
+    ZipArchive,
     createAsyncStorage,
-    fetch,
     getLocales,
     installCrypto,
     loadTensorflowModel,
-    openSqlite,
     os: Platform.OS,
     osVersion: Platform.Version
   });

@@ -1,70 +1,50 @@
-const WATCH_OPTIONS = {
-  enableHighAccuracy: true,
-  distanceFilter: 0,
-  interval: 2000,
-  fastestInterval: 1000,
-  // Google's provider then runs on GPS alone when its network location is off, and never shows a settings dialog.
-  forceRequestLocation: true,
-  showLocationDialog: false
-};
+const ANDROID_INTERVAL_MS = 2000;
+const IOS_WATCH_OPTIONS = { enableHighAccuracy: true, distanceFilter: 0 };
 
-/** From this API level the library's LocationManager path selects a low-power provider that does not start GPS. */
-const MIN_GOOGLE_PROVIDER_API_LEVEL = 31;
-
-const POSITION_UNAVAILABLE = 2;
-const SETTINGS_NOT_SATISFIED = 5;
-
-/** Below this speed the course over ground is noise, and Android reports an unknown course as 0. */
+/** Below this speed the course over ground is noise. */
 const MIN_COURSE_SPEED_MPS = 0.3;
 
+/** An unknown accuracy, speed or heading is negative. */
 function toFix({ coords, timestamp }) {
   return {
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyM: coords.accuracy,
     timestamp: Math.round(timestamp),
-    courseDeg: coords.heading > 0 && coords.speed >= MIN_COURSE_SPEED_MPS ? coords.heading : null
+    speedMps: coords.speed >= 0 ? coords.speed : null,
+    courseDeg: coords.heading >= 0 && coords.speed >= MIN_COURSE_SPEED_MPS ? coords.heading : null
   };
 }
 
-/** On Android, `osVersion` is the API level. */
-export function createLocationAdapter({ Geolocation, BaravikModule, NativeEventEmitter, os, osVersion }) {
-  const forceLocationManager = os === 'android' && osVersion < MIN_GOOGLE_PROVIDER_API_LEVEL;
-  const canLibraryStartGps = () => os === 'ios' || forceLocationManager || BaravikModule.hasGoogleServices();
-
-  function startLibraryWatch(onPosition, onError) {
-    const watchId = Geolocation.watchPosition(onPosition, onError, { ...WATCH_OPTIONS, forceLocationManager });
+/**
+ * Android uses the app's own `GpsWatch`. There the library's `clearWatch` does not cancel a request that is still in
+ * its settings check, and without Google services it does not start GPS from API level 31.
+ */
+export function createLocationAdapter({ Geolocation, BaravikModule, NativeEventEmitter, os }) {
+  function startIosWatch(onPosition, onError) {
+    const watchId = Geolocation.watchPosition(onPosition, onError, IOS_WATCH_OPTIONS);
     return () => Geolocation.clearWatch(watchId);
   }
 
-  function startGpsProviderWatch(onPosition, onError) {
-    // An emitter bound to BaravikModule would call its `removeListeners`, which ends the shortcut events.
-    const emitter = new NativeEventEmitter();
+  function startAndroidWatch(onPosition, onError) {
+    const emitter = new NativeEventEmitter(BaravikModule);
     const subscriptions = [emitter.addListener('gpsPosition', onPosition), emitter.addListener('gpsDisabled', onError)];
-    BaravikModule.startGpsUpdates(WATCH_OPTIONS.interval).catch(() => onError({ code: SETTINGS_NOT_SATISFIED }));
+    BaravikModule.startGpsUpdates(ANDROID_INTERVAL_MS).catch(onError);
     return () => {
       subscriptions.forEach(subscription => subscription.remove());
       BaravikModule.stopGpsUpdates();
     };
   }
 
-  // Both systems also use POSITION_UNAVAILABLE for a lost signal.
-  async function isServiceDisabled(error) {
-    if (os === 'android') {
-      return error?.code === SETTINGS_NOT_SATISFIED || !(await BaravikModule.isGpsEnabled());
-    }
-    return error?.code === POSITION_UNAVAILABLE && /turned off/i.test(error.message);
-  }
-
   return {
     /** Supports one subscriber at a time. */
     watchPosition({ onFix, onServiceDisabled }) {
       let isActive = true;
-      const checkService = async error => (await isServiceDisabled(error)) && isActive && onServiceDisabled();
-      const startWatch = canLibraryStartGps() ? startLibraryWatch : startGpsProviderWatch;
+      // The error code of disabled location services is also that of a lost signal.
+      const checkService = async () => !(await BaravikModule.isLocationEnabled()) && isActive && onServiceDisabled();
+      const startWatch = os === 'ios' ? startIosWatch : startAndroidWatch;
       const clearWatch = startWatch(position => position.coords.accuracy >= 0 && onFix(toFix(position)), checkService);
-      // With GPS off, LocationManager may select the passive provider and report no error.
-      checkService(null);
+      checkService();
       return () => {
         isActive = false;
         clearWatch();

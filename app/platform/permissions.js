@@ -8,9 +8,10 @@ const STATUSES = {
 
 /**
  * `name` is 'location', 'camera', 'microphone' or 'contacts'. Results are 'granted', 'denied' (a prompt is possible),
- * 'blocked' and, for location, 'approximate'.
+ * 'blocked' and, for location, 'approximate'. iOS hides the app's location permission while Location Services are
+ * off; the result is then 'granted', so that the location watch starts and reports the disabled service.
  */
-export function createPermissionsAdapter({ Permissions, os }) {
+export function createPermissionsAdapter({ Permissions, BaravikModule, Linking, os }) {
   const { ANDROID, IOS } = Permissions.PERMISSIONS;
   const identifiersByName =
     os === 'ios'
@@ -28,6 +29,9 @@ export function createPermissionsAdapter({ Permissions, os }) {
         };
 
   async function resolveStatus(name, queryStatuses) {
+    if (os === 'ios' && name === 'location' && !(await BaravikModule.isLocationEnabled())) {
+      return 'granted';
+    }
     const results = await queryStatuses(identifiersByName[name]);
     const [status, coarseStatus] = identifiersByName[name].map(identifier => STATUSES[results[identifier]]);
     if (status !== 'granted') {
@@ -45,6 +49,11 @@ export function createPermissionsAdapter({ Permissions, os }) {
       const status = await resolveStatus(name, Permissions.requestMultiple);
       return isFirstIosPrompt && status === 'blocked' ? 'denied' : status;
     },
-    openSettings: () => Permissions.openSettings()
+    openSettings: () => Permissions.openSettings(),
+    /** Opens the system's location switch. On iOS only a system alert links to it. */
+    openLocationSettings: async () =>
+      os === 'ios'
+        ? BaravikModule.showLocationServicesAlert()
+        : Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
   };
 }

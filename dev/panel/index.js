@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { DeviceContext } from './controls';
 import { DemoSection } from './demo-section';
 import { GpsSection } from './gps-section';
+import { IncomingSection } from './incoming-section';
 import { OutboxSection } from './outbox-section';
 import { PermissionsSection } from './permissions-section';
 import { PhoneSection } from './phone-section';
@@ -23,6 +24,7 @@ export function DevicePanel({ device }) {
         <PermissionsSection />
         <TileServerSection />
         <WidgetsSection />
+        <IncomingSection />
         <OutboxSection />
       </div>
     </DeviceContext>

@@ -1,5 +1,5 @@
 import { PanelSection, useDevice, useDeviceValue } from './controls';
-import { triggerShortcut } from '../stand-ins/shortcuts';
+import { sendToApp } from '../stand-ins/incoming';
 
 const PHRASES_BY_SHORTCUT = { startTrack: 'Start track', stopTrack: 'Stop track', markFind: 'Mark find here' };
 
@@ -12,7 +12,7 @@ export function WidgetsSection() {
   return (
     <PanelSection title="Voice shortcuts and widgets">
       {Object.entries(PHRASES_BY_SHORTCUT).map(([shortcutId, phrase]) => (
-        <button key={shortcutId} onClick={() => triggerShortcut(deviceState, shortcutId)}>
+        <button key={shortcutId} onClick={() => sendToApp(deviceState, 'shortcut', shortcutId)}>
           Say “{phrase}”
         </button>
       ))}

@@ -5,6 +5,9 @@ const FREE_BYTES = 8 * 1024 ** 3;
 /** The simulated disk: an IndexedDB store of Uint8Arrays by relative path. */
 export const diskStore = createStore('disk', 'files');
 
+export const listPathsBelow = async directory =>
+  (await keys(diskStore)).filter(path => path.startsWith(`${directory}/`));
+
 export function createFilesStandIn({ deviceState }) {
   const objectUrlsByPath = new Map();
 
@@ -16,10 +19,39 @@ export function createFilesStandIn({ deviceState }) {
     return bytes;
   }
 
+  async function writeFile(path, bytes) {
+    if (deviceState.get('isDiskFull')) {
+      throw new Error(`ENOSPC: no space left on device: ${path}`);
+    }
+    await set(path, new Uint8Array(bytes), diskStore);
+  }
+
+  async function deleteFile(path) {
+    URL.revokeObjectURL(objectUrlsByPath.get(path));
+    objectUrlsByPath.delete(path);
+    await del(path, diskStore);
+  }
+
+  const getFileSize = async path => (await get(path, diskStore))?.length ?? null;
+
   return {
     readFile,
+    writeFile,
+    deleteFile,
+    getFileSize,
     getAbsolutePath: path => `/${path}`,
     getFreeBytes: async () => (deviceState.get('isDiskFull') ? 0 : FREE_BYTES),
+    readFileRange: async (path, offset, length) => (await readFile(path)).slice(offset, offset + length),
+    appendFile: async (path, bytes) => writeFile(path, await new Blob([await readFile(path), bytes]).arrayBuffer()),
+    copyFile: async (sourcePath, targetPath) => writeFile(targetPath, await readFile(sourcePath)),
+    // A directory exists only as a prefix of its files' paths.
+    createDirectory: async () => {},
+    deleteDirectory: async directory => void (await Promise.all((await listPathsBelow(directory)).map(deleteFile))),
+
+    async moveFile(sourcePath, targetPath) {
+      await set(targetPath, await readFile(sourcePath), diskStore);
+      await deleteFile(sourcePath);
+    },
 
     async getDisplayUri(path) {
       if (!objectUrlsByPath.has(path)) {
@@ -28,22 +60,9 @@ export function createFilesStandIn({ deviceState }) {
       return objectUrlsByPath.get(path);
     },
 
-    async writeFile(path, bytes) {
-      if (deviceState.get('isDiskFull')) {
-        throw new Error(`ENOSPC: no space left on device: ${path}`);
-      }
-      await set(path, new Uint8Array(bytes), diskStore);
-    },
-
-    async deleteFile(path) {
-      URL.revokeObjectURL(objectUrlsByPath.get(path));
-      objectUrlsByPath.delete(path);
-      await del(path, diskStore);
-    },
-
     async listFiles(directory) {
-      const paths = (await keys(diskStore)).filter(path => path.startsWith(`${directory}/`));
-      return Promise.all(paths.map(async path => ({ path, sizeBytes: (await get(path, diskStore))?.length ?? 0 })));
+      const paths = (await listPathsBelow(directory)).filter(path => !path.includes('/', directory.length + 1));
+      return Promise.all(paths.map(async path => ({ path, sizeBytes: (await getFileSize(path)) ?? 0 })));
     }
   };
 }

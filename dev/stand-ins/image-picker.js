@@ -1,13 +1,5 @@
 import { PHOTO_MAX_SIZE_PX, PHOTO_QUALITY } from 'config/constants';
-
-function chooseFiles(attributes) {
-  return new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*', ...attributes });
-    input.addEventListener('change', () => resolve([...input.files]));
-    input.addEventListener('cancel', () => resolve([]));
-    input.click();
-  });
-}
+import { chooseFiles } from './file-dialogs';
 
 /** Returns `{ bytes, width, height }`: an upright JPEG of any `createImageBitmap` source, without metadata. */
 export async function encodePhoto(source) {
@@ -24,7 +16,8 @@ export async function encodePhoto(source) {
 export function createImagePickerStandIn() {
   return {
     async pickPhotos({ source, maxCount }) {
-      const files = await chooseFiles(source === 'camera' ? { capture: 'environment' } : { multiple: maxCount > 1 });
+      const attributes = source === 'camera' ? { capture: 'environment' } : { multiple: maxCount > 1 };
+      const files = await chooseFiles({ accept: 'image/*', ...attributes });
       return Promise.all(files.slice(0, maxCount).map(encodePhoto));
     },
     // The browser's file picker makes no copies.

@@ -1,15 +1,16 @@
+import { trackSystemDialogs } from '../../app/platform/system-dialogs';
 import { createKeychainStandIn } from '../../dev/stand-ins/keychain';
 import { createPermissionsStandIn } from '../../dev/stand-ins/permissions';
 import { createFakeAudio } from './audio';
 import { createFakeClock } from './clock';
 import { createFakeDatabaseDriver } from './database';
 import { createFaultInjector } from './fault-injector';
-import { createFakeFiles } from './files';
+import { createFileFakes } from './files';
 import { createFakeLocation } from './location';
 import { createScannerFakes } from './scanner';
 import { createContactsStandIn } from '../../dev/stand-ins/contacts';
 import { createSharingStandIn } from '../../dev/stand-ins/sharing';
-import { createShortcutsStandIn } from '../../dev/stand-ins/shortcuts';
+import { createIncomingStandIn } from '../../dev/stand-ins/incoming';
 import { createSmsStandIn } from '../../dev/stand-ins/sms';
 import { createSystemStandIns } from '../../dev/stand-ins/system';
 import { createWidgetsStandIn } from '../../dev/stand-ins/widgets';
@@ -18,16 +19,20 @@ import { createWidgetsStandIn } from '../../dev/stand-ins/widgets';
 export function createFakePlatform({ directory, deviceState }) {
   const faults = createFaultInjector();
   const clock = createFakeClock(deviceState);
-  const files = createFakeFiles({ directory, deviceState, faults });
+  const { files, archives, fileDialogs } = createFileFakes({ directory, deviceState, faults });
   const context = { deviceState, clock, files, faults };
   const keyValueStorage = {
     getItem: async key => deviceState.get(`flag:${key}`),
     setItem: async (key, value) => deviceState.set(`flag:${key}`, value)
   };
-  return {
+  const platform = {
     faults,
     clock,
     files,
+    archives,
+    fileDialogs,
+    clipboard: { readText: async () => deviceState.get('clipboardText', '') },
+    dateTimePicker: { isDialog: true, Picker: 'DateTimePicker' },
     ...createSystemStandIns(context),
     databaseDriver: createFakeDatabaseDriver({ directory, faults }),
     keyValueStorage: faults.guardWrites('keyValueStorage', keyValueStorage, ['setItem']),
@@ -49,8 +54,9 @@ export function createFakePlatform({ directory, deviceState }) {
     sms: createSmsStandIn(context),
     sharing: createSharingStandIn(context),
     widgets: createWidgetsStandIn(context),
-    shortcuts: createShortcutsStandIn(context),
+    incoming: createIncomingStandIn(context),
     ...createScannerFakes(context),
     config: { glyphsUrl: 'asset://glyphs/{fontstack}/{range}.pbf' }
   };
+  return trackSystemDialogs(platform, 'android');
 }

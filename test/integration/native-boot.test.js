@@ -10,7 +10,7 @@ import { selectSecretFinds } from 'redux-modules/secrets';
 import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
 import { startApp } from '../../app/main';
 import { createNavigationStandIn } from '../../dev/stand-ins/navigation';
-import { triggerShortcut } from '../../dev/stand-ins/shortcuts';
+import { sendToApp } from '../../dev/stand-ins/incoming';
 import { createFakePlatform } from '../fakes';
 import { createFind } from '../support/finds';
 import { createStraightRoute } from '../support/routes';
@@ -18,11 +18,11 @@ import { protectSecrets } from '../support/secrets';
 
 const runStep = operation => act(() => Promise.resolve(operation()).then(flushPromises));
 
-function emitWalk(Geolocation, northM) {
+function emitWalk(deviceState, northM) {
   const startTimeMs = Date.now();
   for (const { lat, lon, accuracyM, elapsedSec } of createStraightRoute({ lat: 53.98, lon: 26.5 }, { northM })) {
     const coords = { latitude: lat, longitude: lon, accuracy: accuracyM, speed: 1, heading: 0 };
-    Geolocation.listWatches()[0].onPosition({ coords, timestamp: startTimeMs + elapsedSec * 1000 });
+    deviceState.set('gpsPosition', { coords, timestamp: startTimeMs + elapsedSec * 1000 });
   }
 }
 
@@ -34,15 +34,17 @@ it.each(['android', 'ios'])('onboards, records and unlocks through the %s adapte
   const { deviceState } = device;
   const { navigation, rootElement } = createNavigationStandIn();
   const libraries = { ...createFakeLibraries(device, os), Navigation: navigation };
-  const { store, i18n, mediaStore } = await device.startProcess(({ faults }) =>
-    startApp({ ...createPlatform(libraries), faults })
-  );
+  const { store, i18n, mediaStore } = await device.startProcess(({ faults }) => {
+    const platform = createPlatform(libraries);
+    faults.addExitHandler(() => platform.keepAwake.setEnabled(false));
+    return startApp({ ...platform, faults });
+  });
 
   render(rootElement);
   await runStep(() => fireEvent.press(screen.getByText(i18n.t('onboarding.accept'))));
   await runStep(() => fireEvent.press(screen.getByText(i18n.t('onboarding.allowLocation'))));
-  await runStep(() => triggerShortcut(deviceState, 'startTrack'));
-  await runStep(() => emitWalk(libraries.Geolocation, 150));
+  await runStep(() => sendToApp(deviceState, 'shortcut', 'startTrack'));
+  await runStep(() => emitWalk(deviceState, 150));
   expect(deviceState.get('isKeptAwake')).toBe(true);
   expect(deviceState.get('notificationRequestCount', 0)).toBe(os === 'android' ? 1 : 0);
 

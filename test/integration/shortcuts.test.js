@@ -3,7 +3,7 @@ import { SHORTCUT_TIMEOUT_MS } from 'listeners/shortcuts';
 import { acceptDisclaimer, screenAppeared, showTabs } from 'redux-modules/app';
 import { selectMessage } from 'redux-modules/messages';
 import { pauseRecording, selectActiveTrack, selectIsSaveSheetOpen } from 'redux-modules/recording';
-import { triggerShortcut } from '../../dev/stand-ins/shortcuts';
+import { sendToApp } from '../../dev/stand-ins/incoming';
 import { createTestDevice, flushPromises } from '../support/test-device';
 
 const POSITION = { lat: 53.98, lon: 26.5 };
@@ -19,7 +19,7 @@ async function launchApp({ device = createTestDevice(), isOnboarded = true, ...d
     device,
     store,
     router,
-    runShortcut: withFlush(shortcutId => triggerShortcut(device.deviceState, shortcutId)),
+    runShortcut: withFlush(shortcutId => sendToApp(device.deviceState, 'shortcut', shortcutId)),
     showScreen: withFlush(screenName => store.dispatch(screenAppeared(screenName))),
     emitFix: withFlush(platform.location.emitFix),
     getTrack: () => selectActiveTrack(store.getState()),
@@ -34,14 +34,14 @@ afterEach(() => jest.useRealTimers());
 
 describe('Start track', () => {
   it('starts on a cold launch without a fix, and is not replayed by the next launch', async () => {
-    const app = await launchApp({ pendingShortcut: 'startTrack' });
+    const app = await launchApp({ 'pendingRequest.shortcut': 'startTrack' });
     expect(app.getTrack().state).toBe('recording');
     expect(app.getMessageKey()).toBe('shortcuts.recordingWithoutPosition');
     expect((await launchApp({ device: app.device })).getTrack().state).toBe('paused');
   });
 
   it('keeps a recording track and resumes a paused one', async () => {
-    const app = await launchApp({ pendingShortcut: 'startTrack' });
+    const app = await launchApp({ 'pendingRequest.shortcut': 'startTrack' });
     const { id } = app.getTrack();
     await app.runShortcut('startTrack');
     expect(app.getMessageKey()).toBe('shortcuts.alreadyRecording');
@@ -52,7 +52,7 @@ describe('Start track', () => {
   });
 
   it('is dropped before the disclaimer is accepted', async () => {
-    const app = await launchApp({ isOnboarded: false, pendingShortcut: 'startTrack' });
+    const app = await launchApp({ isOnboarded: false, 'pendingRequest.shortcut': 'startTrack' });
     expect(app.getMessageKey()).toBe('shortcuts.finishOnboarding');
     await app.store.dispatch(acceptDisclaimer());
     await app.store.dispatch(showTabs());
@@ -71,14 +71,16 @@ describe('Start track', () => {
 
 describe('Stop track', () => {
   it('reports that there is nothing to stop', async () => {
-    expect((await launchApp({ pendingShortcut: 'stopTrack' })).getMessageKey()).toBe('shortcuts.nothingToStop');
+    expect((await launchApp({ 'pendingRequest.shortcut': 'stopTrack' })).getMessageKey()).toBe(
+      'shortcuts.nothingToStop'
+    );
   });
 
   it('opens the save sheet on the map for the track of a killed process', async () => {
-    const { device } = await launchApp({ pendingShortcut: 'startTrack' });
+    const { device } = await launchApp({ 'pendingRequest.shortcut': 'startTrack' });
     device.killApp();
     await flushPromises();
-    const app = await launchApp({ device, pendingShortcut: 'stopTrack' });
+    const app = await launchApp({ device, 'pendingRequest.shortcut': 'stopTrack' });
     expect(selectIsSaveSheetOpen(app.store.getState())).toBe(true);
     expect(app.router.selectedTab).toBe(SCREENS.map);
   });
@@ -86,7 +88,7 @@ describe('Stop track', () => {
 
 describe('Mark find here', () => {
   it('waits for an accurate fix and opens the editor once', async () => {
-    const app = await launchApp({ pendingShortcut: 'markFind' });
+    const app = await launchApp({ 'pendingRequest.shortcut': 'markFind' });
     await app.runShortcut('markFind');
     await app.emitFix({ ...POSITION, accuracyM: 200 });
     expect(app.getMessageKey()).toBe('shortcuts.waitingForPosition');
@@ -98,7 +100,7 @@ describe('Mark find here', () => {
 
   it('times out without a fix and ignores a later one', async () => {
     jest.useFakeTimers();
-    const app = await launchApp({ pendingShortcut: 'markFind' });
+    const app = await launchApp({ 'pendingRequest.shortcut': 'markFind' });
     await jest.advanceTimersByTimeAsync(SHORTCUT_TIMEOUT_MS);
     expect(app.getMessageKey()).toBe('location.noPosition');
     await app.emitFix(POSITION);
@@ -120,7 +122,7 @@ it.each([
   ['startTrack', 'approximate'],
   ['markFind', 'blocked']
 ])('refuses %s when the location permission is %s', async (pendingShortcut, permission) => {
-  const app = await launchApp({ pendingShortcut, 'permission.location': permission });
+  const app = await launchApp({ 'pendingRequest.shortcut': pendingShortcut, 'permission.location': permission });
   expect(app.getMessageKey()).toBe('shortcuts.locationRequired');
   expect([app.getTrack(), app.listOpenScreens()]).toEqual([null, []]);
 });

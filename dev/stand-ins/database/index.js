@@ -19,6 +19,16 @@ function executeStatement(sqlite, sql, parameters) {
   }
 }
 
+/** sql.js has its own file system, so the target is an empty database there, which is then copied to the disk. */
+function executeVacuumInto(sqlite, Database, absolutePath) {
+  const target = new Database(new Uint8Array(0));
+  executeStatement(sqlite, 'VACUUM INTO ?', [`/${target.filename}`]);
+  // IndexedDB runs requests in order, so any later read finds the file.
+  set(absolutePath.slice(1), target.export(), diskStore);
+  target.close();
+  return [];
+}
+
 /**
  * SQLite in memory over the simulated disk. The journal is durable at each commit; any other database, such as a tile
  * archive, is written when it is closed. A full disk leaves room for the journal's small writes.
@@ -29,7 +39,10 @@ export function createDatabaseStandIn({ deviceState }) {
     async openDatabase(path) {
       const { Database } = await sqlJsPromise;
       const sqlite = new Database(await get(path, diskStore));
-      const execute = (sql, parameters = []) => executeStatement(sqlite, sql, parameters);
+      const execute = (sql, parameters = []) =>
+        sql === 'VACUUM INTO ?'
+          ? executeVacuumInto(sqlite, Database, parameters[0])
+          : executeStatement(sqlite, sql, parameters);
       const writeSnapshot = () => set(path, sqlite.export(), diskStore);
       if (path === DATABASE_PATH) {
         return createDurableConnection({ execute, writeSnapshot });

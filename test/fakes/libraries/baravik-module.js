@@ -1,53 +1,43 @@
-function createAndroidMethods(deviceState) {
-  return {
-    isGpsEnabled: async () => deviceState.get('isGpsEnabled', true),
-    hasGoogleServices: () => deviceState.get('hasGoogleServices', true),
-    startGpsUpdates: async intervalMs => deviceState.set('gpsIntervalMs', intervalMs),
-    stopGpsUpdates: () => deviceState.set('gpsIntervalMs', null)
-  };
-}
+const REQUEST_KINDS = ['shortcut', 'text', 'file'];
 
 /** The app's own native module and its event emitter, on the device values of the dev stand-ins. */
 export function createFakeBaravikModule({ deviceState, os }) {
-  let isObservingShortcuts = false;
+  const methodsByOs = {
+    android: {
+      startGpsUpdates: async intervalMs => deviceState.set('gpsIntervalMs', intervalMs),
+      stopGpsUpdates: () => deviceState.set('gpsIntervalMs', null)
+    },
+    ios: { showLocationServicesAlert: () => deviceState.set('settingsPage', 'location') }
+  };
 
   const BaravikModule = {
-    ...(os === 'android' && createAndroidMethods(deviceState)),
+    ...methodsByOs[os],
+    getBatteryStatus: async () => ({
+      percent: deviceState.get('batteryPercent', 80),
+      isCharging: deviceState.get('isCharging', false)
+    }),
+    isLocationEnabled: async () => deviceState.get('isLocationEnabled', true),
+    setDimmed: isDimmed => deviceState.set('isDimmed', isDimmed),
+    vibrate: timingsMs => deviceState.set('pulseCounts', [...deviceState.get('pulseCounts', []), timingsMs.length / 2]),
     writeSummary: async json => deviceState.set('widgetSummary', JSON.parse(json)),
-    async takePendingShortcut() {
-      const shortcutId = deviceState.get('pendingShortcut');
-      deviceState.set('pendingShortcut', null);
-      return shortcutId;
-    },
-    addListener() {
-      isObservingShortcuts = true;
-    },
-    removeListeners() {
-      isObservingShortcuts = false;
+    async takePendingRequest(kind) {
+      const payload = deviceState.get(`pendingRequest.${kind}`);
+      deviceState.set(`pendingRequest.${kind}`, null);
+      return payload;
     }
   };
 
   const subscribersByEventName = {
-    shortcutPending: listener =>
-      deviceState.subscribe('pendingShortcut', shortcutId => shortcutId && isObservingShortcuts && listener()),
-    gpsPosition: listener => deviceState.subscribe('gpsPosition', listener),
-    gpsDisabled: listener => deviceState.subscribe('isGpsEnabled', isEnabled => !isEnabled && listener(null))
+    requestPending: listener =>
+      REQUEST_KINDS.map(kind => deviceState.subscribe(`pendingRequest.${kind}`, payload => payload && listener())),
+    gpsPosition: listener => [deviceState.subscribe('gpsPosition', listener)],
+    gpsDisabled: listener => [deviceState.subscribe('isLocationEnabled', isEnabled => !isEnabled && listener(null))]
   };
 
   class NativeEventEmitter {
-    constructor(nativeModule) {
-      this.nativeModule = nativeModule;
-    }
-
     addListener(eventName, listener) {
-      this.nativeModule?.addListener(eventName);
-      const unsubscribe = subscribersByEventName[eventName](listener);
-      return {
-        remove: () => {
-          this.nativeModule?.removeListeners(1);
-          unsubscribe();
-        }
-      };
+      const subscriptions = subscribersByEventName[eventName](listener);
+      return { remove: () => subscriptions.forEach(unsubscribe => unsubscribe()) };
     }
   }
 

@@ -1,13 +1,19 @@
-/** react-native-geolocation-service. A test calls `onPosition` and `onError` of a listed watch. */
-export function createFakeGeolocation() {
-  const watches = new Map();
-  let nextWatchId = 0;
+const POSITION_UNAVAILABLE = 2;
+
+/** react-native-geolocation-service on iOS. It reports each `gpsPosition` and `gpsError` device value. */
+export function createFakeGeolocation({ deviceState }) {
+  const subscriptionsByWatchId = [];
   return {
-    listWatches: () => [...watches.values()],
-    clearWatch: watchId => watches.delete(watchId),
-    watchPosition(onPosition, onError, options) {
-      watches.set(nextWatchId, { onPosition, onError, options });
-      return nextWatchId++;
-    }
+    watchPosition(onPosition, onError) {
+      const reportDisabled = isEnabled =>
+        isEnabled || onError({ code: POSITION_UNAVAILABLE, message: 'Location service is turned off' });
+      subscriptionsByWatchId.push([
+        deviceState.subscribe('gpsPosition', onPosition),
+        deviceState.subscribe('gpsError', onError),
+        deviceState.subscribe('isLocationEnabled', reportDisabled)
+      ]);
+      return subscriptionsByWatchId.length - 1;
+    },
+    clearWatch: watchId => subscriptionsByWatchId[watchId].forEach(unsubscribe => unsubscribe())
   };
 }

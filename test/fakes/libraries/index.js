@@ -7,9 +7,9 @@ import { createFakeImagePicker } from './image-picker';
 import { createFakeImages } from './images';
 import { createFakeKeychain } from './keychain';
 import { createFakePermissions } from './permissions';
-import { createFakeOpenSqlite } from './sqlite';
+import { createFakeNitroSqlite } from './sqlite';
 
-const MAP_COMPONENT_NAMES = ['Map', 'Camera', 'GeoJSONSource', 'VectorSource', 'RasterSource', 'Layer'];
+const MAP_COMPONENT_NAMES = ['Map', 'Camera', 'GeoJSONSource', 'VectorSource', 'RasterSource', 'Layer', 'Images'];
 
 /**
  * Returns the libraries of `createPlatform` that launching, recording and saving a find use, apart from `Navigation`.
@@ -32,7 +32,7 @@ export function createFakeLibraries({ directory, deviceState }, os) {
     },
     CompassHeading: { start: async () => true, stop: async () => {} },
     Config: {},
-    Geolocation: createFakeGeolocation(),
+    Geolocation: createFakeGeolocation(context),
     ImagePicker: createFakeImagePicker(context),
     Images: createFakeImages(os),
     KeepAwake: {
@@ -42,6 +42,7 @@ export function createFakeLibraries({ directory, deviceState }, os) {
     Keychain: createFakeKeychain(context),
     // React's test renderer draws a string type as a host component.
     MapLibre: Object.fromEntries(MAP_COMPONENT_NAMES.map(name => [name, `MapLibre${name}`])),
+    NitroSQLite: createFakeNitroSqlite(FileSystem.DocumentDirectoryPath),
     Permissions: createFakePermissions(context),
     VisionCamera: {},
     createAsyncStorage: databaseName => ({
@@ -51,7 +52,6 @@ export function createFakeLibraries({ directory, deviceState }, os) {
     getLocales: () => [{ languageCode: 'pl' }, { languageCode: 'be' }],
     installCrypto() {
       globalThis.crypto = webcrypto;
-    },
-    openSqlite: createFakeOpenSqlite(FileSystem.DocumentDirectoryPath)
+    }
   };
 }

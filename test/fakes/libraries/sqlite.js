@@ -13,25 +13,35 @@ function toSqliteValue(value) {
 
 const toResultEntry = ([column, value]) => [column, ArrayBuffer.isView(value) ? new Uint8Array(value).buffer : value];
 
-/** `open` of react-native-nitro-sqlite on real SQLite. Blobs are ArrayBuffers, and a name opens once at a time. */
-export function createFakeOpenSqlite(documentsPath) {
-  const openNames = new Set();
-  return ({ name, location }) => {
-    if (openNames.has(name)) {
-      throw new Error(`Database ${name} is already open`);
-    }
-    const sqlite = new Database(path.join(documentsPath, location, name));
-    sqlite.exec('PRAGMA synchronous = OFF');
-    openNames.add(name);
-    return {
-      execute(sql, parameters = []) {
-        const rows = sqlite.all(sql, parameters.map(toSqliteValue));
-        return { rows: { _array: rows.map(row => Object.fromEntries(Object.entries(row).map(toResultEntry))) } };
-      },
-      close() {
-        openNames.delete(name);
-        sqlite.close();
+/**
+ * `NitroSQLite` of react-native-nitro-sqlite on real SQLite. Blobs are ArrayBuffers. A `name` opens once at a time,
+ * whatever its `location`, and stays open when the platform object is replaced, as it does across a reload.
+ */
+export function createFakeNitroSqlite(documentsPath) {
+  const databasesByName = new Map();
+
+  function closeDatabase(name) {
+    databasesByName.get(name).close();
+    databasesByName.delete(name);
+  }
+
+  return {
+    native: { close: closeDatabase },
+    closeAll: () => [...databasesByName.keys()].forEach(closeDatabase),
+    open({ name, location }) {
+      if (databasesByName.has(name)) {
+        throw new Error(`Database ${name} is already open. There is already a connection to the database.`);
       }
-    };
+      const sqlite = new Database(path.join(documentsPath, location, name));
+      sqlite.exec('PRAGMA synchronous = OFF');
+      databasesByName.set(name, sqlite);
+      return {
+        execute(sql, parameters = []) {
+          const rows = sqlite.all(sql, parameters.map(toSqliteValue));
+          return { rows: { _array: rows.map(row => Object.fromEntries(Object.entries(row).map(toResultEntry))) } };
+        },
+        close: () => closeDatabase(name)
+      };
+    }
   };
 }
