@@ -37,7 +37,11 @@ export function ScreenHost({ Container, screenName, componentId, onResult, ...pr
     return () => changeSheetCount(-1);
   }, [blockTouches]);
   const hasSheet = sheetCount > 0;
-  const screen = useMemo(() => ({ isVisible, hasSheet, registerSheet }), [isVisible, hasSheet, registerSheet]);
+  const [previewSheetHeight, setPreviewSheetHeight] = useState(0);
+  const screen = useMemo(
+    () => ({ isVisible, hasSheet, registerSheet, previewSheetHeight, setPreviewSheetHeight }),
+    [isVisible, hasSheet, registerSheet, previewSheetHeight]
+  );
   // The map's layout has a slot for messages, clear of its panels.
   const hasMessageSlot = screenName === SCREENS.map && !hasSheet;
 

@@ -93,6 +93,7 @@ for (const configuration of CONFIGURATIONS) {
       await visitScreen('map.layers', 'zones.layer', 'common.close');
       await visitScreen('zones.title', 'zones.advice.low', 'common.close');
       await visitScreen('voiceNotes.mapButton', 'voiceNotes.recordingHint', 'voiceNotes.discard');
+      await pressButtons('map.menu');
       await visitScreen('sms.sendMyPosition', 'sms.title', 'common.back');
 
       await pressButtons('tabs.finds');

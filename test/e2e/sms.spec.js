@@ -4,6 +4,7 @@ test('acceptance 11: a chosen contact opens the composer with the coordinates', 
   await app.launch();
   await app.waitForPosition();
   await app.jumpTo({ lat: 53.90123, lon: 27.55678 });
+  await app.getButton('Menu').click();
   await app.getButton('Send my position by SMS').click();
   await expect(app.screen.getByText('Lat, Lon: 53.90123, 27.55678')).toBeVisible();
   await app.screen.getByLabel('To: name or number').fill('СЫН');

@@ -5,7 +5,7 @@ import { flushPromises } from './test-device';
 
 /** Host components, so that each source's data and the camera's state appear in the rendered tree. */
 const MAP_COMPONENTS = Object.fromEntries(
-  ['MapView', 'Camera', 'GeoJSONSource', 'VectorSource', 'RasterSource', 'Layer'].map(name => [name, name])
+  ['MapView', 'Camera', 'GeoJSONSource', 'VectorSource', 'RasterSource', 'Layer', 'Images'].map(name => [name, name])
 );
 
 /** Runs `operation` and the renders that it causes, and resolves to its result. */

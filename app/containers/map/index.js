@@ -1,62 +1,102 @@
-import { useSelector } from 'react-redux';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { IconButton } from 'components/common/icon-button';
 import { MapLayout } from 'components/map/map-layout';
 import { SCREENS } from 'config/screens';
 import { LockButtonContainer } from 'containers/lock-button';
 import { MessageContainer } from 'containers/message';
 import { useScreen } from 'hooks/use-screen';
 import { selectActiveScreenName } from 'redux-modules/app';
-import { selectMapViewKey } from 'redux-modules/map';
+import { openMapSheet, selectMapViewKey } from 'redux-modules/map';
 import { AddFindButtonContainer } from './add-find-button';
 import { AttributionContainer } from './attribution';
-import { LayersButtonContainer } from './layers-button';
+import { NorthButtonContainer, ZoomButtonsContainer } from './camera-buttons';
 import { LocateButtonContainer } from './locate-button';
+import { LocationNoticeContainer } from './location-notice';
+import { ScaleBarContainer } from './map-scale';
 import { MapSheetContainer } from './map-sheet';
 import { MapViewContainer } from './map-view';
-import { NoticesContainer } from './notices';
+import { PocketModeButtonContainer } from './pocket-mode-button';
 import { RecordingButtonsContainer } from './recording-buttons';
+import { RecordingNoticeContainer } from './recording-notice';
+import { RegionNoticeContainer } from './region-notice';
 import { ReturnButtonContainer } from './return-button';
 import { ReturnPanelContainer } from './return-panel';
-import { SmsButtonContainer } from './sms-button';
-import { PocketModeButtonContainer } from './pocket-mode-button';
 import { TrackPanelContainer } from './track-panel';
 import { VoiceButtonContainer } from './voice-button';
+import { ZoneChipContainer, ZoneEntryNoticeContainer } from './zone-status';
+
+function SheetButtonContainer({ type, ...props }) {
+  const dispatch = useDispatch();
+  return <IconButton isFloating {...props} onPress={() => dispatch(openMapSheet({ type }))} />;
+}
 
 export function MapContainer() {
-  const { isVisible, hasSheet } = useScreen();
+  const { t } = useTranslation();
+  const { isVisible, hasSheet, previewSheetHeight } = useScreen();
+  const [controlHeights, setControlHeights] = useState({ top: 0, bottom: 0 });
   const viewKey = useSelector(selectMapViewKey);
   const isPocketModeActive = useSelector(state => selectActiveScreenName(state) === SCREENS.pocketMode);
+  const cameraPadding = previewSheetHeight > 0 ? { top: 0, bottom: previewSheetHeight } : controlHeights;
+
+  const slots = {
+    status: <ZoneChipContainer />,
+    headerTools: (
+      <>
+        <LockButtonContainer isFloating />
+        <SheetButtonContainer type="menu" icon="menu" label={t('map.menu')} />
+      </>
+    ),
+    notices: (
+      <>
+        <ZoneEntryNoticeContainer />
+        <LocationNoticeContainer />
+        <RecordingNoticeContainer />
+        <RegionNoticeContainer />
+      </>
+    ),
+    message: isVisible && !hasSheet && <MessageContainer placement="inline" />,
+    topLeft: <NorthButtonContainer />,
+    bottomLeft: (
+      <>
+        <ScaleBarContainer />
+        <AttributionContainer />
+      </>
+    ),
+    tools: (
+      <>
+        <ZoomButtonsContainer />
+        <LocateButtonContainer />
+        <SheetButtonContainer type="layers" icon="layers-outline" label={t('map.layers')} />
+        <PocketModeButtonContainer />
+      </>
+    ),
+    panels: (
+      <>
+        <ReturnPanelContainer />
+        <TrackPanelContainer />
+      </>
+    ),
+    actions: (
+      <>
+        <ReturnButtonContainer />
+        <RecordingButtonsContainer />
+        <VoiceButtonContainer />
+        <AddFindButtonContainer />
+      </>
+    )
+  };
+
   return (
     <>
       <MapLayout
-        map={!isPocketModeActive && <MapViewContainer key={viewKey} />}
-        notices={<NoticesContainer />}
-        tools={
-          <>
-            <LayersButtonContainer />
-            <LocateButtonContainer />
-            <LockButtonContainer isFloating />
-            <SmsButtonContainer />
-            <PocketModeButtonContainer />
-          </>
-        }
-        message={isVisible && !hasSheet && <MessageContainer placement="inline" />}
-        panels={
-          <>
-            <AttributionContainer />
-            <ReturnPanelContainer />
-            <TrackPanelContainer />
-          </>
-        }
-        actions={
-          <>
-            <ReturnButtonContainer />
-            <RecordingButtonsContainer />
-            <VoiceButtonContainer />
-            <AddFindButtonContainer />
-          </>
-        }
+        map={!isPocketModeActive && <MapViewContainer key={viewKey} cameraPadding={cameraPadding} />}
+        slots={slots}
+        areControlsHidden={previewSheetHeight > 0}
+        onControlHeightsChange={setControlHeights}
       />
-      <MapSheetContainer />
+      <MapSheetContainer key={viewKey} />
     </>
   );
 }

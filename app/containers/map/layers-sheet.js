@@ -6,7 +6,7 @@ import { ZoneLegendContainer } from './zone-legend';
 export function LayersSheetContainer({ onDismiss }) {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('map.layers')} isPadded={false} onDismiss={onDismiss}>
+    <Sheet title={t('map.layers')} isPadded={false} previewRatio={0.5} onDismiss={onDismiss}>
       <MapStyleSwitchContainer />
       <ZoneLegendContainer />
     </Sheet>

@@ -1,15 +1,21 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { closeMapSheet, selectMapSheet } from 'redux-modules/map';
+import { CoordinatesSheetContainer } from './coordinates-sheet';
 import { FindSheetContainer } from './find-sheet';
+import { ItemsSheetContainer } from './items-sheet';
 import { LayersSheetContainer } from './layers-sheet';
+import { MenuSheetContainer } from './menu-sheet';
 import { PointSheetContainer } from './point-sheet';
 import { PromisingMarkSheetContainer } from './promising-mark-sheet';
 import { VoiceWaypointSheetContainer } from './voice-waypoint-sheet';
 import { ZoneSheetContainer } from './zone-sheet';
 
 const CONTAINERS_BY_TYPE = {
+  coordinates: CoordinatesSheetContainer,
   find: FindSheetContainer,
+  items: ItemsSheetContainer,
   layers: LayersSheetContainer,
+  menu: MenuSheetContainer,
   point: PointSheetContainer,
   promising: PromisingMarkSheetContainer,
   voice: VoiceWaypointSheetContainer,
@@ -21,5 +27,5 @@ export function MapSheetContainer() {
   const dispatch = useDispatch();
   const { type, ...props } = useSelector(selectMapSheet) ?? {};
   const Container = CONTAINERS_BY_TYPE[type];
-  return Container && <Container {...props} onDismiss={() => dispatch(closeMapSheet())} />;
+  return Container && <Container key={props.sharedText} {...props} onDismiss={() => dispatch(closeMapSheet())} />;
 }

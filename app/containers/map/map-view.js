@@ -1,10 +1,12 @@
 import { useState } from 'react';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { BaseMap } from 'components/map/base-map';
 import { OverviewLayers } from 'components/map/overview-layers';
-import { openMapSheet, releaseCamera, selectViewport, viewportChanged } from 'redux-modules/map';
+import { PointLayer } from 'components/map/point-layer';
+import { openMapSheet, releaseCamera, selectMapSheet, selectViewport, viewportChanged } from 'redux-modules/map';
 import { FindLayerContainer } from './find-layer';
 import { MapCameraContainer } from './map-camera';
+import { GridLayerContainer } from './map-scale';
 import { PositionLayerContainer } from './position-layer';
 import { RegionLayersContainer } from './region-layers';
 import { ReturnLayerContainer } from './return-layer';
@@ -12,7 +14,12 @@ import { TrackLayerContainer } from './track-layer';
 import { WaypointLayerContainer } from './waypoint-layer';
 import { ZoneLayerContainer } from './zone-layer';
 
-export function MapViewContainer() {
+function PointLayerContainer() {
+  const position = useSelector(state => selectMapSheet(state)?.position);
+  return position && <PointLayer position={position} />;
+}
+
+export function MapViewContainer({ cameraPadding }) {
   const dispatch = useDispatch();
   const store = useStore();
   // Read before the map mounts: it reports a viewport at 0°, 0° until its camera exists.
@@ -27,15 +34,17 @@ export function MapViewContainer() {
   return (
     <BaseMap
       testID="map"
+      touchRotate
       onDidFinishLoadingStyle={() => setIsMapLoaded(true)}
       onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && dispatch(releaseCamera())}
-      onRegionDidChange={({ nativeEvent: { center, zoom, bounds } }) =>
-        dispatch(viewportChanged({ center, zoom, bounds }))
+      onRegionDidChange={({ nativeEvent: { center, zoom, bearing, bounds } }) =>
+        dispatch(viewportChanged({ center, zoom, bearing, bounds }))
       }
       onLongPress={openPointSheet}
     >
-      <MapCameraContainer initialViewport={initialViewport} isMapLoaded={isMapLoaded} />
+      <MapCameraContainer {...cameraPadding} initialViewport={initialViewport} isMapLoaded={isMapLoaded} />
       <OverviewLayers />
+      <GridLayerContainer />
       <RegionLayersContainer />
       <ZoneLayerContainer />
       <TrackLayerContainer />
@@ -43,6 +52,7 @@ export function MapViewContainer() {
       <WaypointLayerContainer />
       <FindLayerContainer />
       <PositionLayerContainer />
+      <PointLayerContainer />
     </BaseMap>
   );
 }

@@ -4,9 +4,9 @@ import { Row } from 'components/common/row';
 import { Sheet } from 'components/common/sheet';
 import { formatCoordinates } from 'helpers/geo/format-coordinates';
 import { addFind } from 'redux-modules/find-editor/open-editor';
-import { openMapSheet } from 'redux-modules/map';
 import { openSmsScreen } from 'redux-modules/sms';
 import { recordVoiceWaypoint } from 'redux-modules/voice-notes/voice-waypoints';
+import { PointZoneRowContainer } from './point-zone-row';
 
 /** The actions for a long-pressed `position`. */
 export function PointSheetContainer({ position, onDismiss }) {
@@ -20,6 +20,7 @@ export function PointSheetContainer({ position, onDismiss }) {
 
   return (
     <Sheet title={formatCoordinates(position)} isPadded={false} onDismiss={onDismiss}>
+      <PointZoneRowContainer position={position} subtitle={t('pointSheet.zoneInfo')} />
       <Row icon="basket-plus-outline" title={t('pointSheet.addFind')} onPress={() => runAction(addFind(position))} />
       <Row
         icon="microphone-outline"
@@ -27,11 +28,6 @@ export function PointSheetContainer({ position, onDismiss }) {
         onPress={() => runAction(recordVoiceWaypoint(position))}
       />
       <Row icon="message-text-outline" title={t('sms.title')} onPress={() => runAction(openSmsScreen({ position }))} />
-      <Row
-        icon="radioactive"
-        title={t('pointSheet.zoneInfo')}
-        onPress={() => runAction(openMapSheet({ type: 'zone', position }))}
-      />
     </Sheet>
   );
 }

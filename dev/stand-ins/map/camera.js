@@ -9,9 +9,11 @@ export function Camera({ ref, initialViewState, minZoom, maxZoom }) {
     ref,
     () => ({
       jumpTo: options => map.jumpTo(options),
-      easeTo: options => map.easeTo(options),
+      easeTo: ({ zoom = map.getZoom(), ...options }) => map.easeTo({ zoom, ...options }),
       zoomTo: (zoom, options) => map.zoomTo(zoom, options),
-      fitBounds: (bounds, options) => map.fitBounds(bounds, options)
+      // On the phone a stop's padding replaces the camera's; MapLibre GL JS would add the two.
+      fitBounds: (bounds, options) =>
+        map.setPadding({ top: 0, right: 0, bottom: 0, left: 0 }).fitBounds(bounds, options)
     }),
     [map]
   );

@@ -1,5 +1,6 @@
 import { setWorkerUrl } from 'maplibre-gl';
 import { Camera } from './camera';
+import { Images } from './images';
 import { Layer } from './layer';
 import { MapView } from './map-view';
 import { registerMbtilesProtocol } from './mbtiles-protocol';
@@ -9,5 +10,5 @@ import { GeoJSONSource, RasterSource, VectorSource } from './sources';
 export function createMapComponents(context) {
   setWorkerUrl('/maplibre-gl-worker.js');
   registerMbtilesProtocol(context);
-  return { MapView, Camera, GeoJSONSource, VectorSource, RasterSource, Layer };
+  return { MapView, Camera, GeoJSONSource, VectorSource, RasterSource, Layer, Images };
 }

@@ -7,12 +7,13 @@ function getViewState(map, event) {
   return {
     center: map.getCenter().toArray(),
     zoom: map.getZoom(),
+    bearing: map.getBearing(),
     bounds: map.getBounds().toArray().flat(),
     userInteraction: Boolean(event.originalEvent)
   };
 }
 
-export function MapView({ mapStyle, testID, children, ...handlers }) {
+export function MapView({ mapStyle, touchRotate, testID, children, ...handlers }) {
   const containerRef = useRef(null);
   const [context, setContext] = useState(null);
   const emitEvent = useEffectEvent((handlerName, nativeEvent) => handlers[handlerName]?.({ nativeEvent }));
@@ -27,11 +28,23 @@ export function MapView({ mapStyle, testID, children, ...handlers }) {
       container,
       style: mapStyle,
       attributionControl: false,
-      dragRotate: false,
+      dragRotate: touchRotate,
+      maxPitch: 0,
       trackResize: false,
       fadeDuration: 0
     });
-    // A covered screen has no size in the browser; on the phone its map keeps the size that it had.
+    if (!touchRotate) {
+      map.touchZoomRotate.disableRotation();
+      map.keyboard.disableRotation();
+    }
+    const imageUrls = new Map();
+    map.setMissingStyleImageResolver(async name => {
+      const { data } = await map.loadImage(imageUrls.get(name));
+      if (container.isConnected && !map.hasImage(name)) {
+        map.addImage(name, data);
+      }
+    });
+    // A lower screen has no size in the browser; on the phone its map keeps the size that it had.
     const resizeObserver = new ResizeObserver(() => container.clientHeight > 0 && map.resize());
     resizeObserver.observe(container);
     const pressHandlers = new Map();
@@ -40,7 +53,7 @@ export function MapView({ mapStyle, testID, children, ...handlers }) {
     map.on('move', event => emitRegionEvent('onRegionIsChanging', event));
     map.on('moveend', event => emitRegionEvent('onRegionDidChange', event));
     map.once('style.load', () => {
-      setContext({ map, pressHandlers });
+      setContext({ map, pressHandlers, imageUrls });
       emitEvent('onDidFinishLoadingStyle', null);
     });
     // Browser tests query the rendered map through its element.
@@ -50,7 +63,7 @@ export function MapView({ mapStyle, testID, children, ...handlers }) {
       // Deferred until the children have removed their layers and sources.
       queueMicrotask(() => map.remove());
     };
-  }, [mapStyle]);
+  }, [mapStyle, touchRotate]);
 
   return (
     <div ref={containerRef} data-testid={testID} style={{ flex: 1 }}>

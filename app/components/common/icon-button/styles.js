@@ -9,5 +9,5 @@ export default StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.round
   },
-  floating: { backgroundColor: colors.surface, ...shadows.floating }
+  floating: { borderRadius: radii.card, backgroundColor: colors.surface, ...shadows.floating }
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from 'components/common/icon-button';
 import { Text } from 'components/common/text';
 import { Touchable } from 'components/common/touchable';
@@ -13,11 +13,16 @@ import styles from './styles';
 const SLIDE_DISTANCE = 120;
 const DISMISS_DISTANCE = 50;
 
+const PREVIEW_THEME = { colors: { backdrop: 'transparent' } };
+
 const slideIn = offset => Animated.timing(offset, { toValue: 0, duration: 160, useNativeDriver: false }).start();
 
-function SheetCard({ title, isPadded, onDismiss, children }) {
+function SheetCard({ title, isPadded, previewRatio, onDismiss, children }) {
   const { t } = useTranslation();
+  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const { setPreviewSheetHeight } = useScreen();
+  const hasPreview = previewRatio > 0;
   const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
   const panGesture = usePanGesture({
     activeOffsetY: 10,
@@ -25,6 +30,7 @@ function SheetCard({ title, isPadded, onDismiss, children }) {
     onDeactivate: event => (event.translationY > DISMISS_DISTANCE ? onDismiss() : slideIn(offset))
   });
   useEffect(() => slideIn(offset), [offset]);
+  useEffect(() => (hasPreview ? () => setPreviewSheetHeight(0) : undefined), [hasPreview, setPreviewSheetHeight]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
@@ -32,7 +38,12 @@ function SheetCard({ title, isPadded, onDismiss, children }) {
       <Animated.View
         role="dialog"
         aria-label={title}
-        style={[styles.card, { paddingBottom: insets.bottom, transform: [{ translateY: offset }] }]}
+        onLayout={hasPreview ? event => setPreviewSheetHeight(event.nativeEvent.layout.height) : undefined}
+        style={[
+          styles.card,
+          hasPreview && { maxHeight: (1 - previewRatio) * frame.height },
+          { paddingBottom: insets.bottom, transform: [{ translateY: offset }] }
+        ]}
       >
         <GestureDetector gesture={panGesture}>
           <View style={styles.header}>
@@ -56,7 +67,8 @@ function SheetCard({ title, isPadded, onDismiss, children }) {
 
 /**
  * The white card that slides up over a screen; it is open while mounted. A swipe down, a tap outside and the system
- * back action call `onDismiss`. Pass `isPadded={false}` for rows.
+ * back action call `onDismiss`. Pass `isPadded={false}` for rows. A sheet whose effect shows behind it gives the
+ * `previewRatio` (0..1) of the screen's height that stays visible and undimmed.
  */
 export function Sheet({ isPadded = true, onDismiss, ...props }) {
   const { t } = useTranslation();
@@ -69,6 +81,7 @@ export function Sheet({ isPadded = true, onDismiss, ...props }) {
         visible={isVisible}
         onDismiss={() => onDismiss()}
         overlayAccessibilityLabel={t('common.dismissSheet')}
+        theme={props.previewRatio ? PREVIEW_THEME : undefined}
         style={styles.modal}
         contentContainerStyle={styles.frame}
       >

@@ -1,34 +1,38 @@
 import { featureCollection, point } from '@turf/helpers';
 import { useMemo } from 'react';
-import { LAYER_ANCHORS } from 'config/map';
-import { computeDistance } from 'helpers/geo/compute-distance';
+import { MAP_IMAGES } from 'assets/markers';
+import { MapImages } from 'components/map/map-images';
+import { createPressHandler } from 'helpers/map/create-press-handler';
 import { useMapComponents } from 'hooks/use-platform';
 import { FIND_LAYERS } from './styles';
 
-const createMarkerFeature = ({ lat, lon, findCount, secretFinds }) =>
-  point([lon, lat], { findCount, hasSecretFind: secretFinds.length > 0 });
+function getImageName({ findCount, speciesId }) {
+  if (findCount > 1) {
+    return 'cluster';
+  }
+  return `find-${speciesId}` in MAP_IMAGES ? `find-${speciesId}` : 'find';
+}
 
-/** Draws the `markers` of `clusterFinds`. `onMarkerPress` receives the one nearest to the touch. */
-export function FindLayer({ markers, onMarkerPress }) {
+const createMarkerFeature = marker =>
+  point([marker.lon, marker.lat], {
+    image: getImageName(marker),
+    findCount: marker.findCount,
+    hasSecretFind: marker.secretFinds.length > 0
+  });
+
+/** Draws `markers` as pins with a species' drawing or a count. The optional `onPress` receives the pressed `{ lat, lon }`. */
+export function FindLayer({ markers, onPress }) {
   const { GeoJSONSource, Layer } = useMapComponents();
   const data = useMemo(() => JSON.stringify(featureCollection(markers.map(createMarkerFeature))), [markers]);
-
-  function handlePress(event) {
-    event.stopPropagation();
-    const [lon, lat] = event.nativeEvent.lngLat;
-    const distancesM = markers.map(marker => computeDistance(marker, { lat, lon }));
-    const nearestMarker = markers[distancesM.indexOf(Math.min(...distancesM))];
-    // The map can still show a marker that has just been removed.
-    if (nearestMarker) {
-      onMarkerPress(nearestMarker);
-    }
-  }
-
+  const imageNames = useMemo(() => markers.map(getImageName), [markers]);
   return (
-    <GeoJSONSource id="finds" data={data} onPress={handlePress}>
-      {FIND_LAYERS.map(layer => (
-        <Layer key={layer.id} beforeId={LAYER_ANCHORS.finds} {...layer} />
-      ))}
-    </GeoJSONSource>
+    <>
+      <MapImages names={imageNames} />
+      <GeoJSONSource id="finds" data={data} onPress={onPress && createPressHandler(onPress)}>
+        {FIND_LAYERS.map(layer => (
+          <Layer key={layer.id} {...layer} />
+        ))}
+      </GeoJSONSource>
+    </>
   );
 }

@@ -1,47 +1,47 @@
-import { MAP_FONT } from 'config/map';
+import { IMAGE_LAYOUT } from 'components/map/map-images';
+import { LAYER_ANCHORS, MAP_FONT, PIN_HEAD_OFFSET } from 'config/map';
 import { colors } from 'config/theme';
 
 const FIND_COUNT = ['get', 'findCount'];
 const IS_CLUSTER = ['>', FIND_COUNT, 1];
 const HAS_SECRET = ['==', ['get', 'hasSecretFind'], true];
 
-/** One circle of the padlock badge. Circles need neither a sprite nor a glyph. */
+/** One circle of the padlock badge. */
 const createBadgeLayer = (name, offsetY, paint) => ({
   id: `finds-lock-${name}`,
   type: 'circle',
+  beforeId: LAYER_ANCHORS.finds,
   filter: HAS_SECRET,
-  paint: { 'circle-translate': [15, -15 + offsetY], ...paint }
+  paint: { 'circle-translate': [15, offsetY - 15 - PIN_HEAD_OFFSET], 'circle-translate-anchor': 'viewport', ...paint }
 });
 
 /** Layer specifications, bottom to top. */
 export const FIND_LAYERS = [
   {
     id: 'finds-marker',
-    type: 'circle',
-    paint: {
-      'circle-color': colors.find,
-      'circle-radius': ['step', FIND_COUNT, 13, 2, 17, 100, 19, 1000, 22],
-      'circle-stroke-color': colors.surface,
-      'circle-stroke-width': 2
-    }
-  },
-  {
-    id: 'finds-dot',
-    type: 'circle',
-    filter: ['==', FIND_COUNT, 1],
-    paint: { 'circle-color': colors.surface, 'circle-radius': 4 }
+    type: 'symbol',
+    beforeId: LAYER_ANCHORS.finds,
+    layout: { ...IMAGE_LAYOUT, 'icon-image': ['get', 'image'], 'icon-anchor': 'bottom' }
   },
   {
     id: 'finds-count',
     type: 'symbol',
+    // Above the position's dot, with a halo that keeps it legible there.
+    beforeId: LAYER_ANCHORS.counts,
     filter: IS_CLUSTER,
     layout: {
       'text-field': ['to-string', FIND_COUNT],
       'text-font': MAP_FONT,
-      'text-size': ['step', FIND_COUNT, 17, 100, 15, 10000, 13],
+      'text-size': ['step', FIND_COUNT, 19, 100, 15, 10000, 13],
       'text-allow-overlap': true
     },
-    paint: { 'text-color': colors.surface }
+    paint: {
+      'text-color': colors.surface,
+      'text-halo-color': colors.find,
+      'text-halo-width': 2,
+      'text-translate': [0, -PIN_HEAD_OFFSET],
+      'text-translate-anchor': 'viewport'
+    }
   },
   createBadgeLayer('badge', 0, {
     'circle-color': colors.text,

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { createBaseStyle } from 'helpers/map/create-base-style';
 import { useMapComponents, usePlatform } from 'hooks/use-platform';
 
-/** A north-up MapLibre view with the constant base style. */
+/** A MapLibre view with the constant base style. It stays north-up unless `touchRotate` is set. */
 export function BaseMap(props) {
   const { MapView } = useMapComponents();
   const { glyphsUrl } = usePlatform().config;

@@ -1,21 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, shadows, sizes, spacing } from 'config/theme';
+import { fonts, radii, shadows, sizes, spacing } from 'config/theme';
 
 export default StyleSheet.create({
-  button: { alignItems: 'center', gap: spacing.xs },
-  disc: {
-    width: sizes.mapButton,
-    height: sizes.mapButton,
+  button: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.mapButton,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.round,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.card,
     ...shadows.floating
   },
-  label: {
-    paddingHorizontal: spacing.xs,
-    paddingVertical: 1,
-    borderRadius: radii.control,
-    overflow: 'hidden',
-    backgroundColor: colors.surface
-  }
+  main: { flexGrow: 3 },
+  label: { fontFamily: fonts.medium }
 });

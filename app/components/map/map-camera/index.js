@@ -4,14 +4,14 @@ import { useMapComponents } from 'hooks/use-platform';
 
 const COUNTRY_VIEW_STATE = { bounds: BELARUS_BOUNDS, padding: { top: 0, right: 8, bottom: 0, left: 8 } };
 
-/** Keeps fitted bounds clear of the controls over the map. */
-const BOUNDS_PADDING = { top: 130, right: 64, bottom: 200, left: 32 };
+/** Leaves room for a pin above fitted bounds, the tools to their right and the scale bar below. */
+const BOUNDS_MARGIN = { top: 56, right: 80, bottom: 32, left: 32 };
 
 /**
- * Moves the camera to `target` (see the map slice) once `isMapLoaded`. Following jumps without animation, which would
- * keep the GPU busy for a whole walk.
+ * Moves the camera to `target` (see the map slice) once `isMapLoaded`. `top` and `bottom` are the heights that controls
+ * or a sheet hide. Following jumps without animation, which would keep the GPU busy for a whole walk.
  */
-export function MapCamera({ initialViewport, target, position, bottomPadding, isMapLoaded }) {
+export function MapCamera({ initialViewport, target, position, top, bottom, isMapLoaded }) {
   const { Camera } = useMapComponents();
   const cameraRef = useRef(null);
   const zoomedTargetRef = useRef(null);
@@ -19,33 +19,32 @@ export function MapCamera({ initialViewport, target, position, bottomPadding, is
   const lon = position?.lon;
 
   useEffect(() => {
-    if (isMapLoaded && target?.bounds) {
-      cameraRef.current?.fitBounds(target.bounds, {
-        padding: { ...BOUNDS_PADDING, bottom: BOUNDS_PADDING.bottom + bottomPadding / 2 },
-        duration: 0
-      });
-    } else if (isMapLoaded && target?.center) {
-      cameraRef.current?.easeTo({ ...target, duration: 300 });
+    const { bounds, center, zoom, bearing } = (isMapLoaded && target) || {};
+    if (bounds) {
+      const padding = { ...BOUNDS_MARGIN, top: top + BOUNDS_MARGIN.top, bottom: bottom + BOUNDS_MARGIN.bottom };
+      cameraRef.current?.fitBounds(bounds, { padding, bearing: 0, duration: 0 });
+    } else if (center) {
+      cameraRef.current?.easeTo({ center, zoom, padding: { top, right: 0, bottom, left: 0 }, duration: 300 });
+    } else if (bearing !== undefined) {
+      cameraRef.current?.zoomTo(zoom, { bearing, duration: 0 });
     }
-  }, [isMapLoaded, target, bottomPadding]);
+  }, [isMapLoaded, target, top, bottom]);
 
   useEffect(() => {
     if (isMapLoaded && target?.isFollowing && lat !== undefined) {
       const zoomOption = zoomedTargetRef.current === target ? {} : { zoom: target.zoom };
       zoomedTargetRef.current = target;
-      cameraRef.current?.jumpTo({
-        center: [lon, lat],
-        padding: { top: 0, right: 0, bottom: bottomPadding, left: 0 },
-        ...zoomOption
-      });
+      cameraRef.current?.jumpTo({ center: [lon, lat], padding: { top, right: 0, bottom, left: 0 }, ...zoomOption });
     }
-  }, [isMapLoaded, target, lat, lon, bottomPadding]);
+  }, [isMapLoaded, target, lat, lon, top, bottom]);
 
   return (
     <Camera
       ref={cameraRef}
       initialViewState={
-        initialViewport ? { center: initialViewport.center, zoom: initialViewport.zoom } : COUNTRY_VIEW_STATE
+        initialViewport
+          ? { center: initialViewport.center, zoom: initialViewport.zoom, bearing: initialViewport.bearing }
+          : COUNTRY_VIEW_STATE
       }
       minZoom={ZOOM_LEVELS.min}
       maxZoom={ZOOM_LEVELS.max}

@@ -1,23 +1,57 @@
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styles from './styles';
 
-/** Arranges the controls over a full-bleed `map`. Touches between them reach the map. */
-export function MapLayout({ map, notices, tools, message, panels, actions }) {
+/**
+ * Stacks the controls over a full-bleed `map`, so that none can overlap another. Notices scroll when they do not fit,
+ * and tools wrap into further columns. Touches between the controls reach the map.
+ * `onControlHeightsChange` receives `{ top, bottom }`, the heights above and below the clear area.
+ */
+export function MapLayout({ map, slots, areControlsHidden, onControlHeightsChange }) {
   const insets = useSafeAreaInsets();
+  const layoutsRef = useRef({});
+
+  function recordLayout(name, { nativeEvent }) {
+    // A browser reports no size for a screen that is not on top.
+    if (nativeEvent.layout.height > 0) {
+      layoutsRef.current[name] = nativeEvent.layout;
+      const { overlay, clearArea } = layoutsRef.current;
+      if (overlay && clearArea) {
+        onControlHeightsChange({ top: clearArea.y, bottom: overlay.height - clearArea.y - clearArea.height });
+      }
+    }
+  }
+
   return (
     <View style={styles.screen}>
       {map}
-      <View style={[styles.overlay, { top: insets.top, bottom: insets.bottom }]}>
-        <View style={styles.top}>
-          <View style={styles.notices}>
-            {notices}
-            {message}
-          </View>
-          <View style={styles.tools}>{tools}</View>
+      <View
+        style={[styles.overlay, areControlsHidden && styles.hidden]}
+        onLayout={event => recordLayout('overlay', event)}
+      >
+        <View style={[styles.row, { marginTop: insets.top }]}>
+          <View style={styles.status}>{slots.status}</View>
+          {slots.headerTools}
         </View>
-        <View style={styles.panels}>{panels}</View>
-        <View style={styles.actions}>{actions}</View>
+        <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.noticeList}>
+          {slots.notices}
+        </ScrollView>
+        <View style={styles.clearArea} onLayout={event => recordLayout('clearArea', event)}>
+          <View style={styles.leftEdge}>
+            <View style={styles.corner}>{slots.topLeft}</View>
+            <View style={styles.corner}>{slots.bottomLeft}</View>
+          </View>
+          <View style={styles.tools}>{slots.tools}</View>
+          <View style={styles.message}>{slots.message}</View>
+        </View>
+        <View style={styles.footer}>
+          {slots.panels}
+          <View style={[styles.row, styles.actions, { marginBottom: insets.bottom }]}>
+            {slots.compactPanel && <View style={styles.compactPanel}>{slots.compactPanel}</View>}
+            {slots.actions}
+          </View>
+        </View>
       </View>
     </View>
   );

@@ -1,19 +1,31 @@
 import { StyleSheet } from 'react-native';
-import { colors, spacing } from 'config/theme';
+import { colors, sizes, spacing } from 'config/theme';
+
+const GAP = 6;
+const TOOL_COLUMN_WIDTH = sizes.touchTarget + GAP;
+const GROUP = { gap: GAP, pointerEvents: 'box-none' };
 
 export default StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  overlay: {
+  overlay: { position: 'absolute', inset: 0, padding: GAP, pointerEvents: 'box-none' },
+  hidden: { opacity: 0 },
+  row: { ...GROUP, flexDirection: 'row' },
+  status: { ...GROUP, flex: 1 },
+  notices: { flexGrow: 0, flexShrink: 1, marginVertical: spacing.xs },
+  noticeList: { gap: spacing.xs },
+  clearArea: { flexGrow: 1, minHeight: 2 * sizes.touchTarget + GAP, pointerEvents: 'box-none' },
+  leftEdge: { ...GROUP, flexGrow: 1, justifyContent: 'space-between', marginRight: TOOL_COLUMN_WIDTH },
+  corner: { ...GROUP, gap: spacing.xs, alignItems: 'flex-start' },
+  tools: {
+    ...GROUP,
     position: 'absolute',
-    left: 0,
-    right: 0,
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-    pointerEvents: 'box-none'
+    inset: 0,
+    flexDirection: 'column-reverse',
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start'
   },
-  top: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.sm, pointerEvents: 'box-none' },
-  notices: { flex: 1, gap: 6, pointerEvents: 'box-none' },
-  tools: { gap: spacing.sm, pointerEvents: 'box-none' },
-  panels: { gap: 6, paddingHorizontal: spacing.sm, pointerEvents: 'box-none' },
-  actions: { flexDirection: 'row', justifyContent: 'space-evenly', pointerEvents: 'box-none' }
+  message: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  footer: { ...GROUP, marginTop: GAP },
+  actions: { flexWrap: 'wrap' },
+  compactPanel: { flexGrow: 60, flexBasis: 0 }
 });
