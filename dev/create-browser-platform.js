@@ -20,12 +20,13 @@ import { createSystemStandIns } from './stand-ins/system';
 import { createWidgetsStandIn } from './stand-ins/widgets';
 
 /** Returns the browser's counterpart of `createNativePlatform`. */
-export function createBrowserPlatform({ deviceState, clock, gps, navigation }) {
+export function createBrowserPlatform({ deviceState, clock, gps, navigation, backHandler }) {
   const files = createFilesStandIn({ deviceState });
   const databaseDriver = createDatabaseStandIn({ deviceState });
   const context = { deviceState, clock, gps, files, databaseDriver };
   const platform = {
     navigation,
+    backHandler,
     clock,
     files,
     databaseDriver,

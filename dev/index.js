@@ -1,5 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './page.css';
+import { Buffer } from 'buffer';
 import { createRoot } from 'react-dom/client';
 import { startApp } from '../app/main';
 import { createBrowserPlatform } from './create-browser-platform';
@@ -12,6 +13,7 @@ import { connectTextScale } from './simulation/text-scale';
 import { createClockStandIn } from './stand-ins/clock';
 import { createNavigationStandIn } from './stand-ins/navigation';
 
+globalThis.Buffer = Buffer;
 await applyRequestedReset();
 
 const deviceState = createDeviceState(JSON.parse(localStorage.getItem('device-state')), values =>
@@ -19,8 +21,10 @@ const deviceState = createDeviceState(JSON.parse(localStorage.getItem('device-st
 );
 const clock = createClockStandIn(deviceState);
 const gps = createGpsSimulator({ deviceState, clock });
-const { navigation, rootElement, pressHardwareBack } = createNavigationStandIn();
-const platform = createBrowserPlatform({ deviceState, clock, gps, navigation });
+const navigationStandIn = createNavigationStandIn();
+const { navigation, backHandler, rootElement } = navigationStandIn;
+const pressHardwareBack = () => navigationStandIn.pressHardwareBack() || deviceState.set('isBackgrounded', true);
+const platform = createBrowserPlatform({ deviceState, clock, gps, navigation, backHandler });
 
 createRoot(document.getElementById('phone')).render(rootElement);
 connectTextScale(deviceState);

@@ -1,12 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { usePlatform } from 'hooks/use-platform';
+import { useScreen } from 'hooks/use-screen';
 
-/** Calls `onBack` on Android's back action, in a screen that the router pushes with `popStackOnPress: false`. */
+/** Calls `onBack` in place of Android's back action while the screen is visible. The last mounted caller wins. */
 export function useHardwareBack(onBack) {
-  const { navigation } = usePlatform();
-  const handleButtonPress = useEffectEvent(({ buttonId }) => buttonId === 'RNN.hardwareBackButton' && onBack());
-  useEffect(() => {
-    const subscription = navigation.events().registerNavigationButtonPressedListener(event => handleButtonPress(event));
-    return () => subscription.remove();
-  }, [navigation]);
+  const { backHandler } = usePlatform();
+  const { isVisible } = useScreen();
+  const handleBack = useEffectEvent(() => {
+    if (isVisible) {
+      onBack();
+    }
+    return isVisible;
+  });
+  useEffect(() => backHandler.watchPresses(() => handleBack()), [backHandler]);
 }

@@ -29,6 +29,7 @@ import { createWidgetsAdapter } from './widgets';
  * @property {{ watchForeground: Function, isSystemDialogOpen: () => boolean }} appState
  * @property {import('./archives').Archives} archives
  * @property {ReturnType<createAudioAdapter>} audio
+ * @property {{ watchPresses: (onBack: () => boolean) => Function }} backHandler `onBack` returns true to consume.
  * @property {import('./battery').Battery} battery
  * @property {{ setDimmed: (isDimmed: boolean) => void }} brightness Dims the backlight while the app is on screen.
  * @property {ReturnType<createCameraPreview>} CameraPreview
@@ -61,16 +62,17 @@ import { createWidgetsAdapter } from './widgets';
  */
 
 /**
- * Assembles the phone's platform object from `libraries`, real or fake, and defines the global `crypto`.
+ * Assembles the phone's platform object from `libraries`, real or fake, and defines the globals `crypto` and `Buffer`.
  * @returns {Platform}
  */
 export function createPlatform(libraries) {
-  const { BaravikModule, Clipboard, Config } = libraries;
+  const { BackHandler, BaravikModule, Clipboard, Config } = libraries;
   const { Map: MapView, Camera, GeoJSONSource, VectorSource, RasterSource, Layer, Images } = libraries.MapLibre;
   const files = createFilesAdapter(libraries);
   libraries.installCrypto();
   const platform = {
     navigation: libraries.Navigation,
+    backHandler: { watchPresses: onBack => BackHandler.addEventListener('hardwareBackPress', onBack).remove },
     mapComponents: { MapView, Camera, GeoJSONSource, VectorSource, RasterSource, Layer, Images },
     databaseDriver: createDatabaseAdapter(libraries),
     keyValueStorage: libraries.createAsyncStorage('flags'),

@@ -54,6 +54,7 @@ export function createImagePickerAdapter({ ImagePicker, Images, FileSystem, Base
     }
   }
 
+  /** Resolves to `{ bytes, width, height }` for each photo, or null for one that cannot be decoded. */
   async function pickPhotos({ source, maxCount }) {
     activePickCount++;
     try {
@@ -63,7 +64,8 @@ export function createImagePickerAdapter({ ImagePicker, Images, FileSystem, Base
         throw new Error(`image picker failed with ${response.errorCode}: ${response.errorMessage}`);
       }
       // The document picker of older Android versions ignores `selectionLimit`.
-      return response.didCancel ? [] : await Promise.all(response.assets.slice(0, maxCount).map(encodePhoto));
+      const assets = response.didCancel ? [] : response.assets.slice(0, maxCount);
+      return await Promise.all(assets.map(asset => encodePhoto(asset).catch(() => null)));
     } finally {
       activePickCount--;
       // A failed purge must not discard the photos; the next lock or launch repeats it.

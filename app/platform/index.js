@@ -5,7 +5,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import * as DocumentPicker from '@react-native-documents/picker';
 import * as KeepAwake from '@sayem314/react-native-keep-awake';
-import { AppState, Linking, NativeEventEmitter, NativeModules, Platform } from 'react-native';
+import { AppState, BackHandler, Linking, NativeEventEmitter, NativeModules, Platform } from 'react-native';
 import CompassHeading from 'react-native-compass-heading';
 import Config from 'react-native-config';
 import Contacts from 'react-native-contacts';
@@ -35,6 +35,7 @@ async function loadTensorflowModel(source, delegates) {
 export function createNativePlatform() {
   return createPlatform({
     AppState,
+    BackHandler,
     BaravikModule: NativeModules.BaravikModule,
     Base64,
     Clipboard,

@@ -21,5 +21,7 @@ export function createTabsLayout(t) {
       options: { bottomTab: { text: t(titleKey), icon } }
     }
   }));
-  return { bottomTabs: { id: TABS_LAYOUT_ID, children } };
+  // By default Android's Back leaves the app from any tab. The library ignores this option in `setDefaultOptions`.
+  const options = { hardwareBackButton: { bottomTabsOnPress: 'first' } };
+  return { bottomTabs: { id: TABS_LAYOUT_ID, children, options } };
 }

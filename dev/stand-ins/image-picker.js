@@ -18,7 +18,7 @@ export function createImagePickerStandIn() {
     async pickPhotos({ source, maxCount }) {
       const attributes = source === 'camera' ? { capture: 'environment' } : { multiple: maxCount > 1 };
       const files = await chooseFiles({ accept: 'image/*', ...attributes });
-      return Promise.all(files.slice(0, maxCount).map(encodePhoto));
+      return Promise.all(files.slice(0, maxCount).map(file => encodePhoto(file).catch(() => null)));
     },
     // The browser's file picker makes no copies.
     purgeTemporaryFiles: async () => {}

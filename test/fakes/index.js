@@ -31,6 +31,7 @@ export function createFakePlatform({ directory, deviceState }) {
     files,
     archives,
     fileDialogs,
+    backHandler: { watchPresses: () => () => {} },
     clipboard: { readText: async () => deviceState.get('clipboardText', '') },
     dateTimePicker: { isDialog: true, Picker: 'DateTimePicker' },
     ...createSystemStandIns(context),

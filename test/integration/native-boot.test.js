@@ -32,8 +32,12 @@ it.each(['android', 'ios'])('onboards, records and unlocks through the %s adapte
   const errorSpy = jest.spyOn(console, 'error');
   const device = createTestDevice();
   const { deviceState } = device;
-  const { navigation, rootElement } = createNavigationStandIn();
-  const libraries = { ...createFakeLibraries(device, os), Navigation: navigation };
+  const { navigation, backHandler, rootElement } = createNavigationStandIn();
+  const libraries = {
+    ...createFakeLibraries(device, os),
+    Navigation: navigation,
+    BackHandler: { addEventListener: (eventName, onBack) => ({ remove: backHandler.watchPresses(onBack) }) }
+  };
   const { store, i18n, mediaStore } = await device.startProcess(({ faults }) => {
     const platform = createPlatform(libraries);
     faults.addExitHandler(() => platform.keepAwake.setEnabled(false));

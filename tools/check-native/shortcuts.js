@@ -3,7 +3,7 @@ import { ANDROID_SOURCE_DIRECTORY, findCaptures, readText } from './project-file
 
 const ID_PATTERNS_BY_PATH = {
   [`${ANDROID_SOURCE_DIRECTORY}/res/xml/shortcuts.xml`]: /name="shortcutId" android:value="(\w+)"/g,
-  'ios/Baravik/Shortcuts.swift': /PendingShortcut\.post\("(\w+)"\)/g
+  'ios/Baravik/Shortcuts.swift': /kind: "shortcut", payload: "(\w+)"/g
 };
 
 /** JavaScript ignores an unknown shortcut, so a mismatch would fail without an error on the phone. */

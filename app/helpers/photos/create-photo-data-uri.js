@@ -1,6 +1,6 @@
-import { Buffer } from 'buffer';
+import { encodeBase64 } from 'helpers/encryption/base64';
 
 /** Returns a URI with which `Image` shows the JPEG `bytes` without a file on disk. */
 export function createPhotoDataUri(bytes) {
-  return `data:image/jpeg;base64,${Buffer.from(bytes).toString('base64')}`;
+  return `data:image/jpeg;base64,${encodeBase64(bytes)}`;
 }

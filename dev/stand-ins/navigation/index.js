@@ -4,7 +4,7 @@ import { StacksView } from './stacks-view';
 /** Implements the subset of react-native-navigation's `Navigation` that the app uses, with React Native primitives. */
 export function createNavigationStandIn() {
   const componentsByName = new Map();
-  const listeners = { change: new Set(), appear: new Set(), button: new Set() };
+  const listeners = { change: new Set(), appear: new Set(), back: new Set() };
   let state = { stacks: [], currentTabIndex: 0, defaultOptions: {} };
   let componentCount = 0;
 
@@ -53,7 +53,7 @@ export function createNavigationStandIn() {
         tab: options?.bottomTab,
         screens: children.map(createScreen)
       }));
-      updateState({ stacks, currentTabIndex: 0 });
+      updateState({ stacks, currentTabIndex: 0, tabsOptions: root.bottomTabs?.options });
     },
 
     mergeOptions(id, { bottomTab, bottomTabs }) {
@@ -67,19 +67,30 @@ export function createNavigationStandIn() {
 
     events: () => ({
       registerAppLaunchedListener: listener => Promise.resolve().then(listener),
-      registerComponentDidAppearListener: listener => addListener('appear', listener),
-      registerNavigationButtonPressedListener: listener => addListener('button', listener)
+      registerComponentDidAppearListener: listener => addListener('appear', listener)
     })
   };
 
-  /** Simulates Android's back action. */
+  /**
+   * Offers Android's back action to the `backHandler` listeners, newest first, then to the stack and the tabs. Returns
+   * false when none takes it, which would move the app to the background.
+   */
   function pressHardwareBack() {
-    const { componentId, options } = getTopScreen();
-    if (options?.hardwareBackButton?.popStackOnPress === false) {
-      listeners.button.forEach(listener => listener({ buttonId: 'RNN.hardwareBackButton', componentId }));
-    } else if (state.stacks[state.currentTabIndex].screens.length > 1) {
-      navigation.pop(componentId);
+    if ([...listeners.back].reverse().some(listener => listener())) {
+      return true;
     }
+    const { componentId, options } = getTopScreen();
+    if (state.stacks[state.currentTabIndex].screens.length > 1) {
+      if (options?.hardwareBackButton?.popStackOnPress !== false) {
+        navigation.pop(componentId);
+      }
+      return true;
+    }
+    if (state.currentTabIndex > 0 && state.tabsOptions?.hardwareBackButton?.bottomTabsOnPress === 'first') {
+      updateState({ currentTabIndex: 0 });
+      return true;
+    }
+    return false;
   }
 
   const subscribe = listener => addListener('change', listener).remove;
@@ -88,7 +99,13 @@ export function createNavigationStandIn() {
     getState: () => state,
     selectTab: currentTabIndex => updateState({ currentTabIndex })
   };
-  return { navigation, pressHardwareBack, rootElement: <NavigationRoot navigationStore={navigationStore} /> };
+  const backHandler = { watchPresses: onBack => addListener('back', onBack).remove };
+  return {
+    navigation,
+    backHandler,
+    pressHardwareBack,
+    rootElement: <NavigationRoot navigationStore={navigationStore} />
+  };
 }
 
 function NavigationRoot({ navigationStore: { subscribe, getState, selectTab } }) {

@@ -25,7 +25,7 @@ function Tab({ options, isSelected, onPress }) {
   );
 }
 
-/** Covered screens stay mounted, as they do on the phone. */
+/** Screens below the top one stay mounted, as they do on the phone. */
 export function StacksView({ stacks, currentTabIndex, defaultOptions, onSelectTab }) {
   const currentStack = stacks[currentTabIndex];
   const topScreen = currentStack?.screens.at(-1);

@@ -52,8 +52,19 @@ describe.each(['android', 'ios'])('image picker adapter on %s', os => {
     expect(readdirSync(temporaryPath)).toEqual(['unrelated.jpg']);
   });
 
-  it.each([{ files: ['not an image'] }, { errorCode: 'others' }])('rejects %j and leaves no file', async response => {
-    const { picker, temporaryPath } = createFixture(os, response);
+  it('returns null for an unreadable photo and keeps the others', async () => {
+    const jpegBytes = await createJpeg(1);
+    const { picker, temporaryPath } = createFixture(os, { files: [jpegBytes, 'not an image', jpegBytes] });
+    expect(await picker.pickPhotos({ source: 'gallery', maxCount: 3 })).toMatchObject([
+      { width: 32 },
+      null,
+      { width: 32 }
+    ]);
+    expect(readdirSync(temporaryPath)).toEqual([]);
+  });
+
+  it('rejects on an errorCode and leaves no file', async () => {
+    const { picker, temporaryPath } = createFixture(os, { errorCode: 'others' });
     await expect(picker.pickPhotos(GALLERY_OPTIONS)).rejects.toThrow();
     expect(readdirSync(temporaryPath)).toEqual([]);
   });

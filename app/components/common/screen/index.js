@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from 'components/common/icon-button';
+import { KeyboardInsetView } from 'components/common/keyboard-inset-view';
 import { Text } from 'components/common/text';
 import styles from './styles';
 
@@ -14,7 +15,7 @@ export function Screen({ title, onBack, actions, tray, isScrollable = true, scro
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+      <KeyboardInsetView style={[styles.screen, { paddingTop: insets.top }]}>
         {title && (
           <View style={styles.topBar}>
             {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
@@ -38,7 +39,7 @@ export function Screen({ title, onBack, actions, tray, isScrollable = true, scro
           <View style={styles.content}>{children}</View>
         )}
         {tray && <View style={styles.tray}>{tray}</View>}
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
     </View>
   );
 }

@@ -16,6 +16,8 @@ export function TextField({ label, error, hint, style, ...props }) {
         aria-label={label}
         error={Boolean(error)}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // iOS scrolls only the innermost scroll view to the caret, which would leave the field under the keyboard.
+        scrollEnabled={!props.multiline}
         style={styles.input}
         outlineStyle={styles.outline}
         {...props}
