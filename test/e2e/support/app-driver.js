@@ -6,6 +6,7 @@ export function createAppDriver(page) {
   const mapElement = page.getByTestId('map');
   const waitForLaunch = () => page.waitForFunction(() => window.device);
   const getPosition = () => page.evaluate(() => window.device.gps.getPosition());
+  const translateKey = key => page.evaluate(name => window.device.app.i18n.t(name), key);
   const setDeviceValue = (name, value) =>
     page.evaluate(entry => window.device.deviceState.set(...entry), [name, value]);
 
@@ -14,10 +15,11 @@ export function createAppDriver(page) {
   }
 
   return {
-    /** The visible screen; covered screens stay in the DOM. */
+    /** The visible screen; lower screens stay in the DOM. */
     screen,
     getPosition,
     setDeviceValue,
+    translateKey,
     getDeviceValue: name => page.evaluate(valueName => window.device.deviceState.get(valueName), name),
     getButton: name => screen.getByRole('button', { name, exact: true }),
     openTab: name => page.getByRole('tab', { name }).click(),
@@ -39,6 +41,14 @@ export function createAppDriver(page) {
       );
       await page.goto('/');
       await waitForLaunch();
+    },
+
+    /** Closes each notice on the map that can be closed. */
+    async dismissNotices() {
+      const closeButtons = screen.getByRole('button', { name: await translateKey('common.close'), exact: true });
+      do {
+        await closeButtons.first().click();
+      } while ((await closeButtons.count()) > 0);
     },
 
     async relaunch() {

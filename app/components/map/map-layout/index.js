@@ -27,6 +27,7 @@ export function MapLayout({ map, slots, areControlsHidden, onControlHeightsChang
     <View style={styles.screen}>
       {map}
       <View
+        testID="map-controls"
         style={[styles.overlay, areControlsHidden && styles.hidden]}
         onLayout={event => recordLayout('overlay', event)}
       >
