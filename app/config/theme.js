@@ -50,8 +50,6 @@ export const navigatorOptions = {
   topBar: { visible: false },
   statusBar: { style: 'dark', drawBehind: true, backgroundColor: 'transparent' },
   navigationBar: { backgroundColor: colors.surface },
-  // By default, Back on another tab leaves the app, which interrupts a recording.
-  hardwareBackButton: { bottomTabsOnPress: 'first' },
   layout: { orientation: ['portrait'], componentBackgroundColor: colors.background },
   bottomTabs: { backgroundColor: colors.surface, titleDisplayMode: 'alwaysShow', tabsAttachMode: 'onSwitchToTab' },
   bottomTab: {

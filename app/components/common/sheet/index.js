@@ -1,12 +1,14 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Animated, ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from 'components/common/icon-button';
+import { KeyboardInsetView } from 'components/common/keyboard-inset-view';
 import { Text } from 'components/common/text';
 import { Touchable } from 'components/common/touchable';
+import { useHardwareBack } from 'hooks/use-hardware-back';
 import { useScreen } from 'hooks/use-screen';
 import styles from './styles';
 
@@ -29,11 +31,12 @@ function SheetCard({ title, isPadded, previewRatio, onDismiss, children }) {
     onUpdate: event => offset.setValue(Math.max(0, event.translationY)),
     onDeactivate: event => (event.translationY > DISMISS_DISTANCE ? onDismiss() : slideIn(offset))
   });
+  useHardwareBack(onDismiss);
   useEffect(() => slideIn(offset), [offset]);
   useEffect(() => (hasPreview ? () => setPreviewSheetHeight(0) : undefined), [hasPreview, setPreviewSheetHeight]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
+    <KeyboardInsetView style={[styles.frame, { paddingTop: insets.top }]}>
       <Touchable role="none" accessible={false} tabIndex={-1} style={styles.backdrop} onPress={onDismiss} />
       <Animated.View
         role="dialog"
@@ -61,7 +64,7 @@ function SheetCard({ title, isPadded, previewRatio, onDismiss, children }) {
           {children}
         </ScrollView>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 
