@@ -1,5 +1,6 @@
 import { SCREENS } from 'config/screens';
 import { colors, navigatorOptions } from 'config/theme';
+import { DOUBLE_TAP_INTERVAL_MS } from 'hooks/use-touch-blocker';
 import { createTabsLayout, TABS, TABS_LAYOUT_ID } from 'screens/tabs';
 
 /** The system back action does not pop the screen; it may handle the action with `useHardwareBack`. */
@@ -20,6 +21,7 @@ const findTab = screenName => TABS.find(tab => tab.screenName === screenName);
 export function createRouter(navigation, i18n) {
   const pushedScreenNames = new Set();
   let currentTab = null;
+  let tabsTimeoutId = null;
 
   navigation.events().registerComponentDidAppearListener(({ componentName }) => {
     currentTab = findTab(componentName) ?? currentTab;
@@ -31,7 +33,21 @@ export function createRouter(navigation, i18n) {
     }
   });
 
+  /** The tab bar appears where a closing screen had its primary button, so it would take a double tap's second tap. */
+  function setTabsSelectable(selectTabOnPress) {
+    clearTimeout(tabsTimeoutId);
+    TABS.forEach(tab => navigation.mergeOptions(tab.stackId, { bottomTab: { selectTabOnPress } }));
+  }
+
+  function scheduleTabsSelectable() {
+    clearTimeout(tabsTimeoutId);
+    if (currentTab && pushedScreenNames.size === 0) {
+      tabsTimeoutId = setTimeout(() => setTabsSelectable(true), DOUBLE_TAP_INTERVAL_MS);
+    }
+  }
+
   function setRoot(root, tab) {
+    clearTimeout(tabsTimeoutId);
     currentTab = tab;
     pushedScreenNames.clear();
     navigation.setDefaultOptions(navigatorOptions);
@@ -39,7 +55,11 @@ export function createRouter(navigation, i18n) {
   }
 
   return {
-    showTabs: () => setRoot(createTabsLayout(i18n.t), TABS[0]),
+    async showTabs() {
+      await setRoot(createTabsLayout(i18n.t), TABS[0]);
+      scheduleTabsSelectable();
+    },
+
     showRootScreen: (name, passProps) => setRoot({ component: { name, passProps } }, null),
 
     selectTab(screenName) {
@@ -56,11 +76,15 @@ export function createRouter(navigation, i18n) {
         return Promise.resolve(null);
       }
       pushedScreenNames.add(name);
+      setTabsSelectable(false);
       const options = { bottomTabs: { visible: false }, ...OPTIONS_BY_SCREEN[name] };
       return new Promise((resolve, reject) => {
         const passProps = { ...props, onResult: resolve };
         navigation.push(currentTab.stackId, { component: { name, options, passProps } }).catch(reject);
-      }).finally(() => pushedScreenNames.delete(name));
+      }).finally(() => {
+        pushedScreenNames.delete(name);
+        scheduleTabsSelectable();
+      });
     }
   };
 }

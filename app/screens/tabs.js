@@ -13,12 +13,13 @@ export const TABS = [
 
 export const TABS_LAYOUT_ID = 'tabs';
 
+/** The tabs ignore presses until the router sets `selectTabOnPress`. */
 export function createTabsLayout(t) {
   const children = TABS.map(({ screenName, stackId, titleKey, icon }) => ({
     stack: {
       id: stackId,
       children: [{ component: { name: screenName } }],
-      options: { bottomTab: { text: t(titleKey), icon } }
+      options: { bottomTab: { text: t(titleKey), icon, selectTabOnPress: false } }
     }
   }));
   // By default Android's Back leaves the app from any tab. The library ignores this option in `setDefaultOptions`.

@@ -4,6 +4,8 @@ for (const name of ['crypto', 'DecompressionStream', 'structuredClone', 'TextDec
   delete globalThis[name];
 }
 delete Intl.PluralRules;
+delete Object.groupBy;
+delete Map.groupBy;
 delete Array.prototype.toSorted;
 
 // The Jest setup file has already loaded the app with those built-ins present.

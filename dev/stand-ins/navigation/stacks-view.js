@@ -18,7 +18,13 @@ const styles = StyleSheet.create({
 function Tab({ options, isSelected, onPress }) {
   const color = isSelected ? options.selectedTextColor : options.textColor;
   return (
-    <Pressable role="tab" aria-selected={isSelected} style={styles.tab} onPress={onPress}>
+    <Pressable
+      role="tab"
+      aria-selected={isSelected}
+      disabled={!options.selectTabOnPress}
+      style={styles.tab}
+      onPress={onPress}
+    >
       <Image source={options.icon} tintColor={color} style={styles.icon} />
       <Text style={{ color, fontFamily: options.fontFamily, fontSize: options.fontSize }}>{options.text}</Text>
     </Pressable>

@@ -1,28 +1,30 @@
 import { Buffer } from 'node:buffer';
 import { webcrypto } from 'node:crypto';
 import { createFakeBaravikModule } from './baravik-module';
+import { createFakeDocumentPicker } from './document-picker';
 import { createFakeFileSystem } from './file-system';
 import { createFakeGeolocation } from './geolocation';
 import { createFakeImagePicker } from './image-picker';
 import { createFakeImages } from './images';
 import { createFakeKeychain } from './keychain';
+import { createOtherAppFakes } from './other-apps';
 import { createFakePermissions } from './permissions';
+import { createFakeSound } from './sound';
 import { createFakeNitroSqlite } from './sqlite';
+import { createFakeZipArchive } from './zip-archive';
 
 const MAP_COMPONENT_NAMES = ['Map', 'Camera', 'GeoJSONSource', 'VectorSource', 'RasterSource', 'Layer', 'Images'];
 
-/**
- * Returns the libraries of `createPlatform` that launching, recording and saving a find use, apart from `Navigation`.
- * The first argument is a test device.
- */
+/** Returns the libraries of `createPlatform` on a test device, apart from `Navigation`, `BackHandler` and the scanner's. */
 export function createFakeLibraries({ directory, deviceState }, os) {
-  const FileSystem = createFakeFileSystem(directory);
+  const FileSystem = createFakeFileSystem(directory, os);
   const context = { deviceState, os, temporaryPath: FileSystem.TemporaryDirectoryPath };
   return {
     os,
     osVersion: os === 'ios' ? '18.2' : 34,
     FileSystem,
     ...createFakeBaravikModule(context),
+    ...createOtherAppFakes(context),
     AppState: {
       addEventListener: (eventName, listener) => ({ remove: deviceState.subscribe('appState', listener) })
     },
@@ -32,6 +34,7 @@ export function createFakeLibraries({ directory, deviceState }, os) {
     },
     CompassHeading: { start: async () => true, stop: async () => {} },
     Config: {},
+    DocumentPicker: createFakeDocumentPicker(context),
     Geolocation: createFakeGeolocation(context),
     ImagePicker: createFakeImagePicker(context),
     Images: createFakeImages(os),
@@ -44,7 +47,9 @@ export function createFakeLibraries({ directory, deviceState }, os) {
     MapLibre: Object.fromEntries(MAP_COMPONENT_NAMES.map(name => [name, `MapLibre${name}`])),
     NitroSQLite: createFakeNitroSqlite(FileSystem.DocumentDirectoryPath),
     Permissions: createFakePermissions(context),
+    Sound: createFakeSound(context),
     VisionCamera: {},
+    ZipArchive: createFakeZipArchive(),
     createAsyncStorage: databaseName => ({
       getItem: async key => deviceState.get(`${databaseName}:${key}`),
       setItem: async (key, value) => deviceState.set(`${databaseName}:${key}`, value)

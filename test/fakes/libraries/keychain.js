@@ -1,13 +1,17 @@
+import { showSystemDialog } from './system-dialog';
+
 const STORAGE_TYPE = { AES_GCM: 'KeystoreAESGCM', AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' };
 
 /**
  * react-native-keychain. Device values: `biometryType` (false when unenrolled), `promptErrorCode`, and
  * `fallbackStorage`, which Android uses in place of the requested storage.
  */
-export function createFakeKeychain({ deviceState, os }) {
+export function createFakeKeychain(context) {
+  const { deviceState, os } = context;
   const itemsByService = new Map();
 
-  function showPrompt() {
+  async function showPrompt() {
+    await showSystemDialog(context, null, 'inactive');
     if (deviceState.get('promptErrorCode')) {
       throw Object.assign(new Error('prompt failed'), { code: deviceState.get('promptErrorCode') });
     }
@@ -25,7 +29,7 @@ export function createFakeKeychain({ deviceState, os }) {
       const androidStorage = deviceState.get('fallbackStorage', options.storage ?? STORAGE_TYPE.AES_GCM_NO_AUTH);
       const storage = os === 'ios' ? 'keychain' : androidStorage;
       if (storage === STORAGE_TYPE.AES_GCM) {
-        showPrompt();
+        await showPrompt();
       }
       itemsByService.set(options.service, { ...options, username, password, storage });
       return { service: options.service, storage };
@@ -34,7 +38,7 @@ export function createFakeKeychain({ deviceState, os }) {
     async getGenericPassword({ service }) {
       const item = itemsByService.get(service);
       if (os === 'ios' ? item?.accessControl : item?.storage === STORAGE_TYPE.AES_GCM) {
-        showPrompt();
+        await showPrompt();
       }
       return item ?? false;
     }

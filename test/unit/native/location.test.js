@@ -62,11 +62,7 @@ it.each([
 });
 
 it("reports a refusal at iOS's prompt as denied, and later requests as blocked", async () => {
-  const libraries = createLibraries('ios', {});
-  let status = 'denied';
-  libraries.Permissions.checkMultiple = async ([name]) => ({ [name]: status });
-  libraries.Permissions.requestMultiple = async ([name]) => ({ [name]: (status = 'blocked') });
-  const permissions = createPermissionsAdapter(libraries);
+  const permissions = createPermissionsAdapter(createLibraries('ios', { permissionStatus: 'denied' }));
   expect(await permissions.requestPermission('contacts')).toBe('denied');
   expect(await permissions.requestPermission('contacts')).toBe('blocked');
 });
