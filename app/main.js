@@ -1,11 +1,19 @@
 import { LANGUAGES } from 'config/constants';
 import { SCREENS } from 'config/screens';
+import { NewerFormatError } from 'helpers/encryption/errors';
 import { createI18n } from 'helpers/i18n/create-i18n';
 import { screenAppeared, selectIsDisclaimerAccepted, showTabs } from 'redux-modules/app';
 import { registerScreens, registerStartupErrorScreen } from 'screens';
 import { createRouter } from 'screens/create-router';
-import { NewerSchemaError } from 'storage/errors';
+import { JournalDamagedError } from 'storage/errors';
 import { startCore } from './core';
+
+function getStartupErrorReason(error) {
+  if (error instanceof JournalDamagedError) {
+    return 'damagedJournal';
+  }
+  return error instanceof NewerFormatError ? 'newerJournal' : 'other';
+}
 
 /** Starts the app on `platform`. Resolves to the result of `startCore`, or `{ startupError }`. */
 export function startApp(platform) {
@@ -33,7 +41,7 @@ export function startApp(platform) {
     const { store, startupError } = await startup;
     if (startupError) {
       await router.showRootScreen(SCREENS.startupError, {
-        isNewerSchema: startupError instanceof NewerSchemaError,
+        reason: getStartupErrorReason(startupError),
         details: startupError.message
       });
     } else if (selectIsDisclaimerAccepted(store.getState())) {

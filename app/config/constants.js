@@ -5,7 +5,7 @@ export const DATABASE_PATH = 'journal.db';
 /** A fix with a larger `accuracyM` is dropped. */
 export const MAX_ACCURACY_M = 50;
 
-/** While secret finds are locked, a waypoint within this distance of one is hidden. */
+/** With protection on, a finished track or a waypoint within this distance of a secret find is encrypted. */
 export const SECRET_FIND_RADIUS_M = 100;
 
 /** Holds audio only while it is recorded or played. Purged on lock and at launch. */

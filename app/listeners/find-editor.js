@@ -1,26 +1,34 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { isDraftSecret } from 'helpers/find-editor/draft';
 import {
   appBackgrounded,
   appForegrounded,
   appStarted,
   secretsLocked,
   secretsUnlocked,
+  secretViewCleared,
   tabsShown
 } from 'redux-modules/events';
-import { draftEdited, editorClosed, selectDraft, selectEditor, selectIsEditorOpen } from 'redux-modules/find-editor';
-import { coverDraft, lockDraft } from 'redux-modules/find-editor/cover';
-import { loadStoredDrafts, persistDraft } from 'redux-modules/find-editor/draft';
+import {
+  draftEdited,
+  editorClosed,
+  selectDraft,
+  selectIsDraftLocked,
+  selectIsEditorOpen
+} from 'redux-modules/find-editor';
+import { listStoredDrafts, lockDraft, persistDraft } from 'redux-modules/find-editor/draft';
 import { editFind } from 'redux-modules/find-editor/open-editor';
 import { restoreDraft } from 'redux-modules/find-editor/restore-draft';
 import { checkPickerTimeout } from 'redux-modules/find-editor/run-picker';
 
-const DRAFT_DEBOUNCE_MS = 500;
+/** The longest time from an edit to the start of its write, however steadily the user types. */
+const DRAFT_THROTTLE_MS = 500;
 const EDITOR_CLOSE_TIMEOUT_MS = 2000;
 
 export function registerFindEditorListeners(startListening) {
+  let isWriteScheduled = false;
+
   startListening({
-    matcher: isAnyOf(appStarted, secretsLocked),
+    matcher: isAnyOf(appStarted, secretViewCleared),
     // A kill behind the camera, or a failed purge after a pick, leaves the picker's plaintext copy.
     effect: (action, { extra }) => extra.platform.imagePicker.purgeTemporaryFiles()
   });
@@ -32,8 +40,8 @@ export function registerFindEditorListeners(startListening) {
       if (selectIsEditorOpen(getState())) {
         await take(editorClosed.match, EDITOR_CLOSE_TIMEOUT_MS);
       }
-      dispatch(loadStoredDrafts());
-      const [storedDraft] = selectEditor(getState()).storedDrafts;
+      // The Finds tab offers an encrypted draft, which would otherwise block every launch until an unlock.
+      const storedDraft = dispatch(listStoredDrafts()).find(draft => !draft.isEncrypted);
       if (storedDraft) {
         await dispatch(editFind(storedDraft.findId));
       }
@@ -42,13 +50,15 @@ export function registerFindEditorListeners(startListening) {
 
   startListening({
     actionCreator: draftEdited,
-    async effect({ payload: draft }, listenerApi) {
-      listenerApi.cancelActiveListeners();
-      // A draft that has just become secret replaces its plaintext at once.
-      if (isDraftSecret(draft) === isDraftSecret(selectDraft(listenerApi.getOriginalState()))) {
-        await listenerApi.delay(DRAFT_DEBOUNCE_MS);
+    async effect({ payload: { isSecrecyChanged } }, { delay, dispatch }) {
+      if (isSecrecyChanged) {
+        await dispatch(persistDraft());
+      } else if (!isWriteScheduled) {
+        isWriteScheduled = true;
+        await delay(DRAFT_THROTTLE_MS);
+        isWriteScheduled = false;
+        await dispatch(persistDraft());
       }
-      await listenerApi.dispatch(persistDraft());
     }
   });
 
@@ -56,7 +66,7 @@ export function registerFindEditorListeners(startListening) {
     matcher: isAnyOf(secretsLocked, appBackgrounded),
     async effect(action, { dispatch, getState }) {
       const isModified = selectDraft(getState())?.isModified;
-      dispatch(secretsLocked.match(action) ? coverDraft() : lockDraft());
+      dispatch(lockDraft());
       if (isModified) {
         await dispatch(persistDraft());
       }
@@ -68,6 +78,6 @@ export function registerFindEditorListeners(startListening) {
 
   startListening({
     actionCreator: secretsUnlocked,
-    effect: (action, { dispatch, getState }) => selectEditor(getState()).isCovered && dispatch(restoreDraft())
+    effect: (action, { dispatch, getState }) => selectIsDraftLocked(getState()) && dispatch(restoreDraft())
   });
 }

@@ -1,6 +1,8 @@
 import { registerAppListeners } from 'listeners/app';
+import { registerCoordinatesListeners } from 'listeners/coordinates';
 import { registerFindEditorListeners } from 'listeners/find-editor';
 import { registerFindListeners } from 'listeners/finds';
+import { registerJournalListeners } from 'listeners/journal';
 import { registerKeepAwakeListener } from 'listeners/keep-awake';
 import { registerLocationListeners } from 'listeners/location';
 import { registerRecordingListeners } from 'listeners/recording';
@@ -18,6 +20,7 @@ import { registerZoneListeners } from 'listeners/zones';
 /** Listeners of one action start in this order. */
 export function registerListeners(startListening) {
   registerAppListeners(startListening);
+  registerJournalListeners(startListening);
   registerSecretListeners(startListening);
   registerSpeciesListeners(startListening);
   registerRegionListeners(startListening);
@@ -33,4 +36,5 @@ export function registerListeners(startListening) {
   registerVoiceNoteListeners(startListening);
   registerWidgetListeners(startListening);
   registerShortcutListeners(startListening);
+  registerCoordinatesListeners(startListening);
 }

@@ -1,16 +1,18 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { appBackgrounded, appStarted, secretsLocked, secretsUnlocked } from 'redux-modules/events';
+import { appBackgrounded, appStarted, journalChanged, secretsLocked, secretsUnlocked } from 'redux-modules/events';
 import { showMessage } from 'redux-modules/messages';
 import {
-  protectionChanged,
+  loadProtection,
+  lockoutEnded,
+  secretFindsLoaded,
   selectIsPasscodeMissing,
   selectIsProtected,
   selectLockoutEndMs
 } from 'redux-modules/secrets';
-import { lockSecrets, loadSecretFinds } from 'redux-modules/secrets/session';
+import { lockSecrets } from 'redux-modules/secrets/session';
 import { checkPasscodeSlot, startLockout } from 'redux-modules/secrets/unlock';
-import { listFindDocuments } from 'storage/documents/document-repository';
-import { readProtection, updateProtection } from 'storage/secrets/protection-repository';
+import { readFind } from 'storage/finds/find-repository';
+import { updateProtection } from 'storage/secrets/protection-repository';
 
 const UNLOCK_DURATION_MS = 5 * 60000;
 
@@ -24,23 +26,13 @@ async function waitUntil(deadlineMs, { delay, extra }) {
   }
 }
 
-async function loadProtection(action, { dispatch, getState, extra: { database, keychainSlots } }) {
-  const protection = readProtection(database);
+async function initializeProtection(action, { dispatch, getState, extra: { keychainSlots } }) {
+  const protection = dispatch(loadProtection());
   if (!protection) {
-    if (listFindDocuments(database, '', 1).length > 0) {
-      await dispatch(loadSecretFinds());
-    }
     // Keychain entries outlive an uninstall on iOS.
     await keychainSlots.removeUnusedSlots(null);
     return;
   }
-  dispatch(
-    protectionChanged({
-      isProtected: true,
-      isLocked: true,
-      isBiometricsEnabled: Boolean(protection.isBiometricsEnabled)
-    })
-  );
   // Monotonic time does not survive a restart, so an unfinished lockout starts again in full.
   dispatch(startLockout(protection.lockoutDurationMs));
   await dispatch(checkPasscodeSlot());
@@ -50,7 +42,15 @@ async function loadProtection(action, { dispatch, getState, extra: { database, k
 }
 
 export function registerSecretListeners(startListening) {
-  startListening({ actionCreator: appStarted, effect: loadProtection });
+  startListening({ actionCreator: appStarted, effect: initializeProtection });
+
+  startListening({
+    matcher: isAnyOf(appStarted, journalChanged),
+    effect(action, { dispatch, extra: { database } }) {
+      const rows = database.execute('SELECT id FROM secret_finds ORDER BY foundAt DESC');
+      dispatch(secretFindsLoaded(rows.map(({ id }) => readFind(database, id))));
+    }
+  });
 
   startListening({ actionCreator: appBackgrounded, effect: (action, { dispatch }) => dispatch(lockSecrets()) });
 
@@ -72,7 +72,7 @@ export function registerSecretListeners(startListening) {
       const lockoutEndMs = selectLockoutEndMs(listenerApi.getState());
       if (lockoutEndMs !== null) {
         await waitUntil(lockoutEndMs, listenerApi);
-        listenerApi.dispatch(protectionChanged({ lockoutEndMs: null }));
+        listenerApi.dispatch(lockoutEnded());
         updateProtection(listenerApi.extra.database, { lockoutDurationMs: 0 });
       }
     }

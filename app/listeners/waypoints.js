@@ -2,10 +2,8 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { ZOOM_LEVELS } from 'config/map';
 import { expandBounds } from 'helpers/geo/expand-bounds';
 import { isWithinBounds } from 'helpers/geo/is-within-bounds';
-import { findsChanged, secretsLocked, secretsUnlocked, waypointsChanged } from 'redux-modules/events';
+import { journalChanged, secretViewCleared } from 'redux-modules/events';
 import { selectViewport, viewportChanged } from 'redux-modules/map';
-import { recordingEnded } from 'redux-modules/recording';
-import { getVisibilityOptions, trackDeleted, trackVisibilityChanged } from 'redux-modules/tracks';
 import { waypointsLoaded } from 'redux-modules/waypoints';
 import { listVisibleWaypoints } from 'storage/waypoints';
 
@@ -13,16 +11,6 @@ import { listVisibleWaypoints } from 'storage/waypoints';
 const MIN_WAYPOINT_ZOOM = ZOOM_LEVELS.district - 1;
 
 const MAX_WAYPOINT_COUNT = 500;
-
-const isWaypointChange = isAnyOf(
-  waypointsChanged,
-  findsChanged,
-  secretsLocked,
-  secretsUnlocked,
-  recordingEnded,
-  trackDeleted,
-  trackVisibilityChanged
-);
 
 /** Returns the viewport with half its size added on each side, so that following the user rarely needs a query. */
 function getAreaToLoad(viewport) {
@@ -47,13 +35,16 @@ export function registerWaypointListeners(startListening) {
 
   startListening({
     predicate: action =>
-      viewportChanged.match(action) ? !isViewportCovered(action.payload, loadedArea) : isWaypointChange(action),
+      viewportChanged.match(action)
+        ? !isViewportCovered(action.payload, loadedArea)
+        : isAnyOf(journalChanged, secretViewCleared)(action),
     effect(action, { dispatch, getState, extra }) {
       loadedArea = getAreaToLoad(selectViewport(getState()));
-      const options = { ...getVisibilityOptions(getState(), extra.platform.clock), limit: MAX_WAYPOINT_COUNT };
       dispatch(
         waypointsLoaded(
-          loadedArea ? listVisibleWaypoints(extra.database, { ...options, bounds: loadedArea.bounds }) : []
+          loadedArea
+            ? listVisibleWaypoints(extra.database, { limit: MAX_WAYPOINT_COUNT, bounds: loadedArea.bounds })
+            : []
         )
       );
     }

@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { buildSummary } from 'helpers/widgets/build-summary';
-import { appBackgrounded, appForegrounded, appStarted, findsChanged } from 'redux-modules/events';
+import { appBackgrounded, appForegrounded, appStarted, journalChanged } from 'redux-modules/events';
 import { selectActiveTrack, selectIsRecording } from 'redux-modules/recording';
 import { selectLanguage } from 'redux-modules/settings';
 import { selectSpeciesById } from 'redux-modules/species';
@@ -12,7 +12,7 @@ export const SUMMARY_THROTTLE_MS = 10000;
 
 const PERMISSION_FLAG = 'liveActivityPermissionRequested';
 
-const isSummaryEvent = isAnyOf(appStarted, appBackgrounded, appForegrounded, findsChanged);
+const isSummaryEvent = isAnyOf(appStarted, appBackgrounded, appForegrounded, journalChanged);
 
 function requiresImmediateWrite(action, state, previousState) {
   const previousLanguage = selectLanguage(previousState);

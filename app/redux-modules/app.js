@@ -1,9 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { appBackgrounded, appForegrounded, tabsShown } from 'redux-modules/events';
 import { reportError } from 'redux-modules/messages';
-import { readFlag, writeFlag } from 'storage/flags';
-
-const DISCLAIMER_FLAG = 'disclaimerAccepted';
+import { DISCLAIMER_FLAG, readFlag, writeFlag } from 'storage/flags';
 
 export const appSlice = createSlice({
   name: 'app',

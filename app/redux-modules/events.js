@@ -15,13 +15,17 @@ export const appForegrounded = createAction('events/appForegrounded');
 /** Payload: `{ lat, lon, accuracyM, timestamp, courseDeg }` of any accuracy; `courseDeg` may be null. */
 export const fixReceived = createAction('events/fixReceived');
 
-/** A find, ordinary or secret, was saved or deleted. Which tracks and waypoints are hidden may have changed too. */
-export const findsChanged = createAction('events/findsChanged');
+/** The visible finds, finished tracks or waypoints have changed, by a write, a lock or an unlock. Query them again. */
+export const journalChanged = createAction('events/journalChanged');
 
-export const waypointsChanged = createAction('events/waypointsChanged');
-
-/** Every reducer that holds anything derived from a secret find drops it on this action. */
+/** Secret records have left the journal's views. `secretViewCleared` and `journalChanged` follow at once. */
 export const secretsLocked = createAction('events/secretsLocked');
 
-/** Secret finds, and the tracks and waypoints hidden with them, may be shown. */
+/** Secret records are in the journal's views. `journalChanged` follows at once. */
 export const secretsUnlocked = createAction('events/secretsUnlocked');
+
+/**
+ * Every reducer drops what may be secret or may lie at a secret position: query results, the camera, an open card. It
+ * follows each lock, and also happens while locked when a secret draft or position is hidden.
+ */
+export const secretViewCleared = createAction('events/secretViewCleared');

@@ -4,7 +4,7 @@ import { multiPoint } from '@turf/helpers';
 import { clusterFinds, getExpansionTarget } from 'helpers/finds/cluster-finds';
 import { mergePreviews, toSecretPreview } from 'helpers/finds/find-previews';
 import { toCoordinates } from 'helpers/geo/to-coordinates';
-import { secretsLocked } from 'redux-modules/events';
+import { secretViewCleared } from 'redux-modules/events';
 import { moveCamera, openMapSheet } from 'redux-modules/map';
 import { selectSecretFinds } from 'redux-modules/secrets';
 import { listCellPreviews, readCellCorners } from 'storage/finds/find-cells';
@@ -19,7 +19,7 @@ export const findMarkersSlice = createSlice({
     findCellsLoaded: (state, { payload }) => payload
   },
   // The range may surround a secret find that the camera was on.
-  extraReducers: builder => builder.addCase(secretsLocked, () => initialState)
+  extraReducers: builder => builder.addCase(secretViewCleared, () => initialState)
 });
 
 export const { findCellsLoaded } = findMarkersSlice.actions;

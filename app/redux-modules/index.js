@@ -3,6 +3,7 @@ import { appSlice } from 'redux-modules/app';
 import { findEditorSlice } from 'redux-modules/find-editor';
 import { findListSlice } from 'redux-modules/find-list';
 import { findMarkersSlice } from 'redux-modules/find-markers';
+import { journalSlice } from 'redux-modules/journal';
 import { locationSlice } from 'redux-modules/location';
 import { mapSlice } from 'redux-modules/map';
 import { messagesSlice } from 'redux-modules/messages';
@@ -22,6 +23,7 @@ export const rootReducer = combineSlices(
   findEditorSlice,
   findListSlice,
   findMarkersSlice,
+  journalSlice,
   locationSlice,
   mapSlice,
   messagesSlice,

@@ -1,7 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { DamagedCiphertextError } from 'helpers/encryption/errors';
+import { DamagedCiphertextError, NewerFormatError } from 'helpers/encryption/errors';
 import { secretsLocked } from 'redux-modules/events';
-import { isStorageFullError } from 'storage/errors';
+import { journalDamageDetected } from 'redux-modules/journal';
+import { isStorageFullError, JournalDamagedError } from 'storage/errors';
 import { VaultClosedError } from 'storage/secrets/vault';
 
 export const messagesSlice = createSlice({
@@ -31,6 +32,10 @@ export function reportError(error) {
       dispatch(showMessage({ key: 'errors.locked' }));
     } else if (error instanceof DamagedCiphertextError) {
       dispatch(showMessage({ key: 'errors.damaged' }));
+    } else if (error instanceof NewerFormatError) {
+      dispatch(showMessage({ key: 'errors.newerFormat' }));
+    } else if (error instanceof JournalDamagedError) {
+      dispatch(journalDamageDetected(error.message));
     } else {
       console.error(error);
       dispatch(showMessage({ key: 'errors.unexpected' }));

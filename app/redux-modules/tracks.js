@@ -3,13 +3,10 @@ import { SCREENS } from 'config/screens';
 import { expandBounds } from 'helpers/geo/expand-bounds';
 import { computeTrackBounds } from 'helpers/tracks/compute-track-bounds';
 import { createTrackLine } from 'helpers/tracks/track-line';
-import { findsChanged, secretsLocked } from 'redux-modules/events';
+import { secretsLocked } from 'redux-modules/events';
 import { closeMapSheet, followPosition, moveCamera } from 'redux-modules/map';
 import { reportError } from 'redux-modules/messages';
-import { selectIsLocked } from 'redux-modules/secrets';
-import { listTrackPoints } from 'storage/tracks/track-points';
-import { deleteTrackRow, listFinishedTracks, readFinishedTrack } from 'storage/tracks/track-repository';
-import { clearAwaitingReturn } from 'storage/tracks/track-visibility';
+import { listFinishedTracks, readFinishedTrack } from 'storage/tracks/track-repository';
 
 export const TRACK_PAGE_SIZE = 20;
 
@@ -26,8 +23,7 @@ export const tracksSlice = createSlice({
     closeTrack: state => ({ ...state, selection: null }),
     trackDeleted: (state, { payload: trackId }) => removeTracks(state, track => track.id === trackId)
   },
-  extraReducers: builder =>
-    builder.addCase(secretsLocked, state => removeTracks(state, track => track.isHiddenWhenLocked))
+  extraReducers: builder => builder.addCase(secretsLocked, state => removeTracks(state, track => track.isSecret))
 });
 
 function removeTracks(state, isRemoved) {
@@ -40,24 +36,15 @@ function removeTracks(state, isRemoved) {
 const { trackListLoaded, trackSelected } = tracksSlice.actions;
 export const { closeTrack, trackDeleted } = tracksSlice.actions;
 
-/** A track is no longer needed as the way back, so it may have become hidden. */
-export const trackVisibilityChanged = createAction('tracks/trackVisibilityChanged');
-
 export const selectTrackList = state => state.tracks.list;
 /** Returns the finished track that is open on the map, or null. */
 export const selectSelectedTrack = state => state.tracks.selection?.track ?? null;
 export const selectSelectedTrackLine = state => state.tracks.selection?.line ?? null;
 
-/** Returns the options that decide which tracks and waypoints storage may return. */
-export function getVisibilityOptions(state, clock) {
-  return { isLocked: selectIsLocked(state), nowMs: clock.getWallTimeMs() };
-}
-
 /** Sets the list to `precedingTracks` and up to `count` tracks that follow them. */
 export function loadTrackList({ precedingTracks = [], count = TRACK_PAGE_SIZE } = {}) {
-  return (dispatch, getState, { database, platform }) => {
-    const options = getVisibilityOptions(getState(), platform.clock);
-    const tracks = listFinishedTracks(database, { ...options, cursor: precedingTracks.at(-1), limit: count + 1 });
+  return (dispatch, getState, { database }) => {
+    const tracks = listFinishedTracks(database, { cursor: precedingTracks.at(-1), limit: count + 1 });
     const list = [...precedingTracks, ...tracks.slice(0, count)];
     dispatch(trackListLoaded({ list, hasNextPage: tracks.length > count }));
   };
@@ -74,10 +61,10 @@ export function loadNextTrackPage() {
 
 /** Reads the loaded pages and the selected track again. */
 export function refreshTracks() {
-  return (dispatch, getState, { database, platform }) => {
+  return (dispatch, getState, { database }) => {
     const { list, selection } = getState().tracks;
     if (selection) {
-      const track = readFinishedTrack(database, selection.track.id, getVisibilityOptions(getState(), platform.clock));
+      const track = readFinishedTrack(database, selection.track.id);
       // The camera and an open waypoint would still show where a track that has become hidden lies.
       const actions = track
         ? [trackSelected({ ...selection, track })]
@@ -90,14 +77,14 @@ export function refreshTracks() {
   };
 }
 
-/** Shows a finished track on the map. Returns false when it is hidden. */
+/** Shows a finished track on the map. Resolves to false when it is hidden. */
 export function openTrack(trackId) {
-  return (dispatch, getState, { database, platform, router }) => {
-    const track = readFinishedTrack(database, trackId, getVisibilityOptions(getState(), platform.clock));
+  return async (dispatch, getState, { database, journal, router }) => {
+    const track = readFinishedTrack(database, trackId);
     if (!track) {
       return false;
     }
-    const points = listTrackPoints(database, trackId);
+    const points = await journal.readTrackPoints(trackId);
     dispatch(trackSelected({ track, line: createTrackLine(points) }));
     if (points.length > 0) {
       dispatch(moveCamera({ bounds: expandBounds(computeTrackBounds(points), CAMERA_MARGIN_DEG) }));
@@ -109,26 +96,12 @@ export function openTrack(trackId) {
 
 /** Deletes a track with its waypoints and their voice files; its finds are unlinked. */
 export function deleteTrack(trackId) {
-  return async (dispatch, getState, { database, mediaStore }) => {
+  return async (dispatch, getState, { journal }) => {
     try {
-      deleteTrackRow(database, trackId);
+      await journal.deleteTrack(trackId);
       dispatch(trackDeleted(trackId));
-      dispatch(findsChanged());
-      await mediaStore.drainDeletionQueue();
     } catch (error) {
       dispatch(reportError(error));
     }
-  };
-}
-
-/** Ends the exemption that keeps a track stopped away from its start visible while secret finds are locked. */
-export function markTrackReturned(trackId) {
-  return (dispatch, getState, { database }) => {
-    try {
-      clearAwaitingReturn(database, trackId);
-    } catch (error) {
-      dispatch(reportError(error));
-    }
-    dispatch(trackVisibilityChanged());
   };
 }

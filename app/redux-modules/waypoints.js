@@ -1,9 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { secretsLocked, waypointsChanged } from 'redux-modules/events';
+import { secretsLocked } from 'redux-modules/events';
 import { reportError } from 'redux-modules/messages';
 import { selectActiveTrack } from 'redux-modules/recording';
-import { checkWaypointSecrecy } from 'redux-modules/secrets';
-import { deleteWaypointRow, insertWaypoint, markWaypointDismissed } from 'storage/waypoints';
 
 export const waypointsSlice = createSlice({
   name: 'waypoints',
@@ -17,37 +15,26 @@ export const { waypointsLoaded } = waypointsSlice.actions;
 /** Returns the visible waypoints in and around the map's viewport. */
 export const selectWaypoints = state => state.waypoints.items;
 
-/** Inserts and returns a waypoint, synchronously, so it can join a transaction. The caller dispatches `waypointsChanged`. */
-export function createWaypoint({ kind, position: { lat, lon }, createdAt, isNearSecretFind }) {
-  return (dispatch, getState, { database, platform }) => {
-    const waypoint = {
+/** Saves a waypoint on the unfinished track, if any. `fields` are those of `journal.saveWaypoint`. */
+export function createWaypoint({ position: { lat, lon }, ...fields }) {
+  return (dispatch, getState, { journal, platform }) =>
+    journal.saveWaypoint({
       id: crypto.randomUUID(),
       lat,
       lon,
-      kind,
       trackId: selectActiveTrack(getState())?.id ?? null,
-      createdAt: createdAt ?? platform.clock.getWallTimeMs(),
-      isNearSecretFind: isNearSecretFind || dispatch(checkWaypointSecrecy({ lat, lon }))
-    };
-    insertWaypoint(database, waypoint);
-    return waypoint;
-  };
-}
-
-function changeWaypoint(writeChange, waypointId) {
-  return async (dispatch, getState, { database, mediaStore }) => {
-    try {
-      writeChange(database, waypointId);
-      dispatch(waypointsChanged());
-      await mediaStore.drainDeletionQueue();
-    } catch (error) {
-      dispatch(reportError(error));
-    }
-  };
+      createdAt: platform.clock.getWallTimeMs(),
+      ...fields
+    });
 }
 
 /** Deletes a waypoint with its voice files. */
-export const deleteWaypoint = waypointId => changeWaypoint(deleteWaypointRow, waypointId);
+export function deleteWaypoint(waypointId) {
+  return (dispatch, getState, { journal }) =>
+    journal.deleteWaypoint(waypointId).catch(error => dispatch(reportError(error)));
+}
 
-/** Hides a promising mark. Its row stays, so the same stop creates no second mark after a restart. */
-export const dismissWaypoint = waypointId => changeWaypoint(markWaypointDismissed, waypointId);
+export function dismissWaypoint(waypointId) {
+  return (dispatch, getState, { journal }) =>
+    journal.dismissWaypoint(waypointId).catch(error => dispatch(reportError(error)));
+}

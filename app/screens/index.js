@@ -2,19 +2,21 @@ import { Provider } from 'react-redux';
 import { StartupError } from 'components/startup-error';
 import { SCREENS } from 'config/screens';
 import { AboutContainer } from 'containers/about';
-import { CredentialChangeContainer } from 'containers/credential-change';
 import { FindEditorContainer } from 'containers/find-editor';
 import { FindsContainer } from 'containers/finds';
 import { MapContainer } from 'containers/map';
 import { OfflineRegionContainer } from 'containers/region';
 import { OnboardingContainer } from 'containers/onboarding';
+import { PasscodeChangeContainer } from 'containers/passcode-change';
 import { ProtectionContainer } from 'containers/protection';
 import { ProtectionSetupContainer } from 'containers/protection-setup';
+import { RecoveryCodeContainer } from 'containers/recovery-code';
 import { ScannerContainer } from 'containers/scanner';
 import { SettingsContainer } from 'containers/settings';
 import { SmsContainer } from 'containers/sms';
 import { SpeciesPickerContainer } from 'containers/species-picker';
 import { PocketModeContainer } from 'containers/pocket-mode';
+import { DamagedJournalContainer } from 'containers/startup-error';
 import { TracksContainer } from 'containers/tracks';
 import { UnlockContainer } from 'containers/unlock';
 import { ScreenHost } from 'screens/screen-host';
@@ -22,14 +24,16 @@ import { ScreenProviders } from 'screens/screen-providers';
 
 const CONTAINERS = {
   [SCREENS.about]: AboutContainer,
-  [SCREENS.credentialChange]: CredentialChangeContainer,
+  [SCREENS.damagedJournal]: DamagedJournalContainer,
   [SCREENS.findEditor]: FindEditorContainer,
   [SCREENS.finds]: FindsContainer,
   [SCREENS.map]: MapContainer,
   [SCREENS.offlineRegion]: OfflineRegionContainer,
   [SCREENS.onboarding]: OnboardingContainer,
+  [SCREENS.passcodeChange]: PasscodeChangeContainer,
   [SCREENS.protection]: ProtectionContainer,
   [SCREENS.protectionSetup]: ProtectionSetupContainer,
+  [SCREENS.recoveryCode]: RecoveryCodeContainer,
   [SCREENS.scanner]: ScannerContainer,
   [SCREENS.settings]: SettingsContainer,
   [SCREENS.sms]: SmsContainer,

@@ -1,3 +1,5 @@
+export const DISCLAIMER_FLAG = 'disclaimerAccepted';
+
 /** Returns whether the one-way flag `name` has been set. */
 export async function readFlag(keyValueStorage, name) {
   return (await keyValueStorage.getItem(name)) === 'true';

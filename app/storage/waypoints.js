@@ -1,32 +1,43 @@
-import { IS_TRACK_SECRET_SQL } from 'storage/tracks/track-visibility';
+import { deleteSecretAttachments, insertAttachments, readAttachments } from 'storage/attachments/attachment-repository';
+import { deleteRows, getTableName } from 'storage/secrets/secret-tables';
 
-export function insertWaypoint(database, waypoint) {
-  database.insertRow('waypoints', waypoint);
+/** Returns the waypoints of `SELECT * FROM <source>`, each with its attachments. */
+export function queryWaypoints(database, source, parameters) {
+  return database
+    .execute(`SELECT * FROM ${source}`, parameters)
+    .map(({ seq, ...row }) => ({ ...row, attachments: readAttachments(database, 'waypointId', row.id) }));
 }
 
-export function deleteWaypointRow(database, waypointId) {
-  database.execute('DELETE FROM waypoints WHERE id = ?', [waypointId]);
+/** @returns {?import('types').Waypoint} Null for a secret waypoint while locked. */
+export function readWaypoint(database, id) {
+  return queryWaypoints(database, 'visible_waypoints WHERE id = ?', [id])[0] ?? null;
 }
 
-export function markWaypointDismissed(database, waypointId) {
-  database.execute('UPDATE waypoints SET dismissed = 1 WHERE id = ?', [waypointId]);
-}
-
-/** Returns the track's newest promising mark, dismissed or not, or null. */
+/** Returns the track's newest visible promising mark, dismissed or not, or null. */
 export function readLastPromisingMark(database, trackId) {
   return database.queryRow(
-    `SELECT * FROM waypoints WHERE trackId = ? AND kind = 'promising' ORDER BY rowid DESC LIMIT 1`,
+    `SELECT * FROM visible_waypoints WHERE trackId = ? AND kind = 'promising' ORDER BY createdAt DESC LIMIT 1`,
     [trackId]
   );
 }
 
-/** Returns the newest `limit` waypoints within `bounds` that are neither dismissed nor hidden. */
-export function listVisibleWaypoints(database, { bounds: [west, south, east, north], limit, isLocked, nowMs }) {
+/** Returns the newest `limit` visible waypoints within `bounds` that are not dismissed. */
+export function listVisibleWaypoints(database, { bounds: [west, south, east, north], limit }) {
   return database.execute(
-    `SELECT id, lat, lon, kind, trackId, createdAt FROM waypoints
-    WHERE lat BETWEEN ? AND ? AND lon BETWEEN ? AND ? AND NOT dismissed AND NOT (? AND (
-      isNearSecretFind OR EXISTS (SELECT 1 FROM tracks WHERE tracks.id = waypoints.trackId AND ${IS_TRACK_SECRET_SQL})))
-    ORDER BY createdAt DESC LIMIT ?`,
-    [south, north, west, east, isLocked, nowMs, limit]
+    `SELECT id, lat, lon, kind, trackId, createdAt, isSecret FROM visible_waypoints
+    WHERE lat BETWEEN ? AND ? AND lon BETWEEN ? AND ? AND NOT dismissed ORDER BY createdAt DESC LIMIT ?`,
+    [south, north, west, east, limit]
   );
+}
+
+export function deleteWaypointRows(database, { id, isSecret }) {
+  deleteRows(database, { table: 'waypoints', isSecret }, id);
+  if (isSecret) {
+    deleteSecretAttachments(database, 'waypointId', id);
+  }
+}
+
+export function insertWaypointRows(database, waypoint) {
+  database.upsertRow(getTableName('waypoints', waypoint.isSecret), waypoint);
+  insertAttachments(database, 'waypointId', waypoint);
 }

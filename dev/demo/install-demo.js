@@ -1,15 +1,15 @@
 import { createEmptyFind } from 'helpers/find-editor/draft';
 import { normalizeRecoveryCode } from 'helpers/secrets/recovery-code';
 import { acceptDisclaimer, showTabs } from 'redux-modules/app';
-import { commitFind } from 'redux-modules/find-records';
 import { selectIsProtected } from 'redux-modules/secrets';
 import { enableProtection } from 'redux-modules/secrets/protection';
+import { confirmRecoveryCode } from 'redux-modules/secrets/recovery-code';
 import { lockSecrets } from 'redux-modules/secrets/session';
 import { openTrack } from 'redux-modules/tracks';
 import { WALK_START } from '../simulation/built-in-walk';
 import { installDemoRegion } from './install-demo-region';
 import { SAMPLE_OUTINGS, SAMPLE_PASSCODE, SAMPLE_RECOVERY_CODE } from './sample-outings';
-import { createLoopPoints, insertFinishedTrack } from './sample-tracks';
+import { createFinishedTrack, createLoopPoints } from './sample-tracks';
 
 /** Returns 7:30 on the last `[month, day]` that is over. */
 function getLastMorning([month, day], nowMs) {
@@ -18,14 +18,16 @@ function getLastMorning([month, day], nowMs) {
   return getMorning(0) < nowMs - 86400000 ? getMorning(0) : getMorning(-1);
 }
 
-async function installOuting({ database, i18n, mediaStore, platform, store }, { name, date, finds }, seed) {
+async function installOuting({ i18n, journal, platform }, { name, date, finds }, seed) {
   const startedAt = getLastMorning(date, platform.clock.getWallTimeMs());
   const points = createLoopPoints({ origin: WALK_START, startedAt, pointCount: 700 + 83 * seed, seed });
-  const trackId = insertFinishedTrack(database, name[i18n.language], points);
+  const track = createFinishedTrack(name[i18n.language], points);
+  const trackId = track.id;
+  await journal.saveRecords({ tracks: [track] });
   for (const [index, { notes, ...fields }] of finds.entries()) {
     const point = points[Math.floor((points.length * (index + 1)) / (finds.length + 1))];
     const find = { ...createEmptyFind({ ...point, trackId }, point.t), ...fields, notes: notes?.[i18n.language] ?? '' };
-    await mediaStore.runWrite(writeFile => store.dispatch(commitFind(find, writeFile)));
+    await journal.saveFind(find);
   }
   return trackId;
 }
@@ -43,6 +45,7 @@ export async function installDemo(device) {
         isBiometricsRequested: false
       })
     );
+    await store.dispatch(confirmRecoveryCode());
   }
   let trackId;
   for (const [index, outing] of SAMPLE_OUTINGS.entries()) {
@@ -51,6 +54,6 @@ export async function installDemo(device) {
   store.dispatch(lockSecrets());
   await store.dispatch(acceptDisclaimer());
   await store.dispatch(showTabs());
-  store.dispatch(openTrack(trackId));
+  await store.dispatch(openTrack(trackId));
   return isSamplePasscodeUsed;
 }

@@ -1,8 +1,5 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { createLocalProjection } from 'helpers/geo/create-local-projection';
-import { summarizeTrack } from 'helpers/tracks/summarize-track';
-import { insertTrackPoint } from 'storage/tracks/track-points';
-import { insertTrack } from 'storage/tracks/track-repository';
 import { SIMULATED_ACCURACY_M } from '../simulation/create-routes';
 import { createRandom } from '../simulation/random';
 
@@ -37,26 +34,21 @@ export function createLoopPoints({ origin, startedAt, pointCount, seed }) {
   });
 }
 
-/** Stores `points` as a finished track and returns its id. */
-export function insertFinishedTrack(database, name, points) {
-  const id = crypto.randomUUID();
+/** Returns a finished track of `points`, for `journal.saveRecords`. */
+export function createFinishedTrack(name, points) {
   const [startedAt, endedAt] = [points[0].t, points.at(-1).t];
   const distanceM = points.slice(1).reduce((sum, point, index) => sum + computeDistance(points[index], point), 0);
   const durationMs = endedAt - startedAt;
-  database.runTransaction(() => {
-    insertTrack(database, {
-      id,
-      name,
-      state: 'finished',
-      startedAt,
-      endedAt,
-      updatedAt: endedAt,
-      distanceM,
-      durationMs,
-      movingSec: durationMs / 1000,
-      ...summarizeTrack(points)
-    });
-    points.forEach(point => insertTrackPoint(database, id, point));
-  });
-  return id;
+  const movingSec = durationMs / 1000;
+  return {
+    id: crypto.randomUUID(),
+    name,
+    startedAt,
+    endedAt,
+    updatedAt: endedAt,
+    distanceM,
+    durationMs,
+    movingSec,
+    points
+  };
 }

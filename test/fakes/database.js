@@ -2,8 +2,8 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { Database } from 'node-sqlite3-wasm';
 
-/** Captures the kind of a write, such as `INSERT INTO finds` or `COMMIT`. */
-const WRITE_PATTERN = /^\s*(COMMIT|(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM) \w+)/;
+/** Captures the kind of a write, such as `INSERT INTO finds` or `COMMIT`. Temporary tables are in memory. */
+const WRITE_PATTERN = /^\s*(COMMIT|VACUUM INTO|(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM) (?!temp\.)\w+)/;
 
 /** Real SQLite on real files below `directory`. */
 export function createFakeDatabaseDriver({ directory, faults }) {

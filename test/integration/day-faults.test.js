@@ -83,8 +83,9 @@ const DAY_STEPS = [
       saved.finds.second.isDeleted = await app.store.dispatch(deleteEditedFind());
     }
   },
-  ({ store }, saved) => {
-    store.dispatch(finishRecording('Day'));
+  async ({ journal, store }, saved) => {
+    await store.dispatch(finishRecording('Day'));
+    await journal.runExclusive(flushPromises);
     saved.isTrackFinished = getMessageKey({ store }) === 'recording.saved';
   },
   app => protectSecrets(app),

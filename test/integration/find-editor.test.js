@@ -123,7 +123,7 @@ describe('editor of a secret find', () => {
   });
 
   it.each([false, true])(
-    'is covered behind the camera, and keeps every edit and the photo (isKilled: %s)',
+    'is locked behind the camera, and keeps every edit and the photo (isKilled: %s)',
     async isKilled => {
       const findId = await saveNewFind(app, { isSecret: true, photo: 'old' });
       await openSavedFind(app, findId);
@@ -131,15 +131,16 @@ describe('editor of a secret find', () => {
       await takePhotoInBackground(app, 'MARKER-PHOTO');
       if (isKilled) {
         app = await device.launchApp();
-        await waitForEditor(app);
+        expect(app.router.openScreens).toEqual([]);
+        await openSavedFind(app, findId);
       }
-      expect(selectEditor(app.store.getState())).toMatchObject({ isCovered: true, draft: null });
+      expect(selectEditor(app.store.getState())).toMatchObject({ isDraftLocked: true, draft: null });
       expect(readDiskBytes(device).includes('MARKER')).toBe(false);
 
       await app.store.dispatch(discardDraft());
       expect(await app.store.dispatch(deleteEditedFind())).toBe(false);
       await app.store.dispatch(unlockWithBiometrics());
-      await waitForState(app.store, selectDraft);
+      await openSavedFind(app, findId);
       await app.store.dispatch(saveDraft());
       expect(await readStoredFind(app, findId)).toMatchObject({
         isSecret: false,
@@ -166,34 +167,34 @@ describe('editor of a secret find', () => {
   it.each([
     ['backgrounding', () => backgroundAndReturn(app)],
     ['an hour in the camera', () => takePhotoInBackground(app, 'photo', 3600000)]
-  ])('covers a new find after %s', async (description, leaveApp) => {
+  ])('locks a new find after %s', async (description, leaveApp) => {
     app.store.dispatch(lockSecrets());
     openNewFind(app);
     app.store.dispatch(editDraft({ isSecret: true }));
     await leaveApp();
-    expect(selectEditor(app.store.getState())).toMatchObject({ isCovered: true, draft: null });
+    expect(selectEditor(app.store.getState())).toMatchObject({ isDraftLocked: true, draft: null });
     await app.store.dispatch(persistDraft());
   });
 
-  it('covers a new find on returning to a scanner that was left open for an hour', async () => {
+  it('locks a new find on returning to a scanner that was left open for an hour', async () => {
     openNewFind(app);
     app.store.dispatch(editDraft({ isSecret: true }));
     app.store.dispatch(scanSpecies());
     app.deviceState.set('isBackgrounded', true);
-    await app.mediaStore.drainDeletionQueue();
+    await app.journal.runExclusive(() => {});
     app.platform.clock.advanceWallTime(3600000);
     app.deviceState.set('isBackgrounded', false);
-    expect(selectEditor(app.store.getState())).toMatchObject({ isCovered: true, draft: null });
+    expect(selectEditor(app.store.getState())).toMatchObject({ isDraftLocked: true, draft: null });
   });
 
-  it('moves the map off a draft that was written and covered while locked', async () => {
+  it('moves the map off a draft that was written and hidden while locked', async () => {
     const position = { lat: 54.30137, lon: 26.90173 };
     app.store.dispatch(lockSecrets());
     app.store.dispatch(viewportChanged(createViewport(position, 17)));
     openNewFind(app, position);
     app.store.dispatch(editDraft({ isSecret: true }));
     backgroundAndReturn(app);
-    await app.mediaStore.drainDeletionQueue();
+    await app.journal.runExclusive(() => {});
     expect(JSON.stringify(app.store.getState()).includes('54.30137')).toBe(false);
   });
 
@@ -217,14 +218,14 @@ describe('editor of a secret find', () => {
     await openSavedFind(app, findId);
     for (const isSecret of [true, false]) {
       app.store.dispatch(editDraft({ isSecret }));
-      await app.mediaStore.drainDeletionQueue();
+      await app.journal.runExclusive(() => {});
     }
     expect(await app.store.dispatch(saveDraft())).toBe(true);
     expect(await readStoredFind(app, findId)).toMatchObject({ isSecret: false, contents: ['photo'] });
     await expectJournalIntegrity(app);
   });
 
-  it('keeps the track of a covered draft that is saved during the next recording', async () => {
+  it('keeps the track of a locked draft that is saved during the next recording', async () => {
     app.store.dispatch(startRecording());
     const trackId = selectActiveTrack(app.store.getState()).id;
     const findId = openNewFind(app, feedSections(app, TRACK_START, { northM: 60 }));
@@ -241,16 +242,17 @@ describe('editor of a secret find', () => {
   });
 
   it('hides the open track with a find marked on it afterwards, but not with one far from it', async () => {
-    const trackId = recordTrack(app, { northM: 60 });
+    const trackId = await recordTrack(app, { northM: 60 });
+    await app.journal.runExclusive(() => {});
     app.store.dispatch(lockSecrets());
     for (const position of [{ ...TRACK_START, lat: 54.31 }, TRACK_START]) {
-      expect(app.store.dispatch(openTrack(trackId))).toBe(true);
+      expect(await app.store.dispatch(openTrack(trackId))).toBe(true);
       await saveNewFind(app, { isSecret: true, position });
     }
-    expect(app.store.dispatch(openTrack(trackId))).toBe(false);
+    expect(await app.store.dispatch(openTrack(trackId))).toBe(false);
   });
 
-  it('leaves no stored draft after a cancelled camera and Back on the cover', async () => {
+  it('leaves no stored draft after a cancelled camera and Back on the locked editor', async () => {
     await openSavedFind(app, await saveNewFind(app, { isSecret: true }));
     await app.store.dispatch(pickPhotos('camera'));
     backgroundAndReturn(app);
@@ -260,10 +262,13 @@ describe('editor of a secret find', () => {
 
   it('hides a promising mark that appears at a find saved while locked', async () => {
     app.store.dispatch(lockSecrets());
-    app.store.dispatch(startRecording());
     await saveNewFind(app, { isSecret: true, position: TRACK_START });
+    app.platform.clock.advanceWallTime(86400000);
+    app.store.dispatch(startRecording());
     feedSections(app, TRACK_START, { durationSec: 660 });
-    expect(app.database.execute('SELECT isNearSecretFind FROM waypoints')).toEqual([{ isNearSecretFind: 1 }]);
+    await app.journal.runExclusive(() => {});
+    expect(app.database.execute('SELECT id FROM waypoints')).toEqual([]);
+    expect(app.database.execute("SELECT id FROM documents WHERE kind = 'waypoint'")).toHaveLength(1);
   });
 
   it('keeps the media of the open find when protection is turned on from its editor', async () => {
@@ -282,7 +287,7 @@ describe('editor of a secret find', () => {
     await attachPhoto(app, 'MARKER-PHOTO');
     expect(readDiskBytes(device).includes('MARKER')).toBe(true);
     app.store.dispatch(editDraft({ isSecret: true }));
-    await app.mediaStore.drainDeletionQueue();
+    await app.journal.runExclusive(() => {});
     expect(readDiskBytes(device).includes('MARKER')).toBe(false);
   });
 });

@@ -1,5 +1,5 @@
 import { EMPTY_FILTERS } from 'helpers/finds/find-filters';
-import { findsChanged, secretsLocked } from 'redux-modules/events';
+import { journalChanged, secretsLocked } from 'redux-modules/events';
 import {
   changeFindFilters,
   loadMoreFinds,
@@ -10,8 +10,8 @@ import {
   selectHasMoreFinds
 } from 'redux-modules/find-list';
 import { regionsLoaded } from 'redux-modules/region';
-import { secretFindsLoaded } from 'redux-modules/secrets';
-import { deleteFind, writeFind } from 'storage/finds/find-repository';
+import { clearSecretTables } from 'storage/secrets/secret-tables';
+import { deleteFindRows, insertFindRows } from 'storage/finds/find-repository';
 import { countSeasonFinds, readLastFind } from 'storage/finds/find-summary';
 import { generateFinds } from '../benchmarks/generate-finds';
 import { createFind } from '../support/finds';
@@ -47,9 +47,9 @@ async function launchList({ finds = [], secretFinds = [] }) {
   const { store, database } = await createTestDevice().launchApp();
   const { dispatch } = store;
   const select = selector => selector(store.getState());
-  finds.forEach(find => writeFind(database, find));
-  dispatch(secretFindsLoaded({ finds: secretFinds }));
-  dispatch(findsChanged());
+  finds.forEach(find => insertFindRows(database, find));
+  secretFinds.forEach(find => insertFindRows(database, { ...find, isSecret: true }));
+  dispatch(journalChanged());
   return {
     database,
     dispatch,
@@ -90,7 +90,7 @@ describe('the finds list', () => {
     const tiedFinds = Array.from({ length: 25 }, () => createFind());
     const { database, dispatch, select, listIds } = await launchList({ finds: tiedFinds, secretFinds });
     const allFinds = [...generateFinds(database, 70, 3), ...tiedFinds, ...secretFinds];
-    dispatch(findsChanged());
+    dispatch(journalChanged());
     expect(listIds()).toHaveLength(20);
 
     for (let pageIndex = 1; pageIndex < 5; pageIndex += 1) {
@@ -98,7 +98,7 @@ describe('the finds list', () => {
       dispatch(loadMoreFinds());
       expect(listIds().slice(0, previousIds.length)).toEqual(previousIds);
     }
-    dispatch(findsChanged());
+    dispatch(journalChanged());
 
     expect(select(selectHasMoreFinds)).toBe(false);
     expect(listIds().sort()).toEqual(allFinds.map(find => find.id).sort());
@@ -113,8 +113,9 @@ describe('the finds list', () => {
     setDownloadedBounds(MINSK_BOUNDS);
     dispatch(changeFindFilters({ region: 'downloaded' }));
 
-    writeFind(database, { ...finds[0], ...BREST, weightGrams: 500 });
-    dispatch(findsChanged());
+    deleteFindRows(database, finds[0]);
+    insertFindRows(database, { ...finds[0], ...BREST, weightGrams: 500 });
+    dispatch(journalChanged());
     expect(listIds()).toEqual(['custom']);
 
     setDownloadedBounds([24, 52, 24.5, 52.5]);
@@ -128,11 +129,13 @@ describe('the finds list', () => {
   it('removes secret rows, totals, choices and chosen filters on lock', async () => {
     const [autumnCep, summerCep] = createJournal();
     const secretFind = { ...summerCep, speciesId: 'morchella_esculenta' };
-    const { dispatch, select, listIds } = await launchList({ finds: [autumnCep], secretFinds: [secretFind] });
+    const { database, dispatch, select, listIds } = await launchList({ finds: [autumnCep], secretFinds: [secretFind] });
     dispatch(changeFindFilters({ species: 'morchella_esculenta', region: 'brest', period: '2026' }));
     expect(select(selectFindPreviews)).toMatchObject([{ id: secretFind.id, isSecret: true }]);
 
+    clearSecretTables(database);
     dispatch(secretsLocked());
+    dispatch(journalChanged());
 
     expect(select(selectFindFilters)).toEqual({ ...EMPTY_FILTERS, period: '2026' });
     expect(listIds()).toEqual([autumnCep.id]);
@@ -151,9 +154,9 @@ describe('the finds list', () => {
     const readAggregates = () => ['find_totals', 'find_cells'].map(table => database.execute(`SELECT * FROM ${table}`));
     const expectedAggregates = readAggregates();
 
-    otherFinds.forEach(find => writeFind(database, find));
+    otherFinds.forEach(find => insertFindRows(database, find));
     expect(readAggregates()).not.toEqual(expectedAggregates);
-    otherFinds.forEach(find => deleteFind(database, find.id));
+    otherFinds.forEach(find => deleteFindRows(database, find));
 
     expect(readAggregates()).toEqual(expectedAggregates);
   });

@@ -1,8 +1,8 @@
-import { findsChanged, secretsLocked } from 'redux-modules/events';
+import { journalChanged, secretsLocked } from 'redux-modules/events';
 import { openFindMarker, selectFindMarkers } from 'redux-modules/find-markers';
 import { closeMapSheet, selectCameraTarget, selectMapSheet, viewportChanged } from 'redux-modules/map';
 import { secretFindsLoaded } from 'redux-modules/secrets';
-import { deleteFind, writeFind } from 'storage/finds/find-repository';
+import { deleteFindRows, insertFindRows } from 'storage/finds/find-repository';
 import { generateFinds } from '../benchmarks/generate-finds';
 import { createFind } from '../support/finds';
 import { createTestDevice } from '../support/test-device';
@@ -13,8 +13,8 @@ const POSITION = { lat: 53.98, lon: 26.5 };
 async function launchMap(finds) {
   const { store, database } = await createTestDevice().launchApp();
   const { dispatch, getState } = store;
-  finds.forEach(find => writeFind(database, find));
-  dispatch(findsChanged());
+  finds.forEach(find => insertFindRows(database, find));
+  dispatch(journalChanged());
   return {
     database,
     dispatch,
@@ -28,7 +28,7 @@ describe('find markers', () => {
   it('counts every find once at country zoom', async () => {
     const { database, dispatch, getMarkers } = await launchMap([]);
     generateFinds(database, 200, 2);
-    dispatch(findsChanged());
+    dispatch(journalChanged());
 
     expect(getMarkers().length).toBeLessThan(10);
     expect(getMarkers().reduce((sum, marker) => sum + marker.findCount, 0)).toBe(200);
@@ -42,7 +42,7 @@ describe('find markers', () => {
       stackedFinds[2],
       distantFind
     ]);
-    dispatch(secretFindsLoaded({ finds: [stackedFinds[1]] }));
+    dispatch(secretFindsLoaded([stackedFinds[1]]));
     const listSheetIds = () => selectMapSheet(getState()).previews.map(preview => preview.id);
     expect(getMarkers()).toMatchObject([{ findCount: 4 }]);
 
@@ -68,8 +68,8 @@ describe('find markers', () => {
     dispatch(openFindMarker(getMarkers()[0]));
     expect(selectMapSheet(getState())).toMatchObject({ type: 'find' });
 
-    deleteFind(database, find.id);
-    dispatch(findsChanged());
+    deleteFindRows(database, find);
+    dispatch(journalChanged());
 
     expect(getMarkers()).toEqual([]);
     expect(selectMapSheet(getState())).toBeNull();
@@ -90,7 +90,7 @@ describe('find markers', () => {
 
   it('removes secret finds from markers and cluster counts on lock', async () => {
     const { dispatch, getMarkers } = await launchMap([createFind(POSITION)]);
-    dispatch(secretFindsLoaded({ finds: [createFind(POSITION), createFind({ lat: 52.4, lon: 31 })] }));
+    dispatch(secretFindsLoaded([createFind(POSITION), createFind({ lat: 52.4, lon: 31 })]));
     expect(getMarkers()).toMatchObject([{ findCount: 2 }, { findCount: 1 }]);
 
     dispatch(secretsLocked());

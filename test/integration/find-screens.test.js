@@ -2,11 +2,11 @@ import { fireEvent, screen, waitForElementToBeRemoved, within } from '@testing-l
 import { SCREENS } from 'config/screens';
 import { selectActiveScreenName } from 'redux-modules/app';
 import { selectDraft } from 'redux-modules/find-editor';
-import { findsChanged } from 'redux-modules/events';
+import { journalChanged } from 'redux-modules/events';
 import { openFindMarker, selectFindMarkers } from 'redux-modules/find-markers';
 import { requireAuthentication } from 'redux-modules/secrets';
-import { openCredentialChange } from 'redux-modules/secrets/setup-screens';
-import { writeFind } from 'storage/finds/find-repository';
+import { openPasscodeChange } from 'redux-modules/secrets/setup-screens';
+import { insertFindRows } from 'storage/finds/find-repository';
 import { createFind, createPhoto, openNewFind, openSavedFind, readStoredFind } from '../support/finds';
 import { pressText, renderApp, runStep } from '../support/rendered-app';
 import { backgroundAndReturn, installProtection, RECOVERY_CODE } from '../support/secrets';
@@ -18,7 +18,7 @@ let app;
 const getTopScreen = () => within(screen.getByTestId('top-screen'));
 const pressElement = element => runStep(() => void fireEvent.press(element));
 const typeText = (label, text) => runStep(() => fireEvent.changeText(getTopScreen().getByLabelText(label), text));
-const waitForWrites = () => runStep(() => app.mediaStore.drainDeletionQueue());
+const waitForWrites = () => runStep(() => app.journal.runExclusive(() => {}));
 const getScreenName = () => selectActiveScreenName(app.store.getState());
 
 async function enterPasscode(passcode) {
@@ -89,8 +89,8 @@ it("shows a scanner's guess on the map card with a warning, but never as edible"
   const { dispatch, getState } = app.store;
   const { id } = createFind();
   async function hasBadge(fields, badgeText) {
-    writeFind(app.database, createFind({ id, ...fields }));
-    await runStep(() => dispatch(findsChanged()));
+    insertFindRows(app.database, createFind({ id, ...fields }));
+    await runStep(() => dispatch(journalChanged()));
     await runStep(() => dispatch(openFindMarker(selectFindMarkers(getState())[0])));
     return getTopScreen().queryByText(badgeText) !== null;
   }
@@ -102,7 +102,7 @@ it("shows a scanner's guess on the map card with a warning, but never as edible"
 it('closes the species picker on a lock, and says that a find with an unsaved secret switch is visible', async () => {
   await runStep(() => installProtection(app));
   const find = createFind();
-  writeFind(app.database, find);
+  insertFindRows(app.database, find);
   await runStep(() => openSavedFind(app, find.id));
   await pressText('Secret find');
   await pressText('Boletus edulis');
@@ -139,7 +139,7 @@ it('clears an unsubmitted passcode and a complete recovery code in the backgroun
 it('asks for a new passcode once when the change is authenticated with the recovery code', async () => {
   await runStep(() => installProtection(app));
   app.deviceState.set('biometrics', 'cancelled');
-  await runStep(() => void app.store.dispatch(openCredentialChange('passcode')));
+  await runStep(() => void app.store.dispatch(openPasscodeChange()));
   await pressText('Forgot your passcode?');
   await typeText('All 32 digits', RECOVERY_CODE);
   await pressText('Continue');

@@ -1,8 +1,9 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { DATABASE_PATH } from 'config/constants';
+import { NewerFormatError } from 'helpers/encryption/errors';
 import { selectStopMinutes, updateSetting } from 'redux-modules/settings';
-import { isStorageFullError, NewerSchemaError } from 'storage/errors';
+import { isStorageFullError } from 'storage/errors';
 import { writeSetting } from 'storage/settings';
 import { createTestDevice } from '../support/test-device';
 
@@ -18,7 +19,7 @@ describe('journal database', () => {
     (await device.launchApp()).database.execute('PRAGMA user_version = 999');
     const databasePath = path.join(device.directory, DATABASE_PATH);
     const expectedBytes = readFileSync(databasePath);
-    await expect(device.launchApp()).rejects.toBeInstanceOf(NewerSchemaError);
+    await expect(device.launchApp()).rejects.toBeInstanceOf(NewerFormatError);
     expect(readFileSync(databasePath).equals(expectedBytes)).toBe(true);
   });
 

@@ -66,14 +66,14 @@ function searchMarkers(device, app, markers = MARKERS) {
 
 async function pressSave(app) {
   await pressText('Save');
-  await runStep(() => app.mediaStore.drainDeletionQueue());
+  await runStep(() => app.journal.runExclusive(() => {}));
 }
 
 /** Records a track with a marked find and a voice waypoint beside it. */
 async function saveMarkedFind(app, isSecret) {
   const { dispatch } = app.store;
   await runStep(() => dispatch(startRecording()));
-  await runStep(() => feedSections(app, TRACK_START, { northM: 60 }));
+  await runStep(() => feedSections(app, TRACK_START, { northM: 150, eastM: 90 }));
   await runStep(() => saveVoiceWaypoint(app, WAYPOINT_POSITION, 'waypoint audio'));
   const findId = await runStep(() => openNewFind(app, FIND_POSITION));
   await runStep(async () => {
@@ -83,6 +83,7 @@ async function saveMarkedFind(app, isSecret) {
   });
   await pressSave(app);
   await runStep(() => dispatch(finishRecording('MARKER-TRACK')));
+  await runStep(() => app.journal.runExclusive(() => {}));
   return findId;
 }
 
@@ -109,7 +110,7 @@ async function openEveryView(app, findId) {
 /** Locks, then pans the map back to the find, as a borrower might. */
 async function lockAndSearch(device, app) {
   await runStep(() => backgroundAndReturn(app));
-  await runStep(() => app.mediaStore.drainDeletionQueue());
+  await runStep(() => app.journal.runExclusive(() => {}));
   const markersAtLock = searchMarkers(device, app);
   await runStep(() => app.store.dispatch(viewportChanged(createViewport(TRACK_START, 14))));
   return [markersAtLock, searchMarkers(device, app)];
@@ -148,12 +149,11 @@ describe('marker search', () => {
     const visibleMarkers = ['species', 'notes', 'coordinates', 'photo', 'track', 'waypoint'];
     expect(searchMarkers(device, app)).toMatchObject({ renderedTree: visibleMarkers, widgetSummary: [] });
 
-    // Tracks and waypoints are hidden, not encrypted.
     const expectedMarkers = {
       renderedTree: [],
       mapSources: [],
       store: [],
-      disk: ['track', 'waypoint'],
+      disk: [],
       widgetSummary: []
     };
     expect(await lockAndSearch(device, app)).toEqual([expectedMarkers, expectedMarkers]);
@@ -163,7 +163,7 @@ describe('marker search', () => {
     expect(searchMarkers(device, app).store).toEqual(['species', 'notes', 'coordinates', 'track', 'waypoint']);
   });
 
-  it('finds nothing of a scan while its editor is covered, and keeps the photo for the unlock', async () => {
+  it('finds nothing of a scan while its editor is locked, and keeps the photo for the unlock', async () => {
     const noMarkers = { renderedTree: [], mapSources: [], store: [], disk: [], widgetSummary: [] };
     const searchScanMarkers = () => searchMarkers(device, app, SCAN_MARKERS);
     const findId = await runStep(() => openNewFind(app, FIND_POSITION));

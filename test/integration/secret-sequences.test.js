@@ -6,7 +6,7 @@ import { selectIsLocked, selectIsProtected } from 'redux-modules/secrets';
 import { changePasscode, disableProtection } from 'redux-modules/secrets/protection';
 import { lockSecrets } from 'redux-modules/secrets/session';
 import { unlockWithBiometrics, unlockWithPasscode, unlockWithRecoveryCode } from 'redux-modules/secrets/unlock';
-import { readDocument } from 'storage/documents/document-repository';
+import { hasDocument } from 'storage/documents/document-repository';
 import { readProtection } from 'storage/secrets/protection-repository';
 import { openSavedFind, readStoredFind, saveNewFind, waitForEditor } from '../support/finds';
 import { expectJournalIntegrity } from '../support/journal-integrity';
@@ -88,11 +88,11 @@ async function runStep(device, app, model, { operation, number, fault }) {
     expect(error.message).toMatch(/disk is full|killed|cannot write|cannot convert|not in memory/);
   }
   injectFault(app, null);
-  await app.mediaStore.drainDeletionQueue();
+  await app.journal.runExclusive(() => {});
   const nextApp = app.platform.faults.isProcessKilled() ? await device.launchApp() : app;
   if (selectIsEditorOpen(nextApp.store.getState())) {
     await waitForEditor(nextApp);
-    await nextApp.mediaStore.runWrite(() => nextApp.store.dispatch(closeEditor()));
+    await nextApp.store.dispatch(closeEditor());
   }
   return nextApp;
 }
@@ -102,7 +102,7 @@ function expectNoLeak(device, app, model) {
   const diskBytes = readDiskBytes(device);
   const stateText = JSON.stringify(app.store.getState());
   for (const { id, marker, isSecret } of model.finds) {
-    expect(readDocument(app.database, 'find', id) !== null).toBe(isSecret);
+    expect(hasDocument(app.database, 'find', id)).toBe(isSecret);
     expect(diskBytes.includes(marker)).toBe(!(isSecret && isProtected(app)));
     expect(isSecret && isLocked(app) && stateText.includes(marker)).toBe(false);
   }

@@ -1,16 +1,6 @@
-import { commitFindDeletion, deleteDamagedFinds } from 'redux-modules/find-records';
-import {
-  selectDamagedFindIds,
-  selectIsLocked,
-  selectIsPasscodeMissing,
-  selectSecretFinds
-} from 'redux-modules/secrets';
-import {
-  changePasscode,
-  changeRecoveryCode,
-  disableProtection,
-  setBiometricsEnabled
-} from 'redux-modules/secrets/protection';
+import { selectIsLocked, selectIsPasscodeMissing } from 'redux-modules/secrets';
+import { changePasscode, disableProtection, setBiometricsEnabled } from 'redux-modules/secrets/protection';
+import { confirmRecoveryCode, issueRecoveryCode } from 'redux-modules/secrets/recovery-code';
 import { lockSecrets } from 'redux-modules/secrets/session';
 import {
   checkPasscodeSlot,
@@ -18,6 +8,7 @@ import {
   unlockWithPasscode,
   unlockWithRecoveryCode
 } from 'redux-modules/secrets/unlock';
+import { countUnreadableRecords, deleteDamagedRecords } from 'redux-modules/secrets/unreadable-records';
 import { VaultClosedError } from 'storage/secrets/vault';
 import { saveNewFind } from '../support/finds';
 import { backgroundAndReturn, installProtection, PASSCODE, protectSecrets, RECOVERY_CODE } from '../support/secrets';
@@ -29,6 +20,7 @@ let findId;
 
 const dispatch = action => app.store.dispatch(action);
 const select = selector => selector(app.store.getState());
+const listVisibleFinds = () => app.database.execute('SELECT id FROM visible_finds');
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -46,10 +38,10 @@ describe('unlock', () => {
     expect(await dispatch(unlockWithPasscode(PASSCODE))).toBe('unlocked');
     app.platform.clock.advanceWallTime(-86400000);
     await jest.advanceTimersByTimeAsync(5 * 60000 - 1);
-    expect(select(selectSecretFinds)).toHaveLength(1);
+    expect(listVisibleFinds()).toHaveLength(1);
     await jest.advanceTimersByTimeAsync(1);
-    expect(select(selectSecretFinds)).toEqual([]);
-    expect(app.vault.isOpen()).toBe(false);
+    expect(listVisibleFinds()).toEqual([]);
+    await expect(app.journal.runWithPrivateKey(() => {})).rejects.toBeInstanceOf(VaultClosedError);
     await dispatch(unlockWithBiometrics());
     backgroundAndReturn(app);
     expect(select(selectIsLocked)).toBe(true);
@@ -62,7 +54,7 @@ describe('unlock', () => {
     const attempt = dispatch(thunk);
     backgroundAndReturn(app);
     expect(await attempt).toBe('cancelled');
-    expect(app.vault.isOpen()).toBe(false);
+    await expect(app.journal.runWithPrivateKey(() => {})).rejects.toBeInstanceOf(VaultClosedError);
   });
 
   it('locks out for 30 s, across a kill during the third check and a changed wall clock', async () => {
@@ -117,23 +109,25 @@ describe('protection', () => {
     expect(await dispatch(unlockWithRecoveryCode('1'.repeat(32)))).toBe('wrongRecoveryCode');
     expect(await dispatch(unlockWithRecoveryCode(RECOVERY_CODE.replace(/..../g, '$& ')))).toBe('unlocked');
     await dispatch(changePasscode('135790'));
-    await dispatch(changeRecoveryCode('7'.repeat(32)));
+    await dispatch(issueRecoveryCode('7'.repeat(32)));
+    await dispatch(confirmRecoveryCode());
     app = await device.launchApp();
     expect(await dispatch(unlockWithRecoveryCode(RECOVERY_CODE))).toBe('wrongRecoveryCode');
     expect(await dispatch(unlockWithPasscode('135790'))).toBe('unlocked');
-    expect(select(selectSecretFinds)).toMatchObject([{ id: findId }]);
+    expect(listVisibleFinds()).toMatchObject([{ id: findId }]);
   });
 
   it('refuses every change and deletion while locked', async () => {
     for (const thunk of [
       disableProtection(),
       changePasscode('1111'),
-      changeRecoveryCode('7'.repeat(32)),
+      issueRecoveryCode('7'.repeat(32)),
+      confirmRecoveryCode(),
       setBiometricsEnabled(false)
     ]) {
       await expect(dispatch(thunk)).rejects.toBeInstanceOf(VaultClosedError);
     }
-    expect(() => dispatch(commitFindDeletion(findId))).toThrow(VaultClosedError);
+    await expect(app.journal.deleteFind(findId)).rejects.toBeInstanceOf(VaultClosedError);
     await expect(protectSecrets(app, { passcode: '1111' })).rejects.toThrow('already on');
     expect(await dispatch(unlockWithPasscode(PASSCODE))).toBe('unlocked');
   });
@@ -150,14 +144,14 @@ describe('protection', () => {
 
   it('reports a damaged ciphertext without blocking the others or turning protection off', async () => {
     const intactFindId = await saveNewFind(app, { isSecret: true });
-    app.database.execute('UPDATE documents SET content = substr(content, 1, 60) WHERE findId = ?', [findId]);
+    app.database.execute('UPDATE documents SET content = substr(content, 1, 60) WHERE id = ?', [findId]);
     await dispatch(unlockWithBiometrics());
-    expect(select(selectDamagedFindIds)).toEqual([findId]);
+    expect(dispatch(countUnreadableRecords())).toEqual({ damagedCount: 1, newerCount: 0 });
     await dispatch(disableProtection());
     app = await device.launchApp();
-    expect(select(selectSecretFinds)).toMatchObject([{ id: intactFindId }]);
-    expect(select(selectDamagedFindIds)).toEqual([findId]);
-    await dispatch(deleteDamagedFinds());
-    expect(app.database.execute('SELECT findId FROM documents')).toEqual([{ findId: intactFindId }]);
+    expect(listVisibleFinds()).toMatchObject([{ id: intactFindId }]);
+    expect(dispatch(countUnreadableRecords())).toEqual({ damagedCount: 1, newerCount: 0 });
+    await dispatch(deleteDamagedRecords());
+    expect(app.database.execute('SELECT id FROM documents')).toEqual([{ id: intactFindId }]);
   });
 });

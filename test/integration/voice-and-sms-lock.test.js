@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AUDIO_CACHE_DIRECTORY } from 'config/constants';
 import { editDraft } from 'redux-modules/find-editor/draft';
-import { commitFind } from 'redux-modules/find-records';
 import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
 import { openSmsScreen } from 'redux-modules/sms';
 import { createFind, openNewFind } from '../support/finds';
@@ -37,7 +36,7 @@ it('keeps the voice note of a secret find when a lock interrupts its recording',
 
 it('hides the SMS of a secret find and of a chosen point on lock, and sends each after unlock', async () => {
   const find = createFind({ ...POSITION, isSecret: true });
-  await runStep(() => app.mediaStore.runWrite(writeFile => app.store.dispatch(commitFind(find, writeFile))));
+  await runStep(() => app.journal.saveFind(find));
 
   for (const target of [{ findId: find.id }, { position: POSITION }]) {
     app.deviceState.set('smsDraft', null);

@@ -1,11 +1,20 @@
 import { AUDIO_CACHE_DIRECTORY } from 'config/constants';
 import { STALL_TIMEOUT_MS } from 'listeners/voice-notes/wait-until-stopped';
-import { secretsLocked } from 'redux-modules/events';
+import { secretViewCleared } from 'redux-modules/events';
 import { selectMessage } from 'redux-modules/messages';
-import { secretFindsLoaded } from 'redux-modules/secrets';
-import { playVoiceNote, recordVoiceNote, releaseRecorder, selectPlayer, stopRecorder } from 'redux-modules/voice-notes';
+import { lockSecrets } from 'redux-modules/secrets/session';
+import {
+  playVoiceNote,
+  recordVoiceNote,
+  releaseRecorder,
+  selectPlayer,
+  selectRecorder,
+  stopRecorder
+} from 'redux-modules/voice-notes';
 import { MAP_RECORDER_OWNER_ID, recordVoiceWaypoint } from 'redux-modules/voice-notes/voice-waypoints';
 import { deleteWaypoint } from 'redux-modules/waypoints';
+import { createFind } from '../support/finds';
+import { installProtection } from '../support/secrets';
 import { createTestDevice, flushPromises } from '../support/test-device';
 
 const POSITION = { lat: 53.98, lon: 26.5 };
@@ -13,9 +22,11 @@ const AUDIO_BYTES = Uint8Array.of(9, 8, 7, 6);
 
 async function launchApp(device = createTestDevice()) {
   device.deviceState.set('microphoneBytes', AUDIO_BYTES);
-  const { store, platform, database } = await device.launchApp();
+  const core = await device.launchApp();
+  const { store, platform, database } = core;
   return {
     ...platform,
+    core,
     device,
     store,
     setDeviceValue: device.deviceState.set,
@@ -47,7 +58,7 @@ async function startPlayback(app, voiceNoteId = 'first', readBytes = async () =>
 
 const INTERRUPTIONS = [
   ['background', app => app.setDeviceValue('isBackgrounded', true)],
-  ['lock', app => app.store.dispatch(secretsLocked())],
+  ['lock', app => app.store.dispatch(secretViewCleared())],
   ['stalled callbacks', () => jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS)]
 ];
 
@@ -58,7 +69,7 @@ describe('voice recording', () => {
   it('saves one waypoint on a double tap, and deletes its file with it', async () => {
     const app = await launchApp();
     await Promise.all([recordWaypoint(app), app.store.dispatch(recordVoiceWaypoint(POSITION))]);
-    expect(app.listWaypoints()).toMatchObject([{ ...POSITION, kind: 'voice', durationSec: 4, isNearSecretFind: 0 }]);
+    expect(app.listWaypoints()).toMatchObject([{ ...POSITION, kind: 'voice', durationSec: 4, isSecret: 0 }]);
     await app.store.dispatch(deleteWaypoint(app.listWaypoints()[0].id));
     expect(await app.files.listFiles('media')).toEqual([]);
   });
@@ -86,11 +97,29 @@ describe('voice recording', () => {
     expect(app.getMessageKey()).toBe('voiceNotes.stopReasons.limit');
   });
 
-  it('flags a waypoint near a secret find when a lock ends its recording', async () => {
+  it.each([
+    ['near a secret find, and encrypts it', POSITION, 0],
+    ['elsewhere', { lat: 54, lon: 26.5 }, 1]
+  ])('goes on recording after a lock %s', async (description, findPosition, plaintextCount) => {
     const app = await launchApp();
-    app.store.dispatch(secretFindsLoaded({ finds: [{ id: 'secret', ...POSITION, attachments: [] }] }));
-    await recordWaypoint(app, { endRecording: () => app.store.dispatch(secretsLocked()) });
-    expect(app.listWaypoints()).toMatchObject([{ isNearSecretFind: 1 }]);
+    await installProtection(app.core);
+    await app.core.journal.saveFind(createFind({ ...findPosition, isSecret: true }));
+    function lockAndStop() {
+      app.store.dispatch(lockSecrets());
+      expect(selectRecorder(app.store.getState()).stopReason).toBeNull();
+      app.store.dispatch(stopRecorder('manual'));
+    }
+    await recordWaypoint(app, { endRecording: lockAndStop });
+    expect(app.listWaypoints()).toHaveLength(plaintextCount);
+    expect(await app.files.listFiles('media')).toHaveLength(1);
+  });
+
+  it('reports a recording that a kill has cut, once', async () => {
+    const app = await launchApp();
+    app.store.dispatch(recordVoiceWaypoint(POSITION));
+    await flushPromises();
+    expect((await launchApp(app.device)).getMessageKey()).toBe('voiceNotes.lost');
+    expect((await launchApp(app.device)).getMessageKey()).toBeUndefined();
   });
 
   it('keeps neither a discarded recording nor one under half a second', async () => {
@@ -109,7 +138,7 @@ describe('voice recording', () => {
     const app = await launchApp();
     app.store.dispatch(recordVoiceWaypoint(POSITION));
     app.setDeviceValue('isBackgrounded', true);
-    app.store.dispatch(secretsLocked());
+    app.store.dispatch(secretViewCleared());
     app.store.dispatch(releaseRecorder(isUnmounted ? MAP_RECORDER_OWNER_ID : 'otherOwner'));
     await flushPromises();
     expect(app.audio.isRecording()).toBe(false);
@@ -190,7 +219,7 @@ describe('voice playback', () => {
   it('does not play audio whose decryption finishes after a lock', async () => {
     const app = await launchApp();
     await startPlayback(app, 'first', async () => {
-      app.store.dispatch(secretsLocked());
+      app.store.dispatch(secretViewCleared());
       return AUDIO_BYTES;
     });
     expect(app.audio.getPlayingBytes()).toBeNull();

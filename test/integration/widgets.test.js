@@ -1,5 +1,4 @@
 import { SUMMARY_THROTTLE_MS } from 'listeners/widgets';
-import { commitFind } from 'redux-modules/find-records';
 import { finishRecording, pauseRecording, resumeRecording, startRecording } from 'redux-modules/recording';
 import { selectSecretFinds } from 'redux-modules/secrets';
 import { updateSetting } from 'redux-modules/settings';
@@ -17,8 +16,7 @@ async function launchApp() {
   return { ...(await device.launchApp()), device, summaries };
 }
 
-const saveFind = ({ mediaStore, store }, find) =>
-  mediaStore.runWrite(writeFile => store.dispatch(commitFind(find, writeFile)));
+const saveFind = ({ journal }, find) => journal.saveFind(find);
 
 afterEach(() => jest.useRealTimers());
 
@@ -84,6 +82,7 @@ describe('widget summary', () => {
     store.dispatch(resumeRecording());
     expect(summaries.at(-1).recording.timerStartMs).toBe(startedAt + 600000);
     store.dispatch(finishRecording('Walk'));
+    await flushPromises();
     expect(summaries.at(-1).recording).toBeNull();
   });
 

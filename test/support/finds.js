@@ -1,11 +1,11 @@
 import { createEmptyFind } from 'helpers/find-editor/draft';
-import { selectDraft, selectEditor } from 'redux-modules/find-editor';
+import { selectDraft, selectIsDraftLocked } from 'redux-modules/find-editor';
 import { addVoiceNote, pickPhotos } from 'redux-modules/find-editor/attachments';
 import { editDraft } from 'redux-modules/find-editor/draft';
 import { addFind, editFind } from 'redux-modules/find-editor/open-editor';
 import { saveDraft } from 'redux-modules/find-editor/save';
 import { readAttachment } from 'redux-modules/find-records';
-import { loadFind } from 'storage/documents/find-storage';
+import { readFind } from 'storage/finds/find-repository';
 import { waitForState } from './wait-for-state';
 
 const POSITION = { lat: 53.98, lon: 26.5, accuracyM: 8 };
@@ -29,9 +29,9 @@ export function openSavedFind({ store }, findId) {
   return waitForEditor({ store });
 }
 
-/** Waits until the editor shows a draft or its cover. */
+/** Waits until the editor shows a draft or is locked. */
 export function waitForEditor({ store }) {
-  return waitForState(store, state => selectDraft(state) || selectEditor(state).isCovered);
+  return waitForState(store, state => selectDraft(state) || selectIsDraftLocked(state));
 }
 
 export function attachPhoto({ store, deviceState }, content) {
@@ -54,7 +54,7 @@ export async function saveNewFind(app, { position, photo, voiceNote, ...fields }
 
 /** Resolves to the stored find with `contents`, the text of each attachment, or to null. */
 export async function readStoredFind(app, findId) {
-  const find = await loadFind(app, findId);
+  const find = readFind(app.database, findId);
   const readContent = async attachment =>
     Buffer.from(await app.store.dispatch(readAttachment(findId, attachment))).toString();
   return find && { ...find, contents: await Promise.all(find.attachments.map(readContent)) };

@@ -1,32 +1,36 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { protectionChanged } from 'redux-modules/secrets';
+import { loadProtection } from 'redux-modules/secrets';
 import { enableProtection } from 'redux-modules/secrets/protection';
-import { checkPasscodeSlot, unlockWithBiometrics } from 'redux-modules/secrets/unlock';
-import { insertProtection, readProtection } from 'storage/secrets/protection-repository';
+import { confirmRecoveryCode } from 'redux-modules/secrets/recovery-code';
+import { checkPasscodeSlot } from 'redux-modules/secrets/unlock';
+import { readProtection } from 'storage/secrets/protection-repository';
 
 export const PASSCODE = '4826';
 export const RECOVERY_CODE = '10293847565647382910102938475656';
 
-export function protectSecrets({ store }, options) {
-  return store.dispatch(
+export async function protectSecrets({ store }, options) {
+  await store.dispatch(
     enableProtection({ passcode: PASSCODE, recoveryCode: RECOVERY_CODE, isBiometricsRequested: true, ...options })
   );
+  await store.dispatch(confirmRecoveryCode());
 }
 
-let cachedProtection = null;
+let cachedKeys = null;
 
-/** `protectSecrets` for a journal without secret finds. Later calls copy the first one's slots, which skips PBKDF2. */
+/** Like `protectSecrets`. Later calls copy the first one's key and slots, which skips PBKDF2. */
 export async function installProtection(app) {
-  if (cachedProtection) {
-    insertProtection(app.database, cachedProtection.row);
-    app.deviceState.set('keychain', cachedProtection.keychain);
-    app.store.dispatch(protectionChanged({ isProtected: true, isBiometricsEnabled: true }));
-    await app.store.dispatch(checkPasscodeSlot());
-    await app.store.dispatch(unlockWithBiometrics());
+  const { database, deviceState, journal, store } = app;
+  if (cachedKeys) {
+    const { keychain, protection, privateKey } = cachedKeys;
+    deviceState.set('keychain', keychain);
+    await journal.enableProtection({ protection, privateKey: privateKey.slice(), lockCount: journal.getLockCount() });
+    store.dispatch(loadProtection());
+    await store.dispatch(checkPasscodeSlot());
   } else {
     await protectSecrets(app);
-    cachedProtection = { row: readProtection(app.database), keychain: app.deviceState.get('keychain') };
+    const privateKey = await journal.runWithPrivateKey(key => key.slice());
+    cachedKeys = { protection: readProtection(database), keychain: deviceState.get('keychain'), privateKey };
   }
 }
 

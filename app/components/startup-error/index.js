@@ -4,14 +4,15 @@ import { Screen } from 'components/common/screen';
 import { Stack } from 'components/common/stack';
 import { Text } from 'components/common/text';
 
-export function StartupError({ isNewerSchema, details }) {
+/** `reason` is 'damagedJournal', 'newerJournal' or 'other'. */
+export function StartupError({ reason, details, onBack }) {
   const { t } = useTranslation();
   return (
-    <Screen title={t('common.appName')}>
+    <Screen title={t('common.appName')} onBack={onBack}>
       <EmptyState
         icon="book-alert-outline"
-        title={t('errors.startupTitle')}
-        body={isNewerSchema ? t('errors.newerJournal') : t('errors.startupBody')}
+        title={reason === 'damagedJournal' ? t('errors.damagedJournalTitle') : t('errors.startupTitle')}
+        body={t(`errors.startupBodies.${reason}`)}
       />
       <Stack isPadded>
         <Text variant="caption" color="secondaryText" isCentered selectable>

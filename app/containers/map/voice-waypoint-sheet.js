@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { VoiceWaypointSheet } from 'components/voice-notes/voice-waypoint-sheet';
 import { VoiceNotePlayerContainer } from 'containers/voice-note-player';
-import { loadWaypointVoiceNote, readWaypointAudio } from 'redux-modules/voice-notes/voice-waypoints';
+import { readAttachment } from 'redux-modules/find-records';
+import { loadWaypointVoiceNote } from 'redux-modules/voice-notes/voice-waypoints';
 import { deleteWaypoint } from 'redux-modules/waypoints';
 
 export function VoiceWaypointSheetContainer({ waypoint, onDismiss }) {
@@ -15,7 +16,10 @@ export function VoiceWaypointSheetContainer({ waypoint, onDismiss }) {
   }
 
   const player = voiceNote && (
-    <VoiceNotePlayerContainer voiceNote={voiceNote} readBytes={() => dispatch(readWaypointAudio(voiceNote))} />
+    <VoiceNotePlayerContainer
+      voiceNote={voiceNote}
+      readBytes={() => dispatch(readAttachment(waypoint.id, voiceNote))}
+    />
   );
   return <VoiceWaypointSheet waypoint={waypoint} player={player} onDelete={deleteAndDismiss} onDismiss={onDismiss} />;
 }

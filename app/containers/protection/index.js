@@ -5,7 +5,7 @@ import { useAsyncAction } from 'hooks/use-async-action';
 import { reportError } from 'redux-modules/messages';
 import { requireAuthentication, selectIsBiometricsEnabled, selectIsProtected } from 'redux-modules/secrets';
 import { disableProtection, setBiometricsEnabled } from 'redux-modules/secrets/protection';
-import { openCredentialChange, requireProtection } from 'redux-modules/secrets/setup-screens';
+import { openPasscodeChange, openRecoveryCodeChange, requireProtection } from 'redux-modules/secrets/setup-screens';
 
 export function ProtectionContainer({ onClose }) {
   const dispatch = useDispatch();
@@ -20,8 +20,8 @@ export function ProtectionContainer({ onClose }) {
       notices={<SecretNoticesContainer />}
       onEnable={() => dispatch(requireProtection())}
       onDisable={() => runAuthenticated(disableProtection())}
-      onChangePasscode={() => dispatch(openCredentialChange('passcode'))}
-      onChangeRecoveryCode={() => dispatch(openCredentialChange('recoveryCode'))}
+      onChangePasscode={() => dispatch(openPasscodeChange())}
+      onChangeRecoveryCode={() => runAction(() => dispatch(openRecoveryCodeChange()))}
       onChangeBiometrics={isEnabled => runAuthenticated(setBiometricsEnabled(isEnabled))}
       onBack={onClose}
     />

@@ -4,28 +4,34 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmationSheet } from 'components/common/confirmation-sheet';
 import { Notice } from 'components/common/notice';
 import { Stack } from 'components/common/stack';
-import { selectResumableDraftId } from 'redux-modules/find-editor';
+import { useJournalQuery } from 'containers/use-journal-query';
+import { selectIsEditorOpen } from 'redux-modules/find-editor';
+import { listStoredDrafts } from 'redux-modules/find-editor/draft';
 import { editFind } from 'redux-modules/find-editor/open-editor';
-import { deleteDamagedFinds } from 'redux-modules/find-records';
 import { reportError } from 'redux-modules/messages';
-import { selectDamagedFindIds, selectIsPasscodeMissing } from 'redux-modules/secrets';
-import { openCredentialChange } from 'redux-modules/secrets/setup-screens';
+import { selectIsPasscodeMissing, selectIsRecoveryCodePending } from 'redux-modules/secrets';
+import { openPasscodeChange, openRecoveryCodeChange } from 'redux-modules/secrets/setup-screens';
+import { countUnreadableRecords, deleteDamagedRecords } from 'redux-modules/secrets/unreadable-records';
 
-/** Reports a lost passcode slot, damaged secret finds and a draft that a lock interrupted. */
+const findResumableDraftId = isEditorOpen => dispatch => !isEditorOpen && dispatch(listStoredDrafts())[0]?.findId;
+
+/** Reports a lost passcode slot, an unconfirmed recovery code, unreadable secret records and an interrupted draft. */
 export function SecretNoticesContainer() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isPasscodeMissing = useSelector(selectIsPasscodeMissing);
-  const damagedCount = useSelector(selectDamagedFindIds).length;
-  const draftId = useSelector(selectResumableDraftId);
+  const isRecoveryCodePending = useSelector(selectIsRecoveryCodePending);
+  const { damagedCount, newerCount } = useJournalQuery(countUnreadableRecords);
+  const draftId = useJournalQuery(findResumableDraftId, useSelector(selectIsEditorOpen));
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const runThunk = thunk => dispatch(thunk).catch(error => dispatch(reportError(error)));
 
   function confirmDeletion() {
     setIsConfirmingDeletion(false);
-    dispatch(deleteDamagedFinds()).catch(error => dispatch(reportError(error)));
+    runThunk(deleteDamagedRecords());
   }
 
-  if (!isPasscodeMissing && damagedCount === 0 && !draftId) {
+  if (!isPasscodeMissing && !isRecoveryCodePending && damagedCount + newerCount === 0 && !draftId) {
     return null;
   }
   return (
@@ -35,9 +41,19 @@ export function SecretNoticesContainer() {
           tone="warning"
           text={t('secrets.passcodeMissing')}
           actionLabel={t('secrets.settings.changePasscode')}
-          onAction={() => dispatch(openCredentialChange('passcode'))}
+          onAction={() => dispatch(openPasscodeChange())}
         />
       )}
+      {isRecoveryCodePending && (
+        <Notice
+          tone="warning"
+          icon="key-outline"
+          text={t('secrets.recovery.reminder')}
+          actionLabel={t('secrets.recovery.show')}
+          onAction={() => runThunk(openRecoveryCodeChange())}
+        />
+      )}
+      {newerCount > 0 && <Notice tone="warning" text={t('secrets.newerRecords', { value: newerCount })} />}
       {damagedCount > 0 && (
         <Notice
           tone="danger"

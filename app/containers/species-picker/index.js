@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { SpeciesPicker } from 'components/species/species-picker';
-import { selectEditor } from 'redux-modules/find-editor';
+import { selectIsDraftLocked } from 'redux-modules/find-editor';
 import { selectSpeciesList } from 'redux-modules/species';
 
 /**
@@ -10,11 +10,11 @@ import { selectSpeciesList } from 'redux-modules/species';
  */
 export function SpeciesPickerContainer({ onClose }) {
   const speciesList = useSelector(selectSpeciesList);
-  const { isCovered } = useSelector(selectEditor);
+  const isDraftLocked = useSelector(selectIsDraftLocked);
   useEffect(() => {
-    if (isCovered) {
+    if (isDraftLocked) {
       onClose();
     }
-  }, [isCovered, onClose]);
-  return !isCovered && <SpeciesPicker speciesList={speciesList} onChoose={onClose} onBack={onClose} />;
+  }, [isDraftLocked, onClose]);
+  return !isDraftLocked && <SpeciesPicker speciesList={speciesList} onChoose={onClose} onBack={onClose} />;
 }

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/common/button';
 import { PasscodeUnlock } from 'components/secrets/passcode-unlock';
 import { RecoveryCodeForm } from 'components/secrets/recovery-code-form';
-import { CredentialChangeContainer } from 'containers/credential-change';
+import { PasscodeChangeContainer } from 'containers/passcode-change';
 import { useAsyncAction } from 'hooks/use-async-action';
 import { selectIsForeground } from 'redux-modules/app';
 import { reportError } from 'redux-modules/messages';
@@ -28,7 +28,7 @@ export function UnlockContainer({ onClose }) {
   const isForeground = useSelector(selectIsForeground);
   const lockoutEndMs = useSelector(selectLockoutEndMs);
   const [progress, setProgress] = useState({ step: 'passcode' });
-  const { step, refusal } = progress;
+  const { step, errorCode } = progress;
   const handleError = error => dispatch(reportError(error));
   const [runAction, isBusy] = useAsyncAction(handleError);
   const closeAfterRecovery = useCallback(() => onClose({ isRecovery: true }), [onClose]);
@@ -38,7 +38,7 @@ export function UnlockContainer({ onClose }) {
     if (result === 'unlocked') {
       await onUnlocked();
     } else if (result !== 'cancelled') {
-      setProgress(current => ({ ...current, refusal: result }));
+      setProgress(current => ({ ...current, errorCode: result }));
     }
   }
 
@@ -47,9 +47,9 @@ export function UnlockContainer({ onClose }) {
   const startUnlock = useEffectEvent(() => dispatch(checkPasscodeSlot()).then(promptBiometrics || null));
   useEffect(() => void startUnlock(), []);
 
-  const error = refusal && t(`secrets.refusals.${refusal}`);
+  const error = errorCode && t(`secrets.unlockErrors.${errorCode}`);
   if (step === 'newPasscode') {
-    return <CredentialChangeContainer credential="passcode" onClose={closeAfterRecovery} />;
+    return <PasscodeChangeContainer onClose={closeAfterRecovery} />;
   }
   if (step === 'recovery' || isPasscodeMissing) {
     return (

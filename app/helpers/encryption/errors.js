@@ -1,2 +1,13 @@
-/** A ciphertext failed authentication, or has a format version that this build does not know. */
+/** A ciphertext failed authentication. */
 export class DamagedCiphertextError extends Error {}
+
+/** A schema, record or key slot has a format version that only a later release can read. */
+export class NewerFormatError extends Error {}
+
+export function assertFormatVersion(name, version, maxVersion) {
+  if (version > maxVersion) {
+    throw new NewerFormatError(
+      `${name} is from a newer release: its format must be at most ${maxVersion}, got ${version}`
+    );
+  }
+}

@@ -1,6 +1,14 @@
-import { Aes256Gcm, CipherSuite, DhkemX25519HkdfSha256, HkdfSha256 } from '@hpke/core';
+import {
+  Aes256Gcm,
+  CipherSuite,
+  DecapError,
+  DeserializeError,
+  DhkemX25519HkdfSha256,
+  HkdfSha256,
+  OpenError
+} from '@hpke/core';
 import { Buffer } from 'buffer';
-import { DamagedCiphertextError } from 'helpers/encryption/errors';
+import { assertFormatVersion, DamagedCiphertextError } from 'helpers/encryption/errors';
 
 const FORMAT_VERSION = 1;
 const HEADER_LENGTH = 1 + 32;
@@ -46,13 +54,15 @@ export async function createDecryptor({ publicKey, privateKey }) {
   };
 
   async function decryptRecord(recordId, record) {
+    assertFormatVersion(`record ${recordId}`, record[0], FORMAT_VERSION);
     try {
       const parameters = { recipientKey, enc: record.subarray(1, HEADER_LENGTH) };
       return new Uint8Array(
         await suite.open(parameters, record.subarray(HEADER_LENGTH), createAssociatedData(record[0], recordId))
       );
     } catch (cause) {
-      throw new DamagedCiphertextError(`cannot decrypt record ${recordId}`, { cause });
+      const isDamage = [OpenError, DecapError, DeserializeError].some(ErrorClass => cause instanceof ErrorClass);
+      throw isDamage ? new DamagedCiphertextError(`record ${recordId} failed authentication`, { cause }) : cause;
     }
   }
 

@@ -1,5 +1,6 @@
 import { Buffer } from 'buffer';
 import { decodeBase64, encodeBase64 } from 'helpers/encryption/base64';
+import { assertFormatVersion } from 'helpers/encryption/errors';
 
 const SLOT_VERSION = 1;
 
@@ -46,7 +47,8 @@ export async function createKeySlot(privateKey, code, iterationCount) {
 
 /** Resolves to the private key in `slot`, or to null when `code` is wrong. */
 export async function openKeySlot(slot, code) {
-  const { iterationCount, hash: expectedHash, salt, iv, wrappedKey } = JSON.parse(slot);
+  const { version, iterationCount, hash: expectedHash, salt, iv, wrappedKey } = JSON.parse(slot);
+  assertFormatVersion('the key slot', version, SLOT_VERSION);
   const { hash, wrappingKey } = await deriveSecrets(code, decodeBase64(salt), iterationCount);
   if (hash !== expectedHash) {
     return null;

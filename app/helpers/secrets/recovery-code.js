@@ -1,5 +1,6 @@
 const RECOVERY_GROUP_COUNT = 8;
 const RECOVERY_GROUP_LENGTH = 4;
+export const RECOVERY_LINE_LENGTH = 2 * RECOVERY_GROUP_LENGTH;
 export const RECOVERY_CODE_LENGTH = RECOVERY_GROUP_COUNT * RECOVERY_GROUP_LENGTH;
 
 /** Returns 32 random digits (106 bits). Digits cannot be confused between Cyrillic and Latin keyboards. */
@@ -10,11 +11,9 @@ export function generateRecoveryCode() {
   ).join('');
 }
 
-/** Returns the code as lines of two groups, such as `1234 5678`. */
-export function splitRecoveryCode(code) {
-  return code
-    .match(/\d{8}/g)
-    .map(line => `${line.slice(0, RECOVERY_GROUP_LENGTH)} ${line.slice(RECOVERY_GROUP_LENGTH)}`);
+/** Returns whole or partial `digits` as lines of two groups, such as `1234 5678`. */
+export function formatRecoveryCode(digits) {
+  return digits.replace(/\d{4}(?=\d)/g, (group, index) => group + (index % RECOVERY_LINE_LENGTH ? '\n' : ' '));
 }
 
 /** Returns the digits of a typed code. A Latin or Cyrillic letter O counts as zero. */

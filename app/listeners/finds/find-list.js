@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { clearUnmatchedFilters, FILTER_NAMES } from 'helpers/finds/find-filters';
-import { appStarted, findsChanged, secretsLocked } from 'redux-modules/events';
+import { appStarted, journalChanged } from 'redux-modules/events';
 import {
   changeFindFilters,
   findListLoaded,
@@ -46,7 +46,7 @@ export function registerFindListListeners(startListening) {
   });
 
   startListening({
-    matcher: isAnyOf(appStarted, findsChanged, secretsLocked),
+    matcher: isAnyOf(appStarted, journalChanged),
     effect: (action, listenerApi) => reloadFindList(listenerApi)
   });
 

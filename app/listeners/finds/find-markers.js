@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { BELARUS_BOUNDS, ZOOM_LEVELS } from 'config/map';
 import { containsCellRange, getCellRange } from 'helpers/finds/marker-grid';
-import { appStarted, findsChanged, secretsLocked } from 'redux-modules/events';
+import { appStarted, journalChanged, secretViewCleared } from 'redux-modules/events';
 import { findCellsLoaded, selectCellRange } from 'redux-modules/find-markers';
 import { closeMapSheet, selectMapSheet, selectViewport, viewportChanged } from 'redux-modules/map';
 import { listFindCells } from 'storage/finds/find-cells';
@@ -14,11 +14,11 @@ const MARGIN_RATIO = 0.4;
 
 export function registerFindMarkerListeners(startListening) {
   startListening({
-    matcher: isAnyOf(appStarted, findsChanged, secretsLocked, viewportChanged),
+    matcher: isAnyOf(appStarted, journalChanged, secretViewCleared, viewportChanged),
     effect(action, { dispatch, getState, extra: { database } }) {
       const viewport = selectViewport(getState()) ?? COUNTRY_VIEWPORT;
       const loadedRange = selectCellRange(getState());
-      if (findsChanged.match(action) || !loadedRange || !containsCellRange(loadedRange, getCellRange(viewport, 0))) {
+      if (journalChanged.match(action) || !loadedRange || !containsCellRange(loadedRange, getCellRange(viewport, 0))) {
         const cellRange = getCellRange(viewport, MARGIN_RATIO);
         dispatch(findCellsLoaded({ cellRange, cells: listFindCells(database, cellRange) }));
       }
@@ -27,7 +27,7 @@ export function registerFindMarkerListeners(startListening) {
 
   // The card stays open while the Finds tab edits or deletes its find.
   startListening({
-    predicate: (action, state) => findsChanged.match(action) && selectMapSheet(state)?.type === 'find',
+    predicate: (action, state) => journalChanged.match(action) && selectMapSheet(state)?.type === 'find',
     effect: (action, { dispatch }) => dispatch(closeMapSheet())
   });
 }

@@ -13,10 +13,8 @@ import {
   returnSuspended,
   selectGuidance
 } from 'redux-modules/guidance';
-import { getVisibilityOptions, markTrackReturned } from 'redux-modules/tracks';
 import { deleteActiveReturn, readActiveReturn, writeActiveReturn } from 'storage/guidance';
 import { listRecordedPoints } from 'storage/tracks/track-points';
-import { isTrackVisible } from 'storage/tracks/track-visibility';
 
 const SAVE_INTERVAL_M = 25;
 
@@ -45,7 +43,7 @@ export function createReturnController() {
   }
 
   function finishReturn(startPosition, { dispatch, extra }) {
-    const { trackId, fullRemainingM } = record;
+    const { fullRemainingM } = record;
     if (fullRemainingM === null) {
       dispatch(endReturn());
       dispatch(showMessage({ key: 'guidance.alreadyAtStart' }));
@@ -53,7 +51,6 @@ export function createReturnController() {
       dispatch(returnArrived(startPosition));
       extra.platform.vibration.vibrate();
     }
-    dispatch(markTrackReturned(trackId));
   }
 
   /** Advances `nextSession` to the current position, if there is one, and publishes the result. */
@@ -86,11 +83,12 @@ export function createReturnController() {
 
   /** Loads the session when its track may be shown, and discards it when the track is hidden. */
   function syncVisibility(listenerApi) {
-    const { dispatch, getState, extra } = listenerApi;
+    const { dispatch, extra } = listenerApi;
     if (!record) {
       return;
     }
-    if (!isTrackVisible(extra.database, record.trackId, getVisibilityOptions(getState(), extra.platform.clock))) {
+    const track = extra.database.queryRow('SELECT isSecret FROM visible_tracks WHERE id = ?', [record.trackId]);
+    if (!track) {
       if (session) {
         // The camera target may hold the track's bounds.
         dispatch(followPosition());
@@ -98,13 +96,18 @@ export function createReturnController() {
       session = null;
       dispatch(returnSuspended());
     } else if (!session) {
-      loadSession(listenerApi);
+      const { trackId } = record;
+      return track.isSecret
+        ? extra.journal
+            .readTrackPoints(trackId)
+            .then(points => record?.trackId === trackId && loadSession(points, listenerApi))
+        : loadSession(listRecordedPoints(extra, trackId), listenerApi);
     }
   }
 
-  function loadSession(listenerApi) {
-    const { dispatch, getState, extra } = listenerApi;
-    const points = listRecordedPoints(extra, record.trackId).filter(({ seq }) => seq <= record.lastSeq);
+  function loadSession(trackPoints, listenerApi) {
+    const { dispatch, getState } = listenerApi;
+    const points = trackPoints.filter(({ seq }) => seq <= record.lastSeq);
     if (points.length === 0) {
       dispatch(endReturn());
       dispatch(showMessage({ key: 'guidance.emptyTrack' }));

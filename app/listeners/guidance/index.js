@@ -1,13 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { isFixAccurate } from 'helpers/geo/is-fix-accurate';
-import {
-  appForegrounded,
-  appStarted,
-  findsChanged,
-  fixReceived,
-  secretsLocked,
-  secretsUnlocked
-} from 'redux-modules/events';
+import { appForegrounded, appStarted, fixReceived, journalChanged } from 'redux-modules/events';
 import { selectActiveTrack } from 'redux-modules/recording';
 import {
   endReturn,
@@ -18,15 +11,13 @@ import {
   setShortestReturn,
   startReturn
 } from 'redux-modules/guidance';
-import { trackDeleted, trackVisibilityChanged } from 'redux-modules/tracks';
+import { trackDeleted } from 'redux-modules/tracks';
 import { registerArrivalListener } from './arrival';
 import { registerCompassListener } from './compass';
 import { createReturnController } from './create-return-controller';
 
 /** Shorter than the position's own timeout: in this time a walker almost reaches the vertex that the arrow shows. */
 const GUIDANCE_TIMEOUT_MS = 15000;
-
-const isVisibilityAction = isAnyOf(secretsLocked, secretsUnlocked, findsChanged, trackVisibilityChanged);
 
 export function registerGuidanceListeners(startListening) {
   const controller = createReturnController();
@@ -55,7 +46,7 @@ export function registerGuidanceListeners(startListening) {
 
   startListening({
     predicate: (action, state, previousState) =>
-      isVisibilityAction(action) || selectActiveTrack(state)?.id !== selectActiveTrack(previousState)?.id,
+      journalChanged.match(action) || selectActiveTrack(state)?.id !== selectActiveTrack(previousState)?.id,
     effect: (action, listenerApi) => controller.syncVisibility(listenerApi)
   });
 

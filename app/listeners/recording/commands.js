@@ -21,6 +21,7 @@ import { createRecorder } from './create-recorder';
 /** Keeps one recorder while a track is unfinished, and hands it the fixes and the user's commands. */
 export function registerCommandListeners(startListening) {
   let recorder = null;
+  let isFinishing = false;
 
   startListening({
     actionCreator: appStarted,
@@ -55,7 +56,7 @@ export function registerCommandListeners(startListening) {
 
   startListening({
     actionCreator: fixReceived,
-    effect: ({ payload: fix }, { getState }) => selectIsRecording(getState()) && recorder.recordFix(fix)
+    effect: ({ payload: fix }, { getState }) => selectIsRecording(getState()) && !isFinishing && recorder.recordFix(fix)
   });
 
   // The system may kill the app in the background, where no fix arrives to confirm the pending ones.
@@ -92,13 +93,18 @@ export function registerCommandListeners(startListening) {
 
   startListening({
     actionCreator: finishRecording,
-    effect({ payload: name }, { dispatch, getState, extra }) {
+    async effect({ payload: name }, { dispatch, getState, extra }) {
       const track = selectActiveTrack(getState());
-      if (track) {
-        recorder.finishTrack(name?.trim() || getDefaultTrackName(track, extra.i18n.t));
+      if (track && !isFinishing) {
+        isFinishing = true;
+        try {
+          await recorder.finishTrack(name?.trim() || getDefaultTrackName(track, extra.i18n.t));
+        } finally {
+          isFinishing = false;
+        }
         recorder = null;
         dispatch(recordingEnded(track.id));
-        const isVisible = dispatch(openTrack(track.id));
+        const isVisible = await dispatch(openTrack(track.id));
         dispatch(showMessage({ key: isVisible ? 'recording.saved' : 'recording.savedAndHidden' }));
       }
     }

@@ -1,6 +1,5 @@
 import { getTrackDurationMs } from 'helpers/tracks/get-track-duration';
 import { createStopDetector, detectDeparture, detectStop } from 'helpers/tracks/stop-detector';
-import { summarizeTrack } from 'helpers/tracks/summarize-track';
 import {
   addFix,
   closeSegment,
@@ -9,7 +8,6 @@ import {
   isSegmentClosed
 } from 'helpers/tracks/track-builder';
 import { createTrackLine, extendTrackLine } from 'helpers/tracks/track-line';
-import { waypointsChanged } from 'redux-modules/events';
 import { reportError } from 'redux-modules/messages';
 import { recordingChanged, selectHasUnsavedChanges } from 'redux-modules/recording';
 import { selectStopMinutes } from 'redux-modules/settings';
@@ -40,7 +38,6 @@ export function createRecorder(storedTrack, initialState, { dispatch, getState, 
   const initialTrack = { ...storedTrack, state: initialState };
   let track = initialTrack;
   let movingMs = track.movingSec * 1000;
-  let hasUnpublishedMark = false;
 
   function setState(state) {
     const nowMs = platform.clock.getWallTimeMs();
@@ -65,8 +62,9 @@ export function createRecorder(storedTrack, initialState, { dispatch, getState, 
     const { detector, newMark } = detectStop(stopDetector, fix, selectStopMinutes(getState()));
     stopDetector = detector;
     if (newMark) {
-      hasUnpublishedMark = true;
-      writeQueue.addWrite(() => dispatch(createWaypoint({ kind: 'promising', position: newMark, createdAt: fix.t })));
+      dispatch(createWaypoint({ kind: 'promising', position: newMark, createdAt: fix.t })).catch(error =>
+        dispatch(reportError(error))
+      );
     }
     return newMark !== null;
   }
@@ -96,10 +94,6 @@ export function createRecorder(storedTrack, initialState, { dispatch, getState, 
     writeQueue.addWrite(() => updateTrack(database, { ...row, ...stateColumn }));
     const isSaved = saveChanges();
     dispatch(recordingChanged({ track, line, hasUnsavedChanges: !isSaved }));
-    if (isSaved && hasUnpublishedMark) {
-      hasUnpublishedMark = false;
-      dispatch(waypointsChanged());
-    }
   }
 
   function endSegment(state) {
@@ -140,8 +134,7 @@ export function createRecorder(storedTrack, initialState, { dispatch, getState, 
     finishTrack(name) {
       endSegment(track.state);
       writeQueue.flushWrites();
-      const summary = summarizeTrack(listTrackPoints(database, track.id));
-      updateTrack(database, { id: track.id, name, state: 'finished', endedAt: track.updatedAt, ...summary });
+      return extra.journal.finishTrack({ name, endedAt: track.updatedAt });
     }
   };
 }

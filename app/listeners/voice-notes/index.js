@@ -1,8 +1,8 @@
-import { isAnyOf } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
-import { appStarted, secretsLocked } from 'redux-modules/events';
+import { appStarted, secretViewCleared } from 'redux-modules/events';
+import { showMessage } from 'redux-modules/messages';
 import { playerRequested, recorderRequested } from 'redux-modules/voice-notes';
-import { purgeAudioCache } from 'storage/voice-notes/audio-cache';
+import { hasUnfinishedRecording, purgeAudioCache } from 'storage/voice-notes/audio-cache';
 import { runPlayer } from './run-player';
 import { runRecorder } from './run-recorder';
 
@@ -21,7 +21,17 @@ export function registerVoiceNoteListeners(startListening) {
     });
 
   startListening({
-    matcher: isAnyOf(appStarted, secretsLocked),
+    actionCreator: appStarted,
+    effect: (action, listenerApi) =>
+      runWithAudioCache(listenerApi, async () => {
+        if (await hasUnfinishedRecording(listenerApi.extra.platform.files)) {
+          listenerApi.dispatch(showMessage({ key: 'voiceNotes.lost' }));
+        }
+      })
+  });
+
+  startListening({
+    actionCreator: secretViewCleared,
     effect: (action, listenerApi) => runWithAudioCache(listenerApi)
   });
 

@@ -11,7 +11,7 @@ export async function runPlayer(listenerApi, { requestId, voiceNoteId, readBytes
   const selectIsStopped = state => selectPlayer(state)?.requestId !== requestId;
   const isActive = () => !selectIsStopped(getState());
   const finishPlayback = () => isActive() && dispatch(stopPlayer(voiceNoteId));
-  const path = createAudioCachePath();
+  const path = createAudioCachePath('playback');
 
   try {
     const bytes = await readBytes();

@@ -52,7 +52,7 @@ async function captureAudio(listenerApi) {
   await assertRecordingSpace(extra.platform.files);
   const isForeground =
     selectIsForeground(getState()) || (await condition(appForegrounded.match, FOREGROUND_TIMEOUT_MS));
-  const path = createAudioCachePath();
+  const path = createAudioCachePath('recording');
   if (!isForeground || selectIsStopped(getState()) || !(await startRecorder(listenerApi, path))) {
     return null;
   }

@@ -5,14 +5,12 @@ import { showMessage } from 'redux-modules/messages';
 
 const countFreePhotoSlots = draft => MAX_PHOTO_COUNT - listAttachments(draft, 'photo').length;
 
-/** Also works while the draft is covered: the camera and the recorder deliver after a lock. */
-function addAttachment({ bytes, ...fields }) {
-  return (dispatch, getState, { draftSession }) => {
+/** Also works while the draft is locked: the camera and the voice recorder deliver after a lock. */
+function addAttachment(fields) {
+  return (dispatch, getState, { journal }) => {
     const draft = dispatch(getCurrentDraft());
     if (draft) {
-      const attachment = { ...fields, id: crypto.randomUUID(), filePath: null, isUnsaved: true };
-      draftSession.mediaCache.set(attachment.id, bytes);
-      dispatch(editDraft({ attachments: [...draft.attachments, attachment] }));
+      dispatch(editDraft({ attachments: [...draft.attachments, journal.drafts.createAttachment(fields)] }));
     }
     return dispatch(persistDraft());
   };

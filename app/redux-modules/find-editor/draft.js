@@ -1,95 +1,86 @@
-import { draftEdited, editorChanged, editorClosed, selectDraft } from 'redux-modules/find-editor';
+import { isDraftSecret } from 'helpers/find-editor/draft';
+import {
+  draftEdited,
+  draftLocked,
+  draftPublished,
+  editorClosed,
+  selectDraft,
+  selectIsDraftLocked,
+  selectIsPickerOpen
+} from 'redux-modules/find-editor';
 import { reportError, showMessage } from 'redux-modules/messages';
-import { deleteDocument, listDrafts } from 'storage/documents/document-repository';
-import { storeDraft } from 'storage/documents/draft-storage';
+import { secretViewCleared } from 'redux-modules/events';
+import { selectIsLocked } from 'redux-modules/secrets';
 
-/** Returns the open draft, also while it is covered, or null. */
+/** Returns the open draft, also while it is locked, or null. */
 export function getCurrentDraft() {
-  return (dispatch, getState, { draftSession }) => draftSession.coveredDraft ?? selectDraft(getState());
+  return (dispatch, getState, { journal }) => journal.drafts.getDraft();
 }
 
-function replaceDraft(draft, createAction) {
-  return (dispatch, getState, { draftSession }) => {
-    if (draftSession.coveredDraft) {
-      draftSession.coveredDraft = draft;
-    } else {
-      dispatch(createAction(draft));
+/** Returns `{ findId, isEncrypted }` for each stored draft, readable ones first. */
+export function listStoredDrafts() {
+  return (dispatch, getState, { journal }) => journal.drafts.listStoredDrafts();
+}
+
+/** Mirrors the journal's open draft in the store, unless it is locked. */
+export function publishDraft() {
+  return (dispatch, getState) =>
+    selectIsDraftLocked(getState()) || dispatch(draftPublished(dispatch(getCurrentDraft())));
+}
+
+/**
+ * While locked, removes a secret draft from the store, and the map from its position. A new find stays while the app's
+ * own picker is open, so that it can be saved without an unlock.
+ */
+export function lockDraft() {
+  return (dispatch, getState) => {
+    const state = getState();
+    const draft = selectDraft(state);
+    if (draft && selectIsLocked(state) && isDraftSecret(draft) && !(draft.isNew && selectIsPickerOpen(state))) {
+      dispatch(draftLocked());
+      dispatch(secretViewCleared());
     }
   };
 }
 
 /** Applies a user's edit. `changes` holds find fields, and `texts` with the typed fields that changed. */
 export function editDraft(changes) {
-  return dispatch => {
-    const draft = dispatch(getCurrentDraft());
+  return (dispatch, getState, { journal }) => {
+    const draft = journal.drafts.getDraft();
     if (draft) {
-      dispatch(
-        replaceDraft(
-          { ...draft, ...changes, texts: { ...draft.texts, ...changes.texts }, isModified: true },
-          draftEdited
-        )
-      );
-    }
-  };
-}
-
-/** Points the open draft's attachments at their new files. The first entry of `storedAttachments` for an id wins. */
-export function updateAttachmentFiles(storedAttachments) {
-  return (dispatch, getState, { draftSession }) => {
-    const draft = dispatch(getCurrentDraft());
-    if (!draft) {
-      return;
-    }
-    const attachments = draft.attachments
-      .map(attachment => storedAttachments.find(({ id }) => id === attachment.id) ?? attachment)
-      .filter(({ id, filePath }) => filePath || draftSession.mediaCache.has(id));
-    dispatch(replaceDraft({ ...draft, attachments }, updatedDraft => editorChanged({ draft: updatedDraft })));
-    if (attachments.length < draft.attachments.length) {
-      dispatch(showMessage({ key: 'errors.storageFull' }));
+      const editedDraft = { ...draft, ...changes, texts: { ...draft.texts, ...changes.texts }, isModified: true };
+      journal.drafts.setDraft(editedDraft);
+      dispatch(draftEdited({ isSecrecyChanged: isDraftSecret(draft) !== isDraftSecret(editedDraft) }));
     }
   };
 }
 
 /** Writes the open draft to disk, so that it survives a kill. A failure is reported and leaves it in memory. */
 export function persistDraft() {
-  return (dispatch, getState, dependencies) =>
-    dependencies.mediaStore
-      .runWrite(async writeFile => {
-        // Read inside the queue: a save or a discard ahead of this call has closed the editor by now.
-        const draft = dispatch(getCurrentDraft());
-        if (draft) {
-          const storedAttachments = await storeDraft(dependencies, draft, writeFile);
-          const unwrittenAttachments = draft.attachments.map(attachment => ({ ...attachment, filePath: null }));
-          dispatch(updateAttachmentFiles([...storedAttachments, ...unwrittenAttachments]));
-        }
-      })
-      .catch(error => dispatch(reportError(error)));
-}
-
-export function loadStoredDrafts() {
-  return (dispatch, getState, { database }) => dispatch(editorChanged({ storedDrafts: listDrafts(database) }));
-}
-
-/** Drops the editor's state from memory. Call it inside `mediaStore.runWrite`, so that no draft write is in progress. */
-export function closeEditor() {
-  return (dispatch, getState, { draftSession }) => {
-    draftSession.coveredDraft = null;
-    draftSession.mediaCache.clear();
-    dispatch(editorClosed());
-    dispatch(loadStoredDrafts());
+  return async (dispatch, getState, { journal }) => {
+    try {
+      if ((await journal.drafts.storeDraft()) > 0) {
+        dispatch(showMessage({ key: 'editor.attachmentNotStored' }));
+      }
+    } catch (error) {
+      dispatch(reportError(error));
+    }
   };
 }
 
-/** Deletes the draft and closes the editor. A covered draft with edits is kept: discarding them needs an unlock. */
+/** Closes the editor. Its draft is deleted when `isDiscarded` or unmodified, and otherwise stays on disk. */
+export function closeEditor({ isDiscarded = false } = {}) {
+  return async (dispatch, getState, { journal }) => {
+    const isKept = !isDiscarded && journal.drafts.getDraft()?.isModified;
+    if (isKept) {
+      await dispatch(persistDraft());
+    }
+    await journal.drafts.closeDraft({ isDiscarded: !isKept }).catch(error => dispatch(reportError(error)));
+    dispatch(editorClosed());
+  };
+}
+
+/** Closes the editor and deletes its draft. The edits of a locked draft are kept: discarding them needs an unlock. */
 export function discardDraft() {
-  return (dispatch, getState, { database, draftSession, mediaStore }) =>
-    mediaStore
-      .runWrite(() => {
-        const draft = dispatch(getCurrentDraft());
-        if (draft && !draftSession.coveredDraft?.isModified) {
-          deleteDocument(database, 'draft', draft.id);
-          dispatch(closeEditor());
-        }
-      })
-      .catch(error => dispatch(reportError(error)));
+  return (dispatch, getState) => dispatch(closeEditor({ isDiscarded: !selectIsDraftLocked(getState()) }));
 }

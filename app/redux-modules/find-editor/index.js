@@ -1,41 +1,57 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
 import { getSpeciesValue } from 'helpers/finds/find-filters';
-import { selectIsLocked, selectSecretFinds } from 'redux-modules/secrets';
+import { selectSecretFinds } from 'redux-modules/secrets';
 
 const RECENT_SPECIES_COUNT = 3;
 
 const CLOSED_STATE = {
   findId: null,
   draft: null,
-  isCovered: false,
+  isDraftLocked: false,
   // `[monotonic, wall]` while the camera, the gallery or the scanner is open.
   pickerStartTimesMs: null,
   isSaving: false,
   recentFinds: []
 };
 
-/** While `isCovered`, the editor is open on `findId` but its secret draft is out of the store. */
+/** `draft` mirrors `journal.drafts` for the screen. While `isDraftLocked`, the editor is open but `draft` is null. */
 export const findEditorSlice = createSlice({
   name: 'findEditor',
-  initialState: { ...CLOSED_STATE, storedDrafts: [] },
+  initialState: CLOSED_STATE,
   reducers: {
-    editorChanged: (state, { payload: changes }) => ({ ...state, ...changes }),
-    draftEdited: (state, { payload: draft }) => ({ ...state, draft }),
-    editorClosed: state => ({ ...state, ...CLOSED_STATE })
+    editorOpened: (state, { payload: { findId, recentFinds } }) => ({ ...CLOSED_STATE, findId, recentFinds }),
+    draftPublished: (state, { payload: draft }) => ({ ...state, draft }),
+    draftLocked: state => ({ ...state, draft: null, isDraftLocked: true }),
+    draftUnlocked: state => ({ ...state, isDraftLocked: false }),
+    pickerOpened: (state, { payload: pickerStartTimesMs }) => ({ ...state, pickerStartTimesMs }),
+    pickerClosed: state => ({ ...state, pickerStartTimesMs: null }),
+    saveStarted: state => ({ ...state, isSaving: true }),
+    saveFailed: state => ({ ...state, isSaving: false }),
+    editorClosed: () => CLOSED_STATE
   }
 });
 
-export const { editorChanged, draftEdited, editorClosed } = findEditorSlice.actions;
+export const {
+  editorOpened,
+  draftPublished,
+  draftLocked,
+  draftUnlocked,
+  pickerOpened,
+  pickerClosed,
+  saveStarted,
+  saveFailed,
+  editorClosed
+} = findEditorSlice.actions;
+
+/** Payload: `{ isSecrecyChanged }`. */
+export const draftEdited = createAction('findEditor/draftEdited');
 
 export const selectEditor = state => state.findEditor;
 export const selectDraft = state => state.findEditor.draft;
+export const selectIsDraftLocked = state => state.findEditor.isDraftLocked;
 export const selectIsEditorOpen = state => state.findEditor.findId !== null;
 export const selectIsEditing = (state, findId) => state.findEditor.findId === findId;
 export const selectIsPickerOpen = state => state.findEditor.pickerStartTimesMs !== null;
-
-/** Returns the identifier of a find whose stored draft can be opened now, or undefined. */
-export const selectResumableDraftId = state =>
-  state.findEditor.storedDrafts.find(draft => !(draft.isEncrypted && selectIsLocked(state)))?.findId;
 
 /** Returns `{ speciesId, customSpeciesName }` of the most recently saved visible finds, without repeats. */
 export const selectRecentSpecies = createSelector(

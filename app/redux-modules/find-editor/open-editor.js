@@ -1,31 +1,30 @@
 import { SCREENS } from 'config/screens';
 import { createDraft, createEmptyFind } from 'helpers/find-editor/draft';
-import { isWithinSecretRadius } from 'helpers/secrets/is-within-secret-radius';
-import { editorChanged, selectIsEditing, selectIsEditorOpen } from 'redux-modules/find-editor';
-import { closeEditor, getCurrentDraft, persistDraft } from 'redux-modules/find-editor/draft';
+import { editorOpened, selectIsEditing, selectIsEditorOpen } from 'redux-modules/find-editor';
+import { closeEditor, persistDraft } from 'redux-modules/find-editor/draft';
 import { restoreDraft } from 'redux-modules/find-editor/restore-draft';
 import { selectCurrentPosition } from 'redux-modules/location';
 import { reportError, showMessage } from 'redux-modules/messages';
 import { selectActiveTrack } from 'redux-modules/recording';
-import { selectIsNearSecretFind } from 'redux-modules/secrets';
-import { selectSelectedTrack } from 'redux-modules/tracks';
+import { checkSecrecy } from 'redux-modules/secrets';
 import { listRecentlySavedFinds } from 'storage/finds/find-repository';
-import { listTrackPoints } from 'storage/tracks/track-points';
 
 const RECENT_FIND_COUNT = 40;
 
 /** Shows the editor until it closes. A modified draft that was neither saved nor discarded stays on disk. */
 function runEditor(findId, newDraft = null) {
-  return async (dispatch, getState, { database, mediaStore, router }) => {
+  return async (dispatch, getState, { database, journal, router }) => {
     if (selectIsEditorOpen(getState())) {
       return false;
     }
-    dispatch(
-      editorChanged({ findId, draft: newDraft, recentFinds: listRecentlySavedFinds(database, RECENT_FIND_COUNT) })
-    );
+    dispatch(editorOpened({ findId, recentFinds: listRecentlySavedFinds(database, RECENT_FIND_COUNT) }));
     let isSaved = false;
     try {
-      if (!newDraft) {
+      if (newDraft) {
+        journal.drafts.setDraft(newDraft);
+        // Its position must survive a kill before the first edit.
+        dispatch(persistDraft());
+      } else {
         await dispatch(restoreDraft());
       }
       isSaved = Boolean(await router.pushScreen(SCREENS.findEditor));
@@ -33,34 +32,22 @@ function runEditor(findId, newDraft = null) {
       dispatch(reportError(error));
     }
     if (selectIsEditing(getState(), findId)) {
-      if (dispatch(getCurrentDraft())?.isModified) {
-        await dispatch(persistDraft());
-      }
-      await mediaStore.runWrite(() => dispatch(closeEditor())).catch(error => dispatch(reportError(error)));
+      await dispatch(closeEditor());
     }
     return isSaved;
   };
 }
 
-/** Returns the id of the track that is open on the map when it passes `position`, or null. */
-function findSelectedTrackId(position) {
-  return (dispatch, getState, { database }) => {
-    const track = selectSelectedTrack(getState());
-    return track && isWithinSecretRadius(position, listTrackPoints(database, track.id)) ? track.id : null;
-  };
-}
-
 /** Opens the editor on a new find at `{ lat, lon, accuracyM?, trackId? }`. Resolves to whether it was saved. */
 export function addFind(position) {
-  return (dispatch, getState, { platform }) => {
-    const trackId = selectActiveTrack(getState())?.id ?? position.trackId ?? dispatch(findSelectedTrackId(position));
-    const find = createEmptyFind({ ...position, trackId }, platform.clock.getWallTimeMs());
-    return dispatch(
-      runEditor(
-        find.id,
-        createDraft(find, { isNew: true, isAtSecretPosition: selectIsNearSecretFind(getState(), position) })
-      )
-    );
+  return (dispatch, getState, { journal, platform }) => {
+    const trackId = position.trackId ?? selectActiveTrack(getState())?.id;
+    const isAtSecretPosition = dispatch(checkSecrecy(position));
+    const find = {
+      ...createEmptyFind({ ...position, trackId }, platform.clock.getWallTimeMs()),
+      isSecret: isAtSecretPosition && journal.areSecretPositionsKnown()
+    };
+    return dispatch(runEditor(find.id, createDraft(find, { isNew: true, isAtSecretPosition })));
   };
 }
 

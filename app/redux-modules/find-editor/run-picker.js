@@ -1,19 +1,24 @@
-import { editorChanged, selectEditor, selectIsEditing, selectIsPickerOpen } from 'redux-modules/find-editor';
-import { lockDraft } from 'redux-modules/find-editor/cover';
-import { persistDraft } from 'redux-modules/find-editor/draft';
+import {
+  pickerClosed,
+  pickerOpened,
+  selectEditor,
+  selectIsEditing,
+  selectIsPickerOpen
+} from 'redux-modules/find-editor';
+import { lockDraft, persistDraft } from 'redux-modules/find-editor/draft';
 
 const PICKER_TIMEOUT_MS = 5 * 60000;
 
 /** Monotonic time stops while an Android phone sleeps and wall time can be set, so both are compared. */
 const readClocks = clock => [clock.getMonotonicTimeMs(), clock.getWallTimeMs()];
 
-/** Once a picker has been open for `PICKER_TIMEOUT_MS`, a new secret find is covered like any other. */
+/** Once a picker has been open for `PICKER_TIMEOUT_MS`, a new secret find is locked like any other. */
 export function checkPickerTimeout() {
   return (dispatch, getState, { platform }) => {
     const { pickerStartTimesMs } = selectEditor(getState());
     const hasTimedOut = (timeMs, index) => Math.abs(timeMs - pickerStartTimesMs[index]) > PICKER_TIMEOUT_MS;
     if (pickerStartTimesMs && readClocks(platform.clock).some(hasTimedOut)) {
-      dispatch(editorChanged({ pickerStartTimesMs: null }));
+      dispatch(pickerClosed());
       dispatch(lockDraft());
     }
   };
@@ -29,7 +34,7 @@ export function runPicker(pick, applyResult) {
     if (isSaving || selectIsPickerOpen(getState())) {
       return null;
     }
-    dispatch(editorChanged({ pickerStartTimesMs: readClocks(platform.clock) }));
+    dispatch(pickerOpened(readClocks(platform.clock)));
     try {
       await dispatch(persistDraft());
       const result = await pick();
@@ -40,7 +45,7 @@ export function runPicker(pick, applyResult) {
     } finally {
       if (selectIsEditing(getState(), findId)) {
         dispatch(checkPickerTimeout());
-        dispatch(editorChanged({ pickerStartTimesMs: null }));
+        dispatch(pickerClosed());
       }
     }
   };

@@ -1,10 +1,8 @@
 import { splitCoordinatePair, validateDraft } from 'helpers/find-editor/validate-draft';
-import { secretsLocked } from 'redux-modules/events';
-import { editorChanged, selectDraft, selectEditor } from 'redux-modules/find-editor';
-import { closeEditor, editDraft, getCurrentDraft } from 'redux-modules/find-editor/draft';
-import { commitFind, commitFindDeletion } from 'redux-modules/find-records';
+import { secretViewCleared } from 'redux-modules/events';
+import { editorClosed, saveFailed, saveStarted, selectDraft, selectEditor } from 'redux-modules/find-editor';
+import { editDraft, getCurrentDraft } from 'redux-modules/find-editor/draft';
 import { reportError, showMessage } from 'redux-modules/messages';
-import { selectActiveTrack } from 'redux-modules/recording';
 import { selectIsLocked } from 'redux-modules/secrets';
 
 /** Spreads a pair typed into one coordinate field over both. */
@@ -28,20 +26,19 @@ export function checkDraft() {
 
 /** Runs the editor's last write once, however often it is tapped. Resolves to whether the editor closed. */
 function finishEditing(operation) {
-  return async (dispatch, getState, { mediaStore }) => {
+  return async (dispatch, getState) => {
     const { draft, isSaving } = selectEditor(getState());
     if (!draft || isSaving) {
       return false;
     }
-    dispatch(editorChanged({ isSaving: true }));
+    dispatch(saveStarted());
     try {
-      await mediaStore.runWrite(async writeFile => {
-        await operation(draft, writeFile);
-        dispatch(closeEditor());
-      });
+      const message = await operation(draft);
+      dispatch(editorClosed());
+      dispatch(showMessage(message));
       return true;
     } catch (error) {
-      dispatch(editorChanged({ isSaving: false }));
+      dispatch(saveFailed());
       dispatch(reportError(error));
       return false;
     }
@@ -57,32 +54,27 @@ function getSavedMessageKey({ isHidden, isMediaLost }) {
 
 /** Saves the open draft, which `checkDraft` has accepted. On failure the draft stays in the editor. */
 export function saveDraft() {
-  return (dispatch, getState) =>
+  return (dispatch, getState, { journal }) =>
     dispatch(
-      finishEditing(async ({ isNew }, writeFile) => {
-        // Checked again inside the write queue, where the attachments' file paths are final.
+      finishEditing(async () => {
         const { find } = dispatch(checkDraft());
-        // A draft that is resumed on a later walk keeps its own track, which must stay hidden with it.
-        const trackId = find.trackId ?? ((isNew && selectActiveTrack(getState())?.id) || null);
-        const storedFind = await dispatch(commitFind({ ...find, trackId }, writeFile));
-        const isHidden = find.isSecret && selectIsLocked(getState());
+        const storedFind = await journal.saveFind(find);
+        const isHidden = storedFind.isSecret && selectIsLocked(getState());
         if (isHidden) {
-          // The map's camera or card may still be on the find.
-          dispatch(closeEditor());
-          dispatch(secretsLocked());
+          dispatch(secretViewCleared());
         }
         const isMediaLost = storedFind.attachments.length < find.attachments.length;
-        dispatch(showMessage({ key: getSavedMessageKey({ isHidden, isMediaLost }) }));
+        return { key: getSavedMessageKey({ isHidden, isMediaLost }) };
       })
     );
 }
 
 export function deleteEditedFind() {
-  return dispatch =>
+  return (dispatch, getState, { journal }) =>
     dispatch(
-      finishEditing(draft => {
-        dispatch(commitFindDeletion(draft.id));
-        dispatch(showMessage({ key: 'editor.deleted' }));
+      finishEditing(async draft => {
+        await journal.deleteFind(draft.id);
+        return { key: 'editor.deleted' };
       })
     );
 }

@@ -1,53 +1,102 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { SCREENS } from 'config/screens';
-import { isWithinSecretRadius } from 'helpers/secrets/is-within-secret-radius';
 import { secretsLocked, secretsUnlocked } from 'redux-modules/events';
-
-const sortNewestFirst = finds => finds.sort((first, second) => second.foundAt - first.foundAt);
+import { selectLastPosition, selectRoughPosition } from 'redux-modules/location';
+import { readProtection } from 'storage/secrets/protection-repository';
 
 export const secretsSlice = createSlice({
   name: 'secrets',
+  // Locked until the journal has been read and says otherwise.
   initialState: {
-    isProtected: false,
-    isLocked: false,
+    isProtected: true,
+    isLocked: true,
     isBiometricsEnabled: false,
     isPasscodeMissing: false,
+    isRecoveryCodePending: false,
+    isRecoveryCodeShown: false,
     // In monotonic time.
     lockoutEndMs: null,
-    finds: [],
-    damagedFindIds: []
+    finds: []
   },
   reducers: {
-    protectionChanged: (state, { payload: changes }) => ({ ...state, ...changes }),
-    secretFindsLoaded(state, { payload: { finds, damagedFindIds = state.damagedFindIds } }) {
-      state.finds = sortNewestFirst([...finds]);
-      state.damagedFindIds = damagedFindIds;
+    protectionLoaded(state, { payload: { isLocked, isBiometricsEnabled, isRecoveryCodePending } }) {
+      Object.assign(state, { isProtected: true, isLocked, isBiometricsEnabled, isRecoveryCodePending });
+    },
+    protectionRemoved: ({ finds }) => ({
+      ...secretsSlice.getInitialState(),
+      finds,
+      isProtected: false,
+      isLocked: false
+    }),
+    passcodeSlotChecked(state, { payload: hasSlot }) {
+      state.isPasscodeMissing = !hasSlot;
+    },
+    recoveryCodeShown: state => ({ ...state, isRecoveryCodeShown: true }),
+    recoveryCodeHidden: state => ({ ...state, isRecoveryCodeShown: false }),
+    lockoutStarted(state, { payload: endMs }) {
+      state.lockoutEndMs = endMs;
+    },
+    lockoutEnded(state) {
+      state.lockoutEndMs = null;
+    },
+    secretFindsLoaded(state, { payload: finds }) {
+      state.finds = finds;
     }
   },
   extraReducers: builder =>
     builder
-      .addCase(secretsLocked, state => ({ ...state, isLocked: true, finds: [], damagedFindIds: [] }))
+      .addCase(secretsLocked, state => ({ ...state, isLocked: true, finds: [] }))
       .addCase(secretsUnlocked, state => ({ ...state, isLocked: false }))
 });
 
-export const { protectionChanged, secretFindsLoaded } = secretsSlice.actions;
+const { protectionLoaded, protectionRemoved } = secretsSlice.actions;
+export const {
+  passcodeSlotChecked,
+  recoveryCodeShown,
+  recoveryCodeHidden,
+  lockoutStarted,
+  lockoutEnded,
+  secretFindsLoaded
+} = secretsSlice.actions;
 
 export const selectIsProtected = state => state.secrets.isProtected;
 export const selectIsLocked = state => state.secrets.isLocked;
 export const selectIsBiometricsEnabled = state => state.secrets.isBiometricsEnabled;
 export const selectIsPasscodeMissing = state => state.secrets.isPasscodeMissing;
+export const selectIsRecoveryCodePending = state => state.secrets.isRecoveryCodePending;
+export const selectIsRecoveryCodeShown = state => state.secrets.isRecoveryCodeShown;
 export const selectLockoutEndMs = state => state.secrets.lockoutEndMs;
-export const selectDamagedFindIds = state => state.secrets.damagedFindIds;
 
 /** Returns every secret find, newest first; none while locked. */
 export const selectSecretFinds = state => state.secrets.finds;
 
-export const selectIsNearSecretFind = (state, position) => isWithinSecretRadius(position, selectSecretFinds(state));
+/** Copies the `protection` row's flags into the store, and returns the row. */
+export function loadProtection() {
+  return (dispatch, getState, { database, journal }) => {
+    const protection = readProtection(database);
+    dispatch(
+      protection
+        ? protectionLoaded({
+            isLocked: journal.isLocked(),
+            isBiometricsEnabled: Boolean(protection.isBiometricsEnabled),
+            isRecoveryCodePending: protection.pendingRecoverySlot !== null
+          })
+        : protectionRemoved()
+    );
+    return protection;
+  };
+}
 
-/** Returns whether a new waypoint at `position` must be hidden. While locked, only finds saved since launch are known. */
-export function checkWaypointSecrecy(position) {
-  return (dispatch, getState, { recentSecretPositions }) =>
-    isWithinSecretRadius(position, [...selectSecretFinds(getState()), ...recentSecretPositions.values()]);
+/**
+ * Returns whether something new at `point` must be secret. While locked, the phone's own position decides instead, so
+ * that pressing or typing points cannot probe for secret finds.
+ */
+export function checkSecrecy(point) {
+  return (dispatch, getState, { journal }) => {
+    const state = getState();
+    const position = selectIsLocked(state) ? (selectRoughPosition(state) ?? selectLastPosition(state)) : point;
+    return journal.isNearSecretFind(position ? [position] : []);
+  };
 }
 
 /** Shows the Unlock screen, even when already unlocked. Resolves to its result, or to null when still locked. */

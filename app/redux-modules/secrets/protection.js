@@ -1,19 +1,12 @@
 import { generateKeyPair } from 'helpers/encryption/hpke';
-import { loadStoredDrafts, updateAttachmentFiles } from 'redux-modules/find-editor/draft';
+import { selectIsForeground } from 'redux-modules/app';
 import { showMessage } from 'redux-modules/messages';
-import { protectionChanged } from 'redux-modules/secrets';
+import { loadProtection, passcodeSlotChecked } from 'redux-modules/secrets';
 import { runBiometricPrompt } from 'redux-modules/secrets/biometric-prompt';
-import { loadSecretFinds, startSession } from 'redux-modules/secrets/session';
-import { convertSecretDocuments } from 'storage/documents/convert-secret-documents';
-import {
-  deleteProtection,
-  insertProtection,
-  readProtection,
-  updateProtection
-} from 'storage/secrets/protection-repository';
-import { assertRecoverySlotStored, createRecoverySlot } from 'storage/secrets/recovery-slot';
+import { readProtection, updateProtection } from 'storage/secrets/protection-repository';
+import { stageRecoveryCode } from 'storage/secrets/recovery-slot';
 
-// Except for `enableProtection`, these thunks reject with VaultClosedError unless secret finds are unlocked.
+// Except for `enableProtection` and `adoptKeyPair`, these thunks reject with VaultClosedError while locked.
 
 /** Resolves to whether the slot was written and read back. */
 function writeBiometricSlot(privateKey) {
@@ -28,91 +21,72 @@ function writeBiometricSlot(privateKey) {
   };
 }
 
-function removeUnusedSlots() {
-  return (dispatch, getState, { database, keychainSlots }) => keychainSlots.removeUnusedSlots(readProtection(database));
+/** Brings the store and the keychain in line with the `protection` row. */
+function applyProtection() {
+  return (dispatch, getState, { keychainSlots }) => keychainSlots.removeUnusedSlots(dispatch(loadProtection()));
 }
 
-/** The store and the open draft change inside the write queue, so the next write sees the converted files. */
-function switchProtection({ publicKey, isBiometricsEnabled, writeProtection }) {
-  return (dispatch, getState, dependencies) =>
-    dependencies.mediaStore.runWrite(async writeFile => {
-      dispatch(
-        updateAttachmentFiles(await convertSecretDocuments(dependencies, { publicKey, writeFile, writeProtection }))
-      );
-      dispatch(loadStoredDrafts());
-      dispatch(
-        protectionChanged({
-          isProtected: publicKey !== null,
-          isBiometricsEnabled,
-          isPasscodeMissing: false,
-          lockoutEndMs: null
-        })
-      );
-    });
-}
-
-/** Creates the key and its slots, encrypts every secret find, and unlocks. */
-export function enableProtection({ passcode, recoveryCode, isBiometricsRequested }) {
-  return async (dispatch, getState, { database, keychainSlots, vault }) => {
+/**
+ * Turns protection on with an existing key pair and its recovery slot, encrypts everything secret, and unlocks.
+ * `options` are those of `journal.enableProtection`.
+ */
+export function adoptKeyPair({ publicKey, privateKey, recoverySlot, passcode, isBiometricsRequested, ...options }) {
+  return async (dispatch, getState, { database, journal, keychainSlots }) => {
     if (readProtection(database)) {
       throw new Error('protection is already on; a new key would overwrite the slots of the current one');
     }
-    const initialCloseCount = vault.getCloseCount();
-    const { publicKey, privateKey } = await generateKeyPair();
-    const recoverySlot = await createRecoverySlot(privateKey, recoveryCode);
+    const initialLockCount = options.lockCount ?? journal.getLockCount();
     await keychainSlots.writePasscodeSlot(0, passcode, privateKey);
-    const isBiometricsEnabled = isBiometricsRequested && (await dispatch(writeBiometricSlot(privateKey)));
-    // The biometric prompt itself may background the app.
-    const closeCount = isBiometricsRequested ? vault.getCloseCount() : initialCloseCount;
-    function writeProtection() {
-      insertProtection(database, { publicKey, recoverySlot, passcodeSlotIndex: 0, isBiometricsEnabled });
-      assertRecoverySlotStored(database, recoverySlot);
+    const isBiometricsEnabled = Boolean(isBiometricsRequested) && (await dispatch(writeBiometricSlot(privateKey)));
+    await journal.enableProtection({
+      ...options,
+      privateKey,
+      protection: { publicKey, recoverySlot, passcodeSlotIndex: 0, isBiometricsEnabled },
+      // The biometric prompt itself may background the app.
+      lockCount: isBiometricsRequested ? journal.getLockCount() : initialLockCount
+    });
+    if (!selectIsForeground(getState())) {
+      journal.lock();
     }
-    await dispatch(switchProtection({ publicKey, isBiometricsEnabled, writeProtection }));
-    await dispatch(startSession(privateKey, closeCount));
+    await dispatch(applyProtection());
   };
 }
 
-/** Decrypts every secret find and discards the key. The finds stay marked as secret. */
+/** Turns protection on with a new key pair. `recoveryCode` works at once, and is pending until it is confirmed. */
+export function enableProtection({ recoveryCode, ...credentials }) {
+  return async (dispatch, getState, { database, journal }) => {
+    const lockCount = journal.getLockCount();
+    const keyPair = await generateKeyPair();
+    const { slot, writeRows } = await stageRecoveryCode(database, keyPair, recoveryCode);
+    await dispatch(
+      adoptKeyPair({ ...keyPair, ...credentials, lockCount, recoverySlot: slot, writeOtherRows: writeRows })
+    );
+  };
+}
+
 export function disableProtection() {
-  return async (dispatch, getState, { database, vault }) => {
-    vault.assertOpen();
-    const writeProtection = () => deleteProtection(database);
-    await dispatch(switchProtection({ publicKey: null, isBiometricsEnabled: false, writeProtection }));
-    vault.close();
-    await dispatch(loadSecretFinds());
-    await dispatch(removeUnusedSlots());
+  return async (dispatch, getState, { journal }) => {
+    await journal.disableProtection();
+    await dispatch(applyProtection());
   };
 }
 
 export function changePasscode(passcode) {
-  return (dispatch, getState, { database, keychainSlots, vault }) =>
-    vault.runWithPrivateKey(async privateKey => {
+  return (dispatch, getState, { database, journal, keychainSlots }) =>
+    journal.runWithPrivateKey(async privateKey => {
       const passcodeSlotIndex = 1 - readProtection(database).passcodeSlotIndex;
       await keychainSlots.writePasscodeSlot(passcodeSlotIndex, passcode, privateKey);
       updateProtection(database, { passcodeSlotIndex });
-      dispatch(protectionChanged({ isPasscodeMissing: false }));
-      await dispatch(removeUnusedSlots());
-    });
-}
-
-export function changeRecoveryCode(recoveryCode) {
-  return (dispatch, getState, { database, vault }) =>
-    vault.runWithPrivateKey(async privateKey => {
-      const recoverySlot = await createRecoverySlot(privateKey, recoveryCode);
-      database.runTransaction(() => {
-        updateProtection(database, { recoverySlot });
-        assertRecoverySlotStored(database, recoverySlot);
-      });
+      dispatch(passcodeSlotChecked(true));
+      await dispatch(applyProtection());
     });
 }
 
 export function setBiometricsEnabled(isRequested) {
-  return (dispatch, getState, { database, vault }) =>
-    vault.runWithPrivateKey(async privateKey => {
+  return (dispatch, getState, { database, journal }) =>
+    journal.runWithPrivateKey(async privateKey => {
       const isBiometricsEnabled = isRequested && (await dispatch(writeBiometricSlot(privateKey)));
       updateProtection(database, { isBiometricsEnabled });
-      dispatch(protectionChanged({ isBiometricsEnabled }));
-      await dispatch(removeUnusedSlots());
+      await dispatch(applyProtection());
     });
 }

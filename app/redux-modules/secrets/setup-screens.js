@@ -1,5 +1,7 @@
 import { SCREENS } from 'config/screens';
-import { requireAuthentication, selectIsProtected } from 'redux-modules/secrets';
+import { generateRecoveryCode } from 'helpers/secrets/recovery-code';
+import { requireAuthentication, selectIsProtected, selectIsRecoveryCodePending } from 'redux-modules/secrets';
+import { issueRecoveryCode } from 'redux-modules/secrets/recovery-code';
 
 /** Leads through the set-up when protection is off. Resolves to whether it is on afterwards. */
 export function requireProtection() {
@@ -11,13 +13,24 @@ export function requireProtection() {
   };
 }
 
-/** Authenticates, then opens the screen that replaces `credential`: 'passcode' or 'recoveryCode'. */
-export function openCredentialChange(credential) {
+export function openPasscodeChange() {
   return async (dispatch, getState, { router }) => {
     const authentication = await dispatch(requireAuthentication());
     // Unlocking with the recovery code has already asked for a new passcode.
-    if (authentication && !(credential === 'passcode' && authentication.isRecovery)) {
-      await router.pushScreen(SCREENS.credentialChange, { credential });
+    if (authentication && !authentication.isRecovery) {
+      await router.pushScreen(SCREENS.passcodeChange);
     }
+  };
+}
+
+/** Authenticates, then shows the pending recovery code or a new one. Resolves to whether the user confirmed it. */
+export function openRecoveryCodeChange() {
+  return async (dispatch, getState, { router }) => {
+    if (!(await dispatch(requireAuthentication()))) {
+      return false;
+    }
+    await dispatch(issueRecoveryCode(generateRecoveryCode()));
+    await router.pushScreen(SCREENS.recoveryCode);
+    return !selectIsRecoveryCodePending(getState());
   };
 }

@@ -1,15 +1,21 @@
 import { computeLockoutDurationMs } from 'helpers/secrets/passcode';
 import { normalizeRecoveryCode, RECOVERY_CODE_LENGTH } from 'helpers/secrets/recovery-code';
 import { reportError } from 'redux-modules/messages';
-import { protectionChanged, selectLockoutEndMs } from 'redux-modules/secrets';
+import {
+  loadProtection,
+  lockoutEnded,
+  lockoutStarted,
+  passcodeSlotChecked,
+  selectLockoutEndMs
+} from 'redux-modules/secrets';
 import { runBiometricPrompt } from 'redux-modules/secrets/biometric-prompt';
 import { startSession } from 'redux-modules/secrets/session';
 import { readProtection, updateProtection } from 'storage/secrets/protection-repository';
 import { openRecoverySlot } from 'storage/secrets/recovery-slot';
 
-// Each unlock thunk resolves to 'unlocked', 'cancelled' or the reason for the refusal.
+// Each unlock thunk resolves to 'unlocked', 'cancelled' or an error code.
 
-function finishUnlock(privateKey, closeCount) {
+function finishUnlock(privateKey, lockCount) {
   return async (dispatch, getState, { database }) => {
     try {
       if (readProtection(database).failedAttemptCount > 0) {
@@ -18,8 +24,8 @@ function finishUnlock(privateKey, closeCount) {
     } catch (error) {
       dispatch(reportError(error));
     }
-    dispatch(protectionChanged({ lockoutEndMs: null }));
-    return (await dispatch(startSession(privateKey, closeCount))) ? 'unlocked' : 'cancelled';
+    dispatch(lockoutEnded());
+    return (await dispatch(startSession(privateKey, lockCount))) ? 'unlocked' : 'cancelled';
   };
 }
 
@@ -27,19 +33,17 @@ function finishUnlock(privateKey, closeCount) {
 export function checkPasscodeSlot() {
   return async (dispatch, getState, { database, keychainSlots }) => {
     const hasSlot = await keychainSlots.loadPasscodeSlot(readProtection(database).passcodeSlotIndex);
-    dispatch(protectionChanged({ isPasscodeMissing: !hasSlot }));
+    dispatch(passcodeSlotChecked(hasSlot));
   };
 }
 
 export function startLockout(durationMs) {
   return (dispatch, getState, { platform }) =>
-    dispatch(
-      protectionChanged({ lockoutEndMs: durationMs > 0 ? platform.clock.getMonotonicTimeMs() + durationMs : null })
-    );
+    dispatch(durationMs > 0 ? lockoutStarted(platform.clock.getMonotonicTimeMs() + durationMs) : lockoutEnded());
 }
 
 export function unlockWithPasscode(passcode) {
-  return async (dispatch, getState, { database, keychainSlots, vault }) => {
+  return async (dispatch, getState, { database, journal, keychainSlots }) => {
     if (selectLockoutEndMs(getState()) !== null) {
       return 'lockedOut';
     }
@@ -49,10 +53,10 @@ export function unlockWithPasscode(passcode) {
     const lockoutDurationMs = computeLockoutDurationMs(failedAttemptCount);
     updateProtection(database, { failedAttemptCount, lockoutDurationMs });
     dispatch(startLockout(lockoutDurationMs));
-    const closeCount = vault.getCloseCount();
+    const lockCount = journal.getLockCount();
     const privateKey = await keychainSlots.openPasscodeSlot(protection.passcodeSlotIndex, passcode);
     if (privateKey) {
-      return dispatch(finishUnlock(privateKey, closeCount));
+      return dispatch(finishUnlock(privateKey, lockCount));
     }
     // Restarted, so that the time spent on the check does not shorten it.
     dispatch(startLockout(readProtection(database).lockoutDurationMs));
@@ -61,28 +65,28 @@ export function unlockWithPasscode(passcode) {
 }
 
 export function unlockWithBiometrics() {
-  return async (dispatch, getState, { database, keychainSlots, vault }) => {
+  return async (dispatch, getState, { database, journal, keychainSlots }) => {
     const { value: privateKey, errorCode } = await dispatch(runBiometricPrompt(keychainSlots.openBiometricSlot));
     if (privateKey) {
-      return dispatch(finishUnlock(privateKey, vault.getCloseCount()));
+      return dispatch(finishUnlock(privateKey, journal.getLockCount()));
     }
     if (errorCode && errorCode !== 'invalidated') {
       return errorCode === 'cancelled' ? 'cancelled' : 'biometricsUnavailable';
     }
     updateProtection(database, { isBiometricsEnabled: false });
-    dispatch(protectionChanged({ isBiometricsEnabled: false }));
+    dispatch(loadProtection());
     return 'biometricsInvalidated';
   };
 }
 
 export function unlockWithRecoveryCode(text) {
-  return async (dispatch, getState, { database, vault }) => {
+  return async (dispatch, getState, { database, journal }) => {
     const recoveryCode = normalizeRecoveryCode(text);
     if (recoveryCode.length !== RECOVERY_CODE_LENGTH) {
       return 'wrongRecoveryLength';
     }
-    const closeCount = vault.getCloseCount();
+    const lockCount = journal.getLockCount();
     const privateKey = await openRecoverySlot(database, recoveryCode);
-    return privateKey ? dispatch(finishUnlock(privateKey, closeCount)) : 'wrongRecoveryCode';
+    return privateKey ? dispatch(finishUnlock(privateKey, lockCount)) : 'wrongRecoveryCode';
   };
 }

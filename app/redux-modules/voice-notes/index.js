@@ -1,7 +1,7 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { getVoiceNoteDurationSec, MAX_VOICE_NOTE_SEC } from 'helpers/voice-notes/duration';
 import { normalizeLevel } from 'helpers/voice-notes/normalize-level';
-import { appBackgrounded, secretsLocked } from 'redux-modules/events';
+import { appBackgrounded, secretViewCleared } from 'redux-modules/events';
 
 const LEVEL_SAMPLE_COUNT = 32;
 
@@ -66,13 +66,15 @@ export const voiceNotesSlice = createSlice({
     }
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(appBackgrounded, secretsLocked), state => {
-      state.player = null;
-      // A recorder that is starting continues, because Android's permission prompt backgrounds the app.
-      if (state.recorder?.status === 'recording') {
-        state.recorder.stopReason ??= 'interrupted';
-      }
-    })
+    builder
+      .addCase(secretViewCleared, state => ({ ...state, player: null }))
+      .addCase(appBackgrounded, state => {
+        state.player = null;
+        // A recorder that is starting continues, because Android's permission prompt backgrounds the app.
+        if (state.recorder?.status === 'recording') {
+          state.recorder.stopReason ??= 'interrupted';
+        }
+      })
 });
 
 export const {

@@ -1,63 +1,51 @@
-import { waypointsChanged } from 'redux-modules/events';
 import { selectCurrentPosition } from 'redux-modules/location';
 import { followPosition } from 'redux-modules/map';
 import { reportError, showMessage } from 'redux-modules/messages';
-import { checkWaypointSecrecy, selectIsLocked } from 'redux-modules/secrets';
+import { checkSecrecy, selectIsLocked } from 'redux-modules/secrets';
 import { recordVoiceNote } from 'redux-modules/voice-notes';
 import { createWaypoint } from 'redux-modules/waypoints';
 import { isStorageFullError } from 'storage/errors';
-import { AUDIO_EXTENSION } from 'storage/voice-notes/audio-cache';
-import { insertWaypointVoiceNote, readWaypointVoiceNote } from 'storage/voice-notes/waypoint-voice-notes';
+import { readWaypoint } from 'storage/waypoints';
 
 export const MAP_RECORDER_OWNER_ID = 'map';
 
-/** `audioFile` is `{ filePath, durationSec }`, or null for a waypoint without audio. */
-function insertVoiceWaypoint(waypointFields, audioFile) {
-  return (dispatch, getState, { database }) => {
-    database.runTransaction(() => {
-      const { id: waypointId, createdAt } = dispatch(createWaypoint({ kind: 'voice', ...waypointFields }));
-      if (audioFile) {
-        insertWaypointVoiceNote(database, { waypointId, createdAt, ...audioFile });
-      }
-    });
-    dispatch(waypointsChanged());
-  };
-}
-
-function recordAndInsertWaypoint(waypointFields) {
-  return async (dispatch, getState, { mediaStore }) => {
-    try {
-      const recording = await dispatch(recordVoiceNote(MAP_RECORDER_OWNER_ID));
-      if (!recording) {
-        return;
-      }
-      await mediaStore.runWrite(async writeFile => {
-        const filePath = await writeFile(recording.bytes, AUDIO_EXTENSION);
-        dispatch(insertVoiceWaypoint(waypointFields, { filePath, durationSec: recording.durationSec }));
-      });
-      // The recorder has already shown the message of any other stop reason.
-      if (recording.stopReason === 'manual') {
-        const isHidden = waypointFields.isNearSecretFind && selectIsLocked(getState());
-        dispatch(showMessage({ key: isHidden ? 'voiceNotes.savedHidden' : 'voiceNotes.savedOnMap' }));
-      }
-    } catch (error) {
-      if (!isStorageFullError(error)) {
-        throw error;
-      }
-      dispatch(insertVoiceWaypoint(waypointFields, null));
-      dispatch(showMessage({ key: 'voiceNotes.savedWithoutAudio' }));
-    }
-  };
+/** Resolves to the result of `recordVoiceNote`, which has no `bytes` when the storage is full. */
+function recordAudio() {
+  return dispatch =>
+    dispatch(recordVoiceNote(MAP_RECORDER_OWNER_ID)).catch(error =>
+      isStorageFullError(error) ? {} : Promise.reject(error)
+    );
 }
 
 /** Records a voice note and saves it on a new waypoint at `position`. With storage full, only the waypoint is saved. */
 export function recordVoiceWaypoint(position) {
-  return dispatch => {
-    // Evaluated now, because a lock that ends the recording also removes the secret finds from the store.
-    const isNearSecretFind = dispatch(checkWaypointSecrecy(position));
-    return dispatch(recordAndInsertWaypoint({ position, isNearSecretFind })).catch(error =>
-      dispatch(reportError(error))
-    );
+  return async (dispatch, getState, { platform }) => {
+    // Evaluated now, because the journal may lock before the recording ends.
+    const isAtSecretPosition = dispatch(checkSecrecy(position));
+    try {
+      const recording = await dispatch(recordAudio());
+      if (!recording) {
+        return;
+      }
+      const { bytes, durationSec, stopReason } = recording;
+      const createdAt = platform.clock.getWallTimeMs();
+      const voiceNote = { id: crypto.randomUUID(), kind: 'voice', durationSec, createdAt, isUnsaved: true };
+      const attachments = bytes ? [{ ...voiceNote, readBytes: async () => bytes }] : [];
+      const fields = { kind: 'voice', position, isAtSecretPosition };
+      // The audio file may have taken the space that the rows need; the failed write has deleted it again.
+      const waypoint = await dispatch(createWaypoint({ ...fields, attachments })).catch(error =>
+        isStorageFullError(error) ? dispatch(createWaypoint(fields)) : Promise.reject(error)
+      );
+      if (waypoint.attachments.length === 0) {
+        dispatch(showMessage({ key: 'voiceNotes.savedWithoutAudio' }));
+      } else if (stopReason === 'manual') {
+        // The voice recorder has already shown the message of any other stop reason.
+        const isHidden = waypoint.isSecret && selectIsLocked(getState());
+        dispatch(showMessage({ key: isHidden ? 'voiceNotes.savedHidden' : 'voiceNotes.savedOnMap' }));
+      }
+    } catch (error) {
+      dispatch(reportError(error));
+    }
   };
 }
 
@@ -75,9 +63,5 @@ export function recordVoiceWaypointHere() {
 
 /** Returns the voice note of a waypoint, or null. */
 export function loadWaypointVoiceNote(waypointId) {
-  return (dispatch, getState, { database }) => readWaypointVoiceNote(database, waypointId);
-}
-
-export function readWaypointAudio({ filePath }) {
-  return (dispatch, getState, { platform }) => platform.files.readFile(filePath);
+  return (dispatch, getState, { database }) => readWaypoint(database, waypointId)?.attachments[0] ?? null;
 }

@@ -3,9 +3,23 @@ import { DamagedCiphertextError } from 'helpers/encryption/errors';
 import { encryptRecord } from 'helpers/encryption/hpke';
 import { readProtection } from 'storage/secrets/protection-repository';
 
-/** Returns the key to encrypt with, or null when the content is stored as plaintext. */
-export function readEncryptionKey(database, isSecret) {
-  return (isSecret && readProtection(database)?.publicKey) || null;
+/** The content of a 'track-points' document: these fields of each point, as little-endian 64-bit floats. */
+const POINT_FIELDS = ['seq', 'lat', 'lon', 'accuracyM', 't', 'segment', 'isAfterGap'];
+
+export const encodeJson = value => new Uint8Array(Buffer.from(JSON.stringify(value)));
+export const decodeJson = bytes => JSON.parse(Buffer.from(bytes).toString());
+
+function encodePoints(points) {
+  return new Uint8Array(Float64Array.from(points.flatMap(point => POINT_FIELDS.map(name => point[name] ?? 0))).buffer);
+}
+
+function decodePoints(bytes) {
+  const values = new Float64Array(bytes.slice().buffer);
+  return Array.from({ length: values.length / POINT_FIELDS.length }, (_, pointIndex) => {
+    const point = {};
+    POINT_FIELDS.forEach((name, index) => (point[name] = values[pointIndex * POINT_FIELDS.length + index]));
+    return point;
+  });
 }
 
 export async function decryptStoredRecord({ database, vault }, recordId, record) {
@@ -15,22 +29,26 @@ export async function decryptStoredRecord({ database, vault }, recordId, record)
   return vault.decryptRecord(recordId, record);
 }
 
-/** Resolves to the `documents` row of `value`, a find or a draft whose attachments all have files. */
-export async function encodeDocument({ kind, value, isSecret, publicKey }) {
-  const plaintext = new Uint8Array(Buffer.from(JSON.stringify(value)));
+/**
+ * Resolves to the `documents` row of `value`, encrypted when `publicKey` is set.
+ * @param {string} kind 'find', 'draft', 'waypoint', 'track', 'track-points' or 'recovery-code'.
+ * @param {object} value Has an `id`. Each of its `attachments` has a file; 'track-points' stores only `points`.
+ */
+export async function encodeDocument(kind, value, { publicKey, isSecret = true }) {
+  const plaintext = kind === 'track-points' ? encodePoints(value.points) : encodeJson(value);
   return {
     kind,
+    id: value.id,
+    trackId: value.trackId ?? null,
     isSecret,
-    findId: value.id,
-    trackId: value.trackId,
     isEncrypted: publicKey !== null,
     content: publicKey ? await encryptRecord(publicKey, `${kind}:${value.id}`, plaintext) : plaintext,
-    filePaths: value.attachments.map(attachment => attachment.filePath)
+    filePaths: value.attachments?.map(attachment => attachment.filePath) ?? []
   };
 }
 
-/** Resolves to the find or draft in a `documents` row. The row's `trackId` wins, because deleting a track clears it. */
-export async function decodeDocument(dependencies, { kind, findId, trackId, isEncrypted, content }) {
-  const plaintext = isEncrypted ? await decryptStoredRecord(dependencies, `${kind}:${findId}`, content) : content;
-  return { ...JSON.parse(Buffer.from(plaintext).toString()), trackId };
+/** Resolves to the value in a `documents` row. The row's `trackId` wins, because deleting a track clears it. */
+export async function decodeDocument(context, { kind, id, trackId, isEncrypted, content }) {
+  const plaintext = isEncrypted ? await decryptStoredRecord(context, `${kind}:${id}`, content) : content;
+  return kind === 'track-points' ? { id, points: decodePoints(plaintext) } : { ...decodeJson(plaintext), trackId };
 }

@@ -1,42 +1,36 @@
-/** `kind` is 'find' or 'draft'. */
-export function readDocument(database, kind, findId) {
-  return database.queryRow('SELECT * FROM documents WHERE kind = ? AND findId = ?', [kind, findId]);
+import { resolveTrackId } from 'storage/tracks/track-repository';
+import { decodeDocument } from './document-codec';
+
+export function hasDocument(database, kind, id) {
+  return database.queryRow('SELECT 1 FROM documents WHERE kind = ? AND id = ?', [kind, id]) !== null;
 }
 
-/** Returns up to `limit` secret finds' rows, in `findId` order after `afterFindId`. */
-export function listFindDocuments(database, afterFindId, limit) {
-  return database.execute("SELECT * FROM documents WHERE kind = 'find' AND findId > ? ORDER BY findId LIMIT ?", [
-    afterFindId,
+/** Resolves to the value of a document, or to null when there is none. */
+export async function loadDocument(context, kind, id) {
+  const row = context.database.queryRow('SELECT * FROM documents WHERE kind = ? AND id = ?', [kind, id]);
+  return row && decodeDocument(context, row);
+}
+
+/** Returns up to `limit` rows of `kind`, in `id` order after `afterId`. */
+export function listDocuments(database, kind, { afterId = '', limit = -1 } = {}) {
+  return database.execute('SELECT * FROM documents WHERE kind = ? AND id > ? ORDER BY id LIMIT ?', [
+    kind,
+    afterId,
     limit
   ]);
 }
 
-/** Returns the rows of secret finds and secret drafts. */
-export function listSecretDocuments(database) {
-  return database.execute('SELECT * FROM documents WHERE isSecret');
+/** Queues the document's files for deletion. */
+export function deleteDocument(database, kind, id) {
+  database.execute('DELETE FROM documents WHERE kind = ? AND id = ?', [kind, id]);
 }
 
-/** Returns `{ findId, isEncrypted }` for each draft, readable ones first. */
-export function listDrafts(database) {
-  return database.execute("SELECT findId, isEncrypted FROM documents WHERE kind = 'draft' ORDER BY isEncrypted");
-}
-
-export function deleteDocument(database, kind, findId) {
-  database.execute('DELETE FROM documents WHERE kind = ? AND findId = ?', [kind, findId]);
-}
-
-/** Inserts or replaces a row from `encodeDocument`. A `trackId` whose track has been deleted is stored as null. */
-export function writeDocument(database, { kind, findId, trackId, isSecret, isEncrypted, content, filePaths }) {
+/** Inserts or replaces a row from `encodeDocument`. */
+export function writeDocument(database, { filePaths, ...row }) {
+  const { kind, id } = row;
   database.runTransaction(() => {
-    deleteDocument(database, kind, findId);
-    database.execute('INSERT INTO documents VALUES (?, ?, (SELECT id FROM tracks WHERE id = ?), ?, ?, ?)', [
-      kind,
-      findId,
-      trackId,
-      isSecret,
-      isEncrypted,
-      content
-    ]);
-    filePaths.forEach(filePath => database.insertRow('document_files', { kind, findId, filePath }));
+    deleteDocument(database, kind, id);
+    database.insertRow('documents', { ...row, trackId: resolveTrackId(database, row.trackId) });
+    filePaths.forEach(filePath => database.insertRow('document_files', { kind, id, filePath }));
   });
 }

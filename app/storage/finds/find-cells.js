@@ -1,6 +1,9 @@
-import { GRID_ZOOMS } from 'helpers/finds/marker-grid';
-import { GRID_X_SQL, GRID_Y_SQL } from 'storage/migrations/001/find-cells';
+import { CELLS_PER_DEGREE, GRID_ZOOMS } from 'helpers/finds/marker-grid';
 import { queryPreviews } from './find-previews';
+
+/** The expressions of the index `finds_by_cell`. */
+const GRID_X_SQL = `CAST((lon + 180) * ${CELLS_PER_DEGREE.lon} AS INTEGER)`;
+const GRID_Y_SQL = `CAST((lat + 90) * ${CELLS_PER_DEGREE.lat} AS INTEGER)`;
 
 /** Returns `{ zoom, x, y, findCount, lat, lon }` for each occupied cell in range; the position is its finds' centroid. */
 export function listFindCells(database, { zoom, minX, maxX, minY, maxY }) {

@@ -1,6 +1,7 @@
 import { DOWNLOADED_AREA, SEASONS } from 'helpers/finds/find-filters';
 import { PREVIEW_FIELDS } from 'helpers/finds/find-previews';
-import { SPECIES_VALUE_SQL } from 'storage/migrations/001/find-totals';
+
+const SPECIES_VALUE_SQL = "IFNULL(speciesId, 'custom:' || customSpeciesName)";
 
 const PREVIEW_COLUMNS = `rowid AS seq, ${PREVIEW_FIELDS},
   (SELECT filePath FROM photos WHERE findId = finds.id ORDER BY photos.rowid LIMIT 1) AS photoPath`;

@@ -1,45 +1,15 @@
 import { getLocalTimeFields, getSeason } from 'helpers/dates/local-time';
 import { findOblastId } from 'helpers/geo/find-oblast';
+import { deleteSecretAttachments, insertAttachments, readAttachments } from 'storage/attachments/attachment-repository';
+import { deleteRows, getTableName } from 'storage/secrets/secret-tables';
 
-const ATTACHMENT_TABLES = { photo: 'photos', voice: 'voice_notes' };
+const FIND_COLUMNS = `id, speciesId, customSpeciesName, weightGrams, notes, foundAt, utcOffsetMinutes, lat, lon, accuracyM,
+  trackId, scannerConfidence, createdAt, updatedAt, isSecret`;
 
-/** Returns an ordinary find with its attachments, or null. */
+/** @returns {?import('types').Find} Null for a secret find while locked. */
 export function readFind(database, id) {
-  const row = database.queryRow('SELECT * FROM finds WHERE id = ?', [id]);
-  if (!row) {
-    return null;
-  }
-  const attachments = [
-    ...database.execute(
-      "SELECT id, 'photo' AS kind, filePath, width, height, takenAt FROM photos WHERE findId = ? ORDER BY rowid",
-      [id]
-    ),
-    ...database.execute(
-      "SELECT id, 'voice' AS kind, filePath, durationSec, createdAt FROM voice_notes WHERE findId = ? ORDER BY rowid",
-      [id]
-    )
-  ];
-  return { ...pickFindColumns(row), isSecret: false, attachments };
-}
-
-function pickFindColumns(find) {
-  const columns = [
-    'id',
-    'speciesId',
-    'customSpeciesName',
-    'weightGrams',
-    'notes',
-    'foundAt',
-    'utcOffsetMinutes',
-    'lat',
-    'lon',
-    'accuracyM',
-    'trackId',
-    'scannerConfidence',
-    'createdAt',
-    'updatedAt'
-  ];
-  return Object.fromEntries(columns.map(column => [column, find[column]]));
+  const row = database.queryRow(`SELECT ${FIND_COLUMNS} FROM visible_finds WHERE id = ?`, [id]);
+  return row && { ...row, isSecret: Boolean(row.isSecret), attachments: readAttachments(database, 'findId', id) };
 }
 
 /** Returns the species fields and `updatedAt` of the `limit` most recently saved ordinary finds. */
@@ -49,26 +19,19 @@ export function listRecentlySavedFinds(database, limit) {
   ]);
 }
 
-export function deleteFind(database, id) {
-  database.execute('DELETE FROM finds WHERE id = ?', [id]);
+export function deleteFindRows(database, { id, isSecret }) {
+  deleteRows(database, { table: 'finds', isSecret }, id);
+  if (isSecret) {
+    deleteSecretAttachments(database, 'findId', id);
+  }
 }
 
-/**
- * Inserts or replaces an ordinary find. It deletes and inserts, because the aggregate tables have no UPDATE trigger.
- * A `trackId` whose track has been deleted is stored as null.
- */
-export function writeFind(database, find) {
-  database.runTransaction(() => {
-    deleteFind(database, find.id);
-    database.insertRow('finds', {
-      ...pickFindColumns(find),
-      trackId: find.trackId && (database.queryRow('SELECT id FROM tracks WHERE id = ?', [find.trackId])?.id ?? null),
-      oblastId: findOblastId(find),
-      season: getSeason(find.foundAt, find.utcOffsetMinutes),
-      year: getLocalTimeFields(find.foundAt, find.utcOffsetMinutes).year
-    });
-    find.attachments.forEach(({ kind, ...columns }) =>
-      database.insertRow(ATTACHMENT_TABLES[kind], { ...columns, findId: find.id })
-    );
+export function insertFindRows(database, find) {
+  database.upsertRow(getTableName('finds', find.isSecret), {
+    ...find,
+    oblastId: findOblastId(find),
+    season: getSeason(find.foundAt, find.utcOffsetMinutes),
+    year: getLocalTimeFields(find.foundAt, find.utcOffsetMinutes).year
   });
+  insertAttachments(database, 'findId', find);
 }

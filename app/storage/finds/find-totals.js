@@ -1,5 +1,6 @@
 import { FILTER_NAMES, mapFilterNames } from 'helpers/finds/find-filters';
-import { IS_SINGLE_FILTER_SQL } from 'storage/migrations/001/find-totals';
+
+const IS_SINGLE_FILTER_SQL = "(species != '') + (region != '') + (period != '') = 1";
 
 /** Returns `{ findCount, weightGrams }` of the ordinary finds that match `filters`. */
 export function readFindTotals(database, filters) {

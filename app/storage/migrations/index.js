@@ -1,27 +1,14 @@
-import { DOCUMENT_STATEMENTS } from './001/documents';
-import { FIND_QUERY_STATEMENTS } from './001/find-queries';
-import { FIND_STATEMENTS } from './001/finds';
-import { MEDIA_STATEMENTS } from './001/media';
-import { REGION_STATEMENTS } from './001/regions';
-import { RETURN_STATEMENTS } from './001/guidance';
-import { SETTING_STATEMENTS } from './001/settings';
-import { SPECIES_STATEMENTS } from './001/species';
-import { TRACK_STATEMENTS } from './001/tracks';
+import { FORMAT_1_STATEMENTS } from './001';
+import { DOCUMENT_STATEMENTS } from './002/documents';
+import { FIND_STATEMENTS } from './002/finds';
+import { GUIDANCE_STATEMENTS } from './002/guidance';
+import { RECORDING_STATEMENTS } from './002/recording';
 
 /**
- * Element `n` migrates `user_version` from `n` to `n + 1`. A released migration is never edited.
- * Each string holds one statement, because the phone's driver ignores any after the first.
+ * Element `n` migrates `user_version` from `n` to `n + 1`. A migration is literal SQL, and is never edited once
+ * released. Each string holds one statement, because the phone's driver ignores any after the first.
  */
 export const MIGRATIONS = [
-  [
-    ...SETTING_STATEMENTS,
-    ...SPECIES_STATEMENTS,
-    ...REGION_STATEMENTS,
-    ...TRACK_STATEMENTS,
-    ...RETURN_STATEMENTS,
-    ...FIND_STATEMENTS,
-    ...FIND_QUERY_STATEMENTS,
-    ...DOCUMENT_STATEMENTS,
-    ...MEDIA_STATEMENTS
-  ]
+  FORMAT_1_STATEMENTS,
+  [...GUIDANCE_STATEMENTS, ...RECORDING_STATEMENTS, ...DOCUMENT_STATEMENTS, ...FIND_STATEMENTS]
 ];

@@ -2,6 +2,7 @@ import { decodeBase64, encodeBase64 } from 'helpers/encryption/base64';
 import { createKeySlot, openKeySlot, PASSCODE_ITERATION_COUNT } from 'helpers/encryption/key-slot';
 import { isValidPasscode } from 'helpers/secrets/passcode';
 import { assertSlotKey } from 'storage/secrets/assert-slot-key';
+import { DEVICE_KEY_SERVICE } from 'storage/secrets/secret-positions';
 
 /** A new passcode goes into the unused service, so the old one works until the database points at the new one. */
 const PASSCODE_SERVICES = ['baravik.passcode.0', 'baravik.passcode.1'];
@@ -58,6 +59,9 @@ export function createKeychainSlots(keychain) {
       const services = PASSCODE_SERVICES.filter((service, slotIndex) => slotIndex !== protection?.passcodeSlotIndex);
       if (!protection?.isBiometricsEnabled) {
         services.push(BIOMETRIC_SERVICE);
+      }
+      if (!protection) {
+        services.push(DEVICE_KEY_SERVICE);
       }
       await Promise.allSettled(services.map(service => keychain.removeItem(service)));
     }

@@ -5,6 +5,11 @@ export function readProtection(database) {
   return database.queryRow('SELECT * FROM protection');
 }
 
+/** Returns the key that secret records are encrypted to, or null while protection is off. */
+export function readPublicKey(database) {
+  return database.queryRow('SELECT publicKey FROM protection')?.publicKey ?? null;
+}
+
 export function insertProtection(database, row) {
   database.insertRow('protection', { id: PROTECTION_ROW_ID, ...row });
 }
@@ -15,4 +20,5 @@ export function updateProtection(database, changes) {
 
 export function deleteProtection(database) {
   database.execute('DELETE FROM protection');
+  database.execute("DELETE FROM documents WHERE kind = 'recovery-code'");
 }

@@ -1,4 +1,4 @@
-/** Returns a track's points in recording order. `isAfterGap` (0 or 1) marks the end of a link that was not observed. */
+/** Returns the points of an ordinary or unfinished track in recording order; see also `journal.readTrackPoints`. */
 export function listTrackPoints(database, trackId) {
   return database.execute(
     'SELECT seq, lat, lon, accuracyM, t, segment, isAfterGap FROM track_points WHERE trackId = ? ORDER BY seq',
@@ -8,6 +8,21 @@ export function listTrackPoints(database, trackId) {
 
 export function insertTrackPoint(database, trackId, point) {
   database.insertRow('track_points', { trackId, ...point });
+}
+
+export function replaceTrackPoints(database, trackId, points) {
+  database.execute('DELETE FROM track_points WHERE trackId = ?', [trackId]);
+  const toRow = ({ seq, lat, lon, accuracyM, t, segment, isAfterGap = 0 }) => ({
+    trackId,
+    seq,
+    lat,
+    lon,
+    accuracyM,
+    t,
+    segment,
+    isAfterGap
+  });
+  database.insertRows('track_points', points.map(toRow));
 }
 
 /** Returns a track's stored points, followed by any that are still waiting to be written. */

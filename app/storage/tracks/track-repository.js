@@ -1,39 +1,35 @@
-import { IS_TRACK_SECRET_SQL } from './track-visibility';
+const FINISHED_TRACKS_SQL = "SELECT * FROM visible_tracks WHERE state = 'finished'";
 
-/** Parameters: wall time, `isLocked`. */
-const VISIBLE_TRACKS_SQL = `
-  SELECT *, ${IS_TRACK_SECRET_SQL} AS isHiddenWhenLocked FROM tracks
-  WHERE state = 'finished' AND NOT (? AND isHiddenWhenLocked)`;
-
+/** For an unfinished track; `journal.finishTrack` and `journal.saveRecords` store finished ones. */
 export function insertTrack(database, track) {
   database.insertRow('tracks', track);
 }
 
-/** The keys of `fields` are column names from the source code. */
+/** For the unfinished track. The keys of `fields` are column names from the source code. */
 export function updateTrack(database, { id, ...fields }) {
   database.updateRow('tracks', id, fields);
 }
 
-/** Foreign keys unlink the track's finds and remove its points and waypoints. */
-export function deleteTrackRow(database, trackId) {
-  database.execute('DELETE FROM tracks WHERE id = ?', [trackId]);
+/** Returns `trackId`, or null when that track has been deleted. */
+export function resolveTrackId(database, trackId) {
+  return (trackId && database.queryRow('SELECT id FROM tracks WHERE id = ?', [trackId])?.id) ?? null;
 }
 
-/** Returns the one recording or paused track, or null. */
+/** @returns {?import('types').Track} The one recording or paused track. */
 export function readActiveTrack(database) {
   return database.queryRow(`SELECT * FROM tracks WHERE state != 'finished'`);
 }
 
 /** Returns null for a track that is hidden, unfinished or missing. */
-export function readFinishedTrack(database, trackId, { isLocked, nowMs }) {
-  return database.queryRow(`${VISIBLE_TRACKS_SQL} AND id = ?`, [nowMs, isLocked, trackId]);
+export function readFinishedTrack(database, trackId) {
+  return database.queryRow(`${FINISHED_TRACKS_SQL} AND id = ?`, [trackId]);
 }
 
 /** Returns up to `limit` visible finished tracks, newest first, starting after the track `cursor`. */
-export function listFinishedTracks(database, { isLocked, nowMs, limit, cursor }) {
+export function listFinishedTracks(database, { limit, cursor }) {
   const { startedAt = Number.MAX_SAFE_INTEGER, id = '' } = cursor ?? {};
   return database.execute(
-    `${VISIBLE_TRACKS_SQL} AND (startedAt, id) < (?, ?) ORDER BY startedAt DESC, id DESC LIMIT ?`,
-    [nowMs, isLocked, startedAt, id, limit]
+    `${FINISHED_TRACKS_SQL} AND (startedAt, id) < (?, ?) ORDER BY startedAt DESC, id DESC LIMIT ?`,
+    [startedAt, id, limit]
   );
 }

@@ -4,10 +4,14 @@ import { MediaWriteError } from 'storage/errors';
 /** Five minutes at 64 kbit/s, with a margin for the container and the file system's reserve. */
 const MIN_FREE_BYTES = 5 * 1024 ** 2;
 
-export const AUDIO_EXTENSION = 'm4a';
+/** `purpose` is 'recording' or 'playback'. */
+export function createAudioCachePath(purpose) {
+  return `${AUDIO_CACHE_DIRECTORY}/${purpose}-${crypto.randomUUID()}.m4a`;
+}
 
-export function createAudioCachePath() {
-  return `${AUDIO_CACHE_DIRECTORY}/${crypto.randomUUID()}.${AUDIO_EXTENSION}`;
+/** At launch, such a file is a recording that a kill has cut. It cannot be played, because MPEG-4 writes its index last. */
+export async function hasUnfinishedRecording(files) {
+  return (await files.listFiles(AUDIO_CACHE_DIRECTORY)).some(file => file.path.includes('/recording-'));
 }
 
 /** Rejects unless a recording of the maximum duration fits, so that the user learns of it before speaking. */

@@ -15,18 +15,33 @@ const decodeValue = value => (value?.base64 === undefined ? value : Buffer.from(
  * synchronous redo log in localStorage, and a snapshot records the last sequence number in `application_id`.
  */
 export function createDurableConnection({ execute, writeSnapshot }) {
-  const connectionPragmas = new Set();
+  const connectionPragmas = [];
   let sequence = execute('PRAGMA application_id')[0].application_id;
   let snapshotSequence = sequence;
   let transactionWrites = null;
   let checkpointTimeoutId = null;
 
+  /** Returns the statements that recreate the temporary schema with its rows, which an export also discards. */
+  function dumpTemporarySchema() {
+    return execute('SELECT type, name, sql FROM temp.sqlite_schema WHERE sql IS NOT NULL').flatMap(
+      ({ type, name, sql }) => [
+        [sql.replace(/^CREATE (TABLE|VIEW|INDEX) /, '$&temp.')],
+        ...(type === 'table' ? execute(`SELECT rowid AS rowid, * FROM temp.${name}`) : []).map(row => [
+          `INSERT INTO temp.${name} (${Object.keys(row)}) VALUES (${Object.keys(row).map(() => '?')})`,
+          Object.values(row)
+        ])
+      ]
+    );
+  }
+
   async function writeCheckpoint() {
     checkpointTimeoutId = null;
     const checkpointSequence = sequence;
     execute(`PRAGMA application_id = ${sequence}`);
+    const temporaryStatements = dumpTemporarySchema();
     const snapshotPromise = writeSnapshot();
     connectionPragmas.forEach(sql => execute(sql));
+    temporaryStatements.forEach(statement => execute(...statement));
     await snapshotPromise;
     while (snapshotSequence < checkpointSequence) {
       snapshotSequence += 1;
@@ -40,9 +55,10 @@ export function createDurableConnection({ execute, writeSnapshot }) {
     checkpointTimeoutId ??= setTimeout(writeCheckpoint, CHECKPOINT_DELAY_MS);
   }
 
-  execute('PRAGMA foreign_keys = ON');
   execute('PRAGMA secure_delete = ON');
   for (let json; (json = localStorage.getItem(getLogKey(sequence + 1))); sequence += 1) {
+    // A migration runs with foreign keys off.
+    execute(`PRAGMA foreign_keys = ${!json.includes('PRAGMA user_version')}`);
     JSON.parse(json).forEach(([sql, parameters]) => execute(sql, parameters.map(decodeValue)));
   }
 
@@ -58,8 +74,8 @@ export function createDurableConnection({ execute, writeSnapshot }) {
         appendToLog(transactionWrites);
         transactionWrites = null;
       } else if (CONNECTION_PRAGMA_PATTERN.test(sql)) {
-        connectionPragmas.add(sql);
-      } else if (WRITE_PATTERN.test(sql)) {
+        connectionPragmas.push(sql);
+      } else if (WRITE_PATTERN.test(sql) && !/ temp\./.test(sql)) {
         const write = [sql, parameters.map(encodeValue)];
         transactionWrites ? transactionWrites.push(write) : appendToLog([write]);
       }

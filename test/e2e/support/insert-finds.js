@@ -21,7 +21,7 @@ export function insertFinds(page, overridesList) {
       database.runTransaction(() =>
         rows.forEach(row => database.insertRow('finds', { id: crypto.randomUUID(), ...row }))
       );
-      store.dispatch({ type: 'events/findsChanged' });
+      store.dispatch({ type: 'events/journalChanged' });
     },
     overridesList.map(overrides => ({ ...DEFAULT_ROW, ...overrides }))
   );

@@ -1,7 +1,7 @@
-import { DamagedCiphertextError } from 'helpers/encryption/errors';
+import { DamagedCiphertextError, NewerFormatError } from 'helpers/encryption/errors';
 import { createDecryptor, encryptRecord, generateKeyPair } from 'helpers/encryption/hpke';
 import { computeLockoutDurationMs } from 'helpers/secrets/passcode';
-import { generateRecoveryCode, normalizeRecoveryCode, splitRecoveryCode } from 'helpers/secrets/recovery-code';
+import { generateRecoveryCode, normalizeRecoveryCode, formatRecoveryCode } from 'helpers/secrets/recovery-code';
 
 describe('HPKE records', () => {
   it('opens a record only under its recordId, and only unmodified', async () => {
@@ -10,7 +10,10 @@ describe('HPKE records', () => {
     const record = await encryptRecord(keyPair.publicKey, 'find:a', Uint8Array.of(1, 2, 3));
     expect([...(await decryptRecord('find:a', record))]).toEqual([1, 2, 3]);
     await expect(decryptRecord('find:b', record)).rejects.toBeInstanceOf(DamagedCiphertextError);
-    for (const index of [0, 5, record.length - 1]) {
+    await expect(decryptRecord('find:a', record.with(0, 2))).rejects.toBeInstanceOf(NewerFormatError);
+    await expect(decryptRecord('find:a', record.with(0, 0))).rejects.toBeInstanceOf(DamagedCiphertextError);
+    await expect(decryptRecord('find:a', record.subarray(0, 9))).rejects.toBeInstanceOf(DamagedCiphertextError);
+    for (const index of [5, record.length - 1]) {
       await expect(decryptRecord('find:a', record.with(index, record[index] ^ 2))).rejects.toBeInstanceOf(
         DamagedCiphertextError
       );
@@ -37,6 +40,7 @@ describe('recovery code', () => {
     const code = generateRecoveryCode();
     expect(code).toMatch(/^\d{32}$/);
     expect(generateRecoveryCode()).not.toBe(code);
-    expect(normalizeRecoveryCode(splitRecoveryCode(code).join(' -\n').replaceAll('0', 'О'))).toBe(code);
+    expect(formatRecoveryCode('12345678901')).toBe('1234 5678\n901');
+    expect(normalizeRecoveryCode(formatRecoveryCode(code).replaceAll('0', 'О'))).toBe(code);
   });
 });

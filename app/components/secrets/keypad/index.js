@@ -25,6 +25,7 @@ export function Keypad({ isBusy, isDisabled, onSubmit, children }) {
   const renderDigitKey = digit => (
     <Touchable
       key={digit}
+      isRepeatable
       disabled={disabled}
       style={styles.key}
       onPress={() => setPasscode(digits => `${digits}${digit}`.slice(0, PASSCODE_MAX_LENGTH))}
@@ -56,6 +57,7 @@ export function Keypad({ isBusy, isDisabled, onSubmit, children }) {
         {[...'123456789'].map(renderDigitKey)}
         <Touchable
           aria-label={t('secrets.keypad.erase')}
+          isRepeatable
           disabled={disabled}
           style={styles.key}
           onPress={() => setPasscode(digits => digits.slice(0, -1))}

@@ -20,7 +20,7 @@ export function LockoutCountdown({ endMs }) {
   return (
     <>
       <Text role="alert" variant="strong" color="danger" isCentered>
-        {t('secrets.refusals.lockedOut')}
+        {t('secrets.unlockErrors.lockedOut')}
       </Text>
       <Text role="timer" variant="headline">
         {formatMinutes(Math.max(0, Math.ceil((endMs - nowMs) / 1000)))}

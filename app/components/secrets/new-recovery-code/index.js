@@ -2,20 +2,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from 'components/common/button';
+import { EmptyState } from 'components/common/empty-state';
 import { Notice } from 'components/common/notice';
 import { Screen } from 'components/common/screen';
 import { Section } from 'components/common/section';
 import { Text } from 'components/common/text';
 import { RecoveryCodeForm } from 'components/secrets/recovery-code-form';
-import { generateRecoveryCode, normalizeRecoveryCode, splitRecoveryCode } from 'helpers/secrets/recovery-code';
+import { formatRecoveryCode, normalizeRecoveryCode, RECOVERY_LINE_LENGTH } from 'helpers/secrets/recovery-code';
+import { useHardwareBack } from 'hooks/use-hardware-back';
 import styles from './styles';
 
-/** Shows a new recovery code, then has the user type its last line back. */
-export function NewRecoveryCode({ isBusy, onComplete, onBack }) {
+/** Shows `code`, which is null while it loads, then has the user type its last line back. */
+export function NewRecoveryCode({ code, canPostpone, isBusy, onConfirm, onBack }) {
   const { t } = useTranslation();
-  const [code] = useState(generateRecoveryCode);
   const [step, setStep] = useState('display');
-  const lines = splitRecoveryCode(code);
+  const goBack = () => (step === 'display' ? onBack() : setStep('display'));
+  useHardwareBack(goBack);
 
   if (step !== 'display') {
     return (
@@ -25,29 +27,52 @@ export function NewRecoveryCode({ isBusy, onComplete, onBack }) {
         error={step === 'mismatch' && t('secrets.recovery.mismatch')}
         isBusy={isBusy}
         onSubmit={text =>
-          normalizeRecoveryCode(text) === normalizeRecoveryCode(lines[lines.length - 1])
-            ? onComplete(code)
+          [code, code.slice(-RECOVERY_LINE_LENGTH)].includes(normalizeRecoveryCode(text))
+            ? onConfirm()
             : setStep('mismatch')
         }
-        onBack={() => setStep('display')}
+        onBack={goBack}
       />
     );
   }
   return (
     <Screen
       title={t('secrets.recovery.title')}
-      onBack={onBack}
-      tray={<Button label={t('secrets.recovery.written')} onPress={() => setStep('confirm')} />}
+      onBack={goBack}
+      tray={
+        <>
+          <Button label={t('secrets.recovery.written')} disabled={!code} onPress={() => setStep('confirm')} />
+          {canPostpone && <Button variant="text" label={t('secrets.recovery.postpone')} onPress={goBack} />}
+        </>
+      }
     >
       <Section isPadded>
         <Text>{t('secrets.recovery.displayBody')}</Text>
-        <View testID="recovery-code" style={styles.code}>
-          <Text variant="headline" isCentered style={styles.digits}>
-            {lines.join('\n')}
-          </Text>
-        </View>
+        {code && (
+          <View testID="recovery-code" style={styles.code}>
+            <Text variant="headline" isCentered style={styles.digits}>
+              {formatRecoveryCode(code)}
+            </Text>
+          </View>
+        )}
         <Notice tone="warning" text={t('secrets.recovery.shownOnce')} />
       </Section>
+    </Screen>
+  );
+}
+
+export function LockedRecoveryCode({ onUnlock, onBack }) {
+  const { t } = useTranslation();
+  useHardwareBack(onBack);
+  return (
+    <Screen title={t('secrets.recovery.title')} onBack={onBack}>
+      <EmptyState
+        icon="lock-outline"
+        title={t('secrets.recovery.hiddenTitle')}
+        body={t('secrets.recovery.hiddenBody')}
+        actionLabel={t('secrets.recovery.show')}
+        onAction={onUnlock}
+      />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { Screen } from 'components/common/screen';
 import { Section } from 'components/common/section';
 import { Text } from 'components/common/text';
 import { TextField } from 'components/common/text-field';
-import { normalizeRecoveryCode, RECOVERY_CODE_LENGTH } from 'helpers/secrets/recovery-code';
+import { formatRecoveryCode, normalizeRecoveryCode, RECOVERY_CODE_LENGTH } from 'helpers/secrets/recovery-code';
 
 const MAX_TEXT_LENGTH = 100;
 
@@ -34,7 +34,7 @@ export function RecoveryCodeForm({ body, label, error, isBusy, shouldClearComple
           keyboardType="number-pad"
           autoComplete="off"
           autoCorrect={false}
-          onChangeText={setText}
+          onChangeText={typedText => setText(formatRecoveryCode(normalizeRecoveryCode(typedText)))}
         />
         {children}
       </Section>

@@ -17,6 +17,7 @@ export function StopDurationRow({ stopMinutes, onChange }) {
         <IconButton
           icon="minus"
           color="accent"
+          isRepeatable
           label={t('settings.decreaseStopDuration')}
           disabled={stopMinutes <= MIN_STOP_MINUTES}
           onPress={() => onChange(stopMinutes - STEP_MINUTES)}
@@ -27,6 +28,7 @@ export function StopDurationRow({ stopMinutes, onChange }) {
         <IconButton
           icon="plus"
           color="accent"
+          isRepeatable
           label={t('settings.increaseStopDuration')}
           disabled={stopMinutes >= MAX_STOP_MINUTES}
           onPress={() => onChange(stopMinutes + STEP_MINUTES)}

@@ -1,0 +1,36 @@
+import { DamagedCiphertextError, NewerFormatError } from 'helpers/encryption/errors';
+import { decodeDocument } from './document-codec';
+import { listDocuments } from './document-repository';
+
+const BATCH_SIZE = 25;
+
+const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
+
+/**
+ * Resolves to the value of every document of `kind`, yielding between batches so that the screen stays responsive. One
+ * that fails authentication or has a newer format goes to `onUnreadable({ kind, id, isDamaged })`; any other error
+ * rejects.
+ */
+export async function loadDocuments(context, kind, onUnreadable) {
+  const values = [];
+
+  async function loadRow(row) {
+    try {
+      values.push(await decodeDocument(context, row));
+    } catch (error) {
+      if (!(error instanceof DamagedCiphertextError || error instanceof NewerFormatError)) {
+        throw error;
+      }
+      onUnreadable?.({ kind, id: row.id, isDamaged: error instanceof DamagedCiphertextError });
+    }
+  }
+
+  for (let afterId = ''; ; await yieldToEventLoop()) {
+    const rows = listDocuments(context.database, kind, { afterId, limit: BATCH_SIZE });
+    await Promise.all(rows.map(loadRow));
+    if (rows.length < BATCH_SIZE) {
+      return values;
+    }
+    afterId = rows.at(-1).id;
+  }
+}

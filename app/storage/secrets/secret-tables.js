@@ -1,0 +1,36 @@
+// Each of these tables has an in-memory twin, `temp.secret_<table>`, that holds the secret records while unlocked, and
+// a view `visible_<table>` over both. Queries read the views, so a lock only has to empty the twins.
+const TABLES = ['finds', 'photos', 'voice_notes', 'tracks', 'waypoints'];
+
+export const getTableName = (table, isSecret) => (isSecret ? `temp.secret_${table}` : table);
+
+/** Each view also has `isSecret`, and `seq`, the rowid within either table. */
+export function createSecretTables(database) {
+  for (const table of TABLES) {
+    const columns = database.execute('SELECT name, type, dflt_value FROM pragma_table_info(?)', [table]);
+    const definitions = columns.map(({ name, type, dflt_value }) => `${name} ${type} DEFAULT ${dflt_value}`);
+    const names = columns.map(column => column.name).filter(name => name !== 'isSecret');
+    const ordinaryCondition = names.length < columns.length ? 'WHERE NOT isSecret' : '';
+    // secretPositionKey names the secret position that a track passes, so that sorting need not decrypt its points.
+    database.execute(`CREATE TABLE temp.secret_${table} (${definitions}, secretPositionKey TEXT, PRIMARY KEY (id))`);
+    database.execute(
+      `CREATE VIEW temp.visible_${table} AS
+      SELECT ${names}, 0 AS isSecret, rowid AS seq FROM main.${table} ${ordinaryCondition}
+      UNION ALL SELECT ${names}, 1, rowid FROM secret_${table}`
+    );
+  }
+  database.execute('CREATE INDEX temp.secret_finds_by_time ON secret_finds (foundAt)');
+  database.execute('CREATE INDEX temp.secret_finds_by_track ON secret_finds (trackId)');
+  database.execute('CREATE INDEX temp.secret_photos_by_find ON secret_photos (findId)');
+  database.execute('CREATE INDEX temp.secret_voice_notes_by_find ON secret_voice_notes (findId)');
+  database.execute('PRAGMA temp.secure_delete = ON');
+}
+
+export function clearSecretTables(database) {
+  TABLES.forEach(table => database.execute(`DELETE FROM ${getTableName(table, true)}`));
+}
+
+/** Deletes the rows whose `column` equals `value` from the ordinary or the secret `table`. */
+export function deleteRows(database, { table, isSecret, column = 'id' }, value) {
+  database.execute(`DELETE FROM ${getTableName(table, isSecret)} WHERE ${column} = ?`, [value]);
+}
