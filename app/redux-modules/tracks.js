@@ -1,4 +1,4 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { SCREENS } from 'config/screens';
 import { expandBounds } from 'helpers/geo/expand-bounds';
 import { computeTrackBounds } from 'helpers/tracks/compute-track-bounds';
