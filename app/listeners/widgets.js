@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { buildSummary } from 'helpers/widgets/build-summary';
+import { selectIsForeground } from 'redux-modules/app';
 import { appBackgrounded, appForegrounded, appStarted, journalChanged } from 'redux-modules/events';
 import { selectActiveTrack, selectIsRecording } from 'redux-modules/recording';
 import { selectLanguage } from 'redux-modules/settings';
@@ -19,6 +20,7 @@ function requiresImmediateWrite(action, state, previousState) {
   return (
     isSummaryEvent(action) ||
     selectActiveTrack(state)?.state !== selectActiveTrack(previousState)?.state ||
+    selectActiveTrack(state)?.isDriving !== selectActiveTrack(previousState)?.isDriving ||
     (previousLanguage !== null && previousLanguage !== selectLanguage(state))
   );
 }
@@ -32,6 +34,7 @@ function readSummary(state, track, { database, i18n, platform }) {
     seasonFindCount: countSeasonFinds(database, nowMs),
     speciesById: selectSpeciesById(state),
     t: i18n.getFixedT(language),
+    isForeground: selectIsForeground(state),
     track,
     nowMs,
     language

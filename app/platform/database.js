@@ -45,7 +45,7 @@ export function createDatabaseAdapter({ NitroSQLite, FileSystem }) {
       await createParentDirectory(FileSystem, path);
       const connection = openConnection(path);
       openPaths.add(path);
-      // SQLite finds no writable temporary directory on Android, so a large sort or statement journal would fail.
+      // SQLite finds no writable temporary directory on Android, so a large sort would fail in any database.
       connection.execute('PRAGMA temp_store = MEMORY');
       return {
         execute: (sql, parameters) =>

@@ -8,6 +8,8 @@ const MANUAL_BACK_OPTIONS = { popGesture: false, hardwareBackButton: { popStackO
 
 const OPTIONS_BY_SCREEN = {
   [SCREENS.findEditor]: MANUAL_BACK_OPTIONS,
+  [SCREENS.protectionSetup]: MANUAL_BACK_OPTIONS,
+  [SCREENS.recoveryCode]: MANUAL_BACK_OPTIONS,
   [SCREENS.pocketMode]: {
     ...MANUAL_BACK_OPTIONS,
     statusBar: { visible: false },

@@ -5,7 +5,6 @@ import '../support/hermes-globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getUtcOffsetMinutes } from 'helpers/dates/local-time';
 import { createPlatform } from 'platform/create-platform';
-import { commitFind } from 'redux-modules/find-records';
 import { selectSecretFinds } from 'redux-modules/secrets';
 import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
 import { startApp } from '../../app/main';
@@ -38,7 +37,7 @@ it.each(['android', 'ios'])('onboards, records and unlocks through the %s adapte
     Navigation: navigation,
     BackHandler: { addEventListener: (eventName, onBack) => ({ remove: backHandler.watchPresses(onBack) }) }
   };
-  const { store, i18n, mediaStore } = await device.startProcess(({ faults }) => {
+  const { store, i18n, journal } = await device.startProcess(({ faults }) => {
     const platform = createPlatform(libraries);
     faults.addExitHandler(() => platform.keepAwake.setEnabled(false));
     return startApp({ ...platform, faults });
@@ -56,7 +55,7 @@ it.each(['android', 'ios'])('onboards, records and unlocks through the %s adapte
   const secretFind = createFind({ ...timeFields, isSecret: true, notes: 'Under the old oak' });
   await runStep(() => protectSecrets({ store }));
   for (const find of [secretFind, ...Array.from({ length: 5 }, () => createFind(timeFields))]) {
-    await runStep(() => mediaStore.runWrite(writeFile => store.dispatch(commitFind(find, writeFile))));
+    await runStep(() => journal.saveFind(find));
   }
   await runStep(() => deviceState.set('appState', 'background'));
   expect(selectSecretFinds(store.getState())).toEqual([]);

@@ -86,6 +86,15 @@ describe('widget summary', () => {
     expect(summaries.at(-1).recording).toBeNull();
   });
 
+  it('says that recording is interrupted, with a stopped timer, while the app is in the background', async () => {
+    const { deviceState, store, summaries } = await launchApp();
+    store.dispatch(startRecording());
+    deviceState.set('isBackgrounded', true);
+    expect(summaries.at(-1).recording).toMatchObject({ status: 'Recording interrupted', timerStartMs: null });
+    deviceState.set('isBackgrounded', false);
+    expect(summaries.at(-1).recording).toMatchObject({ status: 'On a walk', timerStartMs: expect.any(Number) });
+  });
+
   it('ends the live activity of a killed process at the next launch, and restarts it on resume', async () => {
     const { device, store, summaries } = await launchApp();
     store.dispatch(startRecording());

@@ -1,4 +1,4 @@
-import { Buffer } from 'buffer';
+import { decodeBase64, encodeBase64 } from 'helpers/encryption/base64';
 
 const CHECKPOINT_DELAY_MS = 1000;
 
@@ -7,8 +7,8 @@ const CONNECTION_PRAGMA_PATTERN = /^PRAGMA (?!user_version)\w+ =/;
 const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|DROP|ALTER|PRAGMA user_version =)/i;
 
 const getLogKey = sequence => `redo-log:${sequence}`;
-const encodeValue = value => (value instanceof Uint8Array ? { base64: Buffer.from(value).toString('base64') } : value);
-const decodeValue = value => (value?.base64 === undefined ? value : Buffer.from(value.base64, 'base64'));
+const encodeValue = value => (value instanceof Uint8Array ? { base64: encodeBase64(value) } : value);
+const decodeValue = value => (value?.base64 === undefined ? value : decodeBase64(value.base64));
 
 /**
  * Makes each commit survive a reload. A snapshot is asynchronous and as large as the database, so commits go to a
@@ -35,6 +35,7 @@ export function createDurableConnection({ execute, writeSnapshot }) {
   }
 
   async function writeCheckpoint() {
+    clearTimeout(checkpointTimeoutId);
     checkpointTimeoutId = null;
     const checkpointSequence = sequence;
     execute(`PRAGMA application_id = ${sequence}`);
@@ -51,8 +52,13 @@ export function createDurableConnection({ execute, writeSnapshot }) {
 
   function appendToLog(writes) {
     sequence += 1;
-    localStorage.setItem(getLogKey(sequence), JSON.stringify(writes));
-    checkpointTimeoutId ??= setTimeout(writeCheckpoint, CHECKPOINT_DELAY_MS);
+    try {
+      localStorage.setItem(getLogKey(sequence), JSON.stringify(writes));
+      checkpointTimeoutId ??= setTimeout(writeCheckpoint, CHECKPOINT_DELAY_MS);
+    } catch {
+      // The transaction exceeds the quota of localStorage.
+      writeCheckpoint();
+    }
   }
 
   execute('PRAGMA secure_delete = ON');
@@ -60,6 +66,13 @@ export function createDurableConnection({ execute, writeSnapshot }) {
     // A migration runs with foreign keys off.
     execute(`PRAGMA foreign_keys = ${!json.includes('PRAGMA user_version')}`);
     JSON.parse(json).forEach(([sql, parameters]) => execute(sql, parameters.map(decodeValue)));
+  }
+
+  // Any other entry follows a transaction that was lost, or belongs to a journal that was moved aside.
+  for (const key of Object.keys(localStorage)) {
+    if (key.startsWith(getLogKey('')) && Number(key.split(':')[1]) > sequence) {
+      localStorage.removeItem(key);
+    }
   }
 
   return {
@@ -81,6 +94,6 @@ export function createDurableConnection({ execute, writeSnapshot }) {
       }
       return rows;
     },
-    close: async () => clearTimeout(checkpointTimeoutId)
+    close: async () => sequence > snapshotSequence && writeCheckpoint()
   };
 }
