@@ -1,4 +1,5 @@
 import { SAMPLE_PASSCODE } from '../../dev/demo/sample-outings';
+import { pressAndCheckSecondTap } from './support/double-tap';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspect-screen';
 import { choosePhoto } from './support/photos';
@@ -9,13 +10,15 @@ const CONFIGURATIONS = (process.env.SCREEN_CONFIGURATIONS ?? 'be:360:640:1.3').s
 
 function createScreenDriver(page, app, testInfo) {
   let screenCount = 0;
-  const translateKey = key => page.evaluate(name => window.device.app.i18n.t(name), key);
+  const { translateKey } = app;
   const getButton = async key =>
     app.screen.getByRole('button', { name: new RegExp(`^${(await translateKey(key)).replace('?', '')}`) }).last();
 
   async function pressButtons(...keys) {
     for (const key of keys) {
-      await (key.startsWith('tabs.') ? app.openTab(await translateKey(key)) : (await getButton(key)).click());
+      await (key.startsWith('tabs.')
+        ? app.openTab(await translateKey(key))
+        : pressAndCheckSecondTap(await getButton(key)));
     }
   }
 
@@ -47,8 +50,8 @@ for (const configuration of CONFIGURATIONS) {
   const [language, ...dimensions] = configuration.split(':');
   const [width, height, textScale] = dimensions.map(Number);
 
-  test.describe(`screens at ${configuration} fit, are translated and pass axe`, () => {
-    test.use({ locale: language, viewport: { width, height } });
+  test.describe(`screens at ${configuration} fit, are translated, pass axe and ignore second taps`, () => {
+    test.use({ locale: language, viewport: { width, height }, blocksChangedAreas: true });
     test.slow();
 
     test('a first walk', async ({ app, page }, testInfo) => {
