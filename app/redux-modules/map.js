@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { ZOOM_LEVELS } from 'config/map';
 import { toCoordinates } from 'helpers/geo/to-coordinates';
 import { clamp } from 'helpers/numbers/clamp';
-import { secretsLocked } from 'redux-modules/events';
+import { secretViewCleared } from 'redux-modules/events';
 
 const initialState = {
   // The React key of the map view. A new one discards the native view with its camera and cached sources.
@@ -56,7 +56,7 @@ export const mapSlice = createSlice({
     }
   },
   extraReducers: builder =>
-    builder.addCase(secretsLocked, state => ({
+    builder.addCase(secretViewCleared, state => ({
       ...initialState,
       viewKey: state.viewKey + 1,
       // The user may have left to copy a position. The sheet stays, without its text.

@@ -21,13 +21,13 @@ export async function runStep(operation) {
 
 /** Starts the whole app, screens included, past onboarding. */
 export async function renderApp(device) {
-  const { navigation, rootElement } = createNavigationStandIn();
+  const { navigation, backHandler, pressHardwareBack, rootElement } = createNavigationStandIn();
   device.deviceState.set('flag:disclaimerAccepted', 'true');
-  const app = await device.startProcess(startApp, { navigation, mapComponents: MAP_COMPONENTS });
+  const app = await device.startProcess(startApp, { navigation, backHandler, mapComponents: MAP_COMPONENTS });
   // Lists and listeners also update from timers, between steps.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(rootElement);
-  return app;
+  return { ...app, pressHardwareBack };
 }
 
 /** Presses the last element with `text`, which is the one in the top screen. */
