@@ -17,10 +17,21 @@ function isDrive(from, to) {
   );
 }
 
+/** Appends `point` to `walks`, the `{ points, hasMoved }` parts of a track between its drives, and returns them. */
+export function addPointToWalks(walks, point) {
+  const walk = walks.at(-1);
+  if (!walk || isDrive(walk.points.at(-1), point)) {
+    walks.push({ points: [point], hasMoved: false });
+  } else {
+    walk.points.push(point);
+    walk.hasMoved ||= computeDistance(walk.points[0], point) > MAX_STOP_RADIUS_M;
+  }
+  return walks;
+}
+
+export const findLastWalk = walks => walks.findLast(walk => walk.hasMoved) ?? walks.at(-1);
+
 /** Returns the points of a track's last walk between drives, which are all of them if it has no drive. */
 export function getLastWalk(points) {
-  const startIndexes = [...points.keys()].filter(index => index === 0 || isDrive(points[index - 1], points[index]));
-  const parts = startIndexes.map((startIndex, partIndex) => points.slice(startIndex, startIndexes[partIndex + 1]));
-  const isWalk = part => part.some(point => computeDistance(part[0], point) > MAX_STOP_RADIUS_M);
-  return parts.findLast(isWalk) ?? parts.at(-1) ?? [];
+  return findLastWalk(points.reduce(addPointToWalks, []))?.points ?? [];
 }

@@ -2,7 +2,7 @@ import { computeDistance } from 'helpers/geo/compute-distance';
 import { DRIFT_ACCURACY_RATIO } from './position-smoother';
 
 const STOP_RADIUS_M = 30;
-export const DEPARTURE_DISTANCE_M = 50;
+const DEPARTURE_DISTANCE_M = 50;
 
 /** Fixes beyond the radius end a stop once they have stayed there this long; fewer are outliers. */
 const MIN_EXCURSION_MS = 4000;
@@ -12,6 +12,8 @@ const MAX_UNOBSERVED_MS = 300000;
 
 /** Returns `radiusM`, or how far drift takes a fix of `accuracyM` if that is more. */
 const widenRadius = (radiusM, { accuracyM }) => Math.max(radiusM, DRIFT_ACCURACY_RATIO * accuracyM);
+
+export const isAtStop = (stop, fix) => computeDistance(stop, fix) <= widenRadius(STOP_RADIUS_M, fix);
 
 function computeCentroid(fixes) {
   return {
@@ -23,7 +25,7 @@ function computeCentroid(fixes) {
 function hasExcursion(fixes, centroid) {
   let excursionStart = null;
   return fixes.some(fix => {
-    excursionStart = computeDistance(centroid, fix) > widenRadius(STOP_RADIUS_M, fix) ? (excursionStart ?? fix) : null;
+    excursionStart = isAtStop(centroid, fix) ? null : (excursionStart ?? fix);
     return excursionStart !== null && fix.timestamp - excursionStart.timestamp >= MIN_EXCURSION_MS;
   });
 }

@@ -38,7 +38,7 @@ export function createTrackBuilder({ storedPoints = [], isSegmentClosed: isIniti
 
   function appendPoint(fields, { isSegmentStart = false, isAfterGap = false, pausedMs: linkPausedMs = 0 }) {
     const segment = totals.lastPoint ? totals.lastPoint.segment + Number(isSegmentStart) : 0;
-    const point = { seq: points.length, ...fields, segment, isAfterGap: Number(isAfterGap) };
+    const point = { seq: (points.at(-1)?.seq ?? -1) + 1, ...fields, segment, isAfterGap: Number(isAfterGap) };
     points.push(point);
     totals = addToTotals(totals, point);
     pausedMs += linkPausedMs;

@@ -1,7 +1,8 @@
 /** Returns the points of an ordinary or unfinished track in recording order; see also `journal.readTrackPoints`. */
 export function listTrackPoints(database, trackId) {
   return database.execute(
-    'SELECT seq, lat, lon, accuracyM, t, segment, isAfterGap FROM track_points WHERE trackId = ? ORDER BY seq',
+    `SELECT seq, lat, lon, accuracyM, t, segment, isAfterGap FROM track_points
+    WHERE trackId = ? AND NOT isRetracted ORDER BY seq`,
     [trackId]
   );
 }
