@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Row } from 'components/common/row';
 import { Sheet } from 'components/common/sheet';
 import { SpeciesDrawing } from 'components/species/species-drawing';
+import { getFindName } from 'helpers/finds/get-find-name';
 import { useFormatters } from 'hooks/use-formatters';
 import { openFindMarker } from 'redux-modules/find-markers';
 import { openWaypointSheet } from 'redux-modules/map-selection';
@@ -30,13 +31,15 @@ export function ItemsSheetContainer({ markers, waypoints, onDismiss }) {
           onPress={() => dispatch(openWaypointSheet(waypoint))}
         />
       ))}
-      {markers.map(marker => (
+      {markers.map((marker, index) => (
         <Row
-          key={`${marker.lat} ${marker.lon}`}
+          // eslint-disable-next-line @eslint-react/no-array-index-key -- Markers have no id, and the list is constant.
+          key={index}
           leading={<SpeciesDrawing species={speciesById[marker.speciesId]} size={40} />}
           title={
-            speciesById[marker.speciesId]?.names[i18n.language] ??
-            t('finds.countAtPosition', { count: marker.findCount })
+            marker.speciesId
+              ? getFindName(marker, speciesById, i18n.language)
+              : t('finds.countAtPosition', { count: marker.findCount })
           }
           onPress={() => dispatch(openFindMarker(marker))}
         />

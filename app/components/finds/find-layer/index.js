@@ -17,7 +17,7 @@ const createMarkerFeature = marker =>
   point([marker.lon, marker.lat], {
     image: getImageName(marker),
     findCount: marker.findCount,
-    hasSecretFind: marker.secretFinds.length > 0
+    hasSecretFind: Boolean(marker.hasSecretFind)
   });
 
 /** Draws `markers` as pins with a species' drawing or a count. The optional `onPress` receives the pressed `{ lat, lon }`. */
