@@ -10,6 +10,8 @@ export const listPathsBelow = async directory =>
 
 export function createFilesStandIn({ deviceState }) {
   const objectUrlsByPath = new Map();
+  // IndexedDB returns only whole values, so consecutive ranges of one file share a read.
+  let rangeSource = null;
 
   async function readFile(path) {
     const bytes = await get(path, diskStore);
@@ -23,12 +25,14 @@ export function createFilesStandIn({ deviceState }) {
     if (deviceState.get('isDiskFull')) {
       throw new Error(`ENOSPC: no space left on device: ${path}`);
     }
+    rangeSource = null;
     await set(path, new Uint8Array(bytes), diskStore);
   }
 
   async function deleteFile(path) {
     URL.revokeObjectURL(objectUrlsByPath.get(path));
     objectUrlsByPath.delete(path);
+    rangeSource = null;
     await del(path, diskStore);
   }
 
@@ -41,12 +45,16 @@ export function createFilesStandIn({ deviceState }) {
     getFileSize,
     getAbsolutePath: path => `/${path}`,
     getFreeBytes: async () => (deviceState.get('isDiskFull') ? 0 : FREE_BYTES),
-    readFileRange: async (path, offset, length) => (await readFile(path)).slice(offset, offset + length),
     appendFile: async (path, bytes) => writeFile(path, await new Blob([await readFile(path), bytes]).arrayBuffer()),
     copyFile: async (sourcePath, targetPath) => writeFile(targetPath, await readFile(sourcePath)),
     // A directory exists only as a prefix of its files' paths.
     createDirectory: async () => {},
     deleteDirectory: async directory => void (await Promise.all((await listPathsBelow(directory)).map(deleteFile))),
+
+    async readFileRange(path, offset, length) {
+      rangeSource = rangeSource?.path === path ? rangeSource : { path, bytes: await readFile(path) };
+      return rangeSource.bytes.slice(offset, offset + length);
+    },
 
     async moveFile(sourcePath, targetPath) {
       await set(targetPath, await readFile(sourcePath), diskStore);
