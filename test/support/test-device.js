@@ -44,8 +44,9 @@ export function createTestDevice() {
     killApp,
     startProcess,
     /** Starts the store and database without screens, past onboarding unless `isOnboarded` is false. */
-    launchApp: ({ language = 'en', isOnboarded = true, platformOverrides } = {}) =>
+    launchApp: ({ language = 'en', isOnboarded = true, platformOverrides, selectFault = () => null } = {}) =>
       startProcess(async platform => {
+        platform.faults.setFaultSelector(selectFault);
         const core = await startCore({ platform, i18n: createI18n(language), router: createFakeRouter() });
         if (isOnboarded) {
           await core.store.dispatch(acceptDisclaimer());
