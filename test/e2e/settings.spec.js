@@ -35,6 +35,7 @@ test('acceptance 12: switching to Belarusian translates every screen at once', a
   for (const name of ['Finds', 'Tracks', 'Settings']) {
     await app.openTab(name);
   }
+  await app.screen.getByRole('button', { name: 'Language' }).click();
   await app.screen.getByRole('radio', { name: 'Беларуская' }).click();
   await expect(page.getByRole('tab')).toHaveText(['Карта', 'Знаходкі', 'Трэкі', 'Налады']);
   await expect(app.screen.getByText('10 хвілін')).toBeVisible();
@@ -42,7 +43,7 @@ test('acceptance 12: switching to Belarusian translates every screen at once', a
   for (const [buttonKey, visibleKey] of [
     ['secrets.settings.protect', 'secrets.title'],
     ['settings.offlineMap', 'region.download'],
-    ['about.title', 'disclaimer.title']
+    ['about.title', 'about.credits']
   ]) {
     await pressButton(buttonKey);
     await expectBelarusianScreen(visibleKey);

@@ -4,7 +4,7 @@ import { Row } from 'components/common/row';
 import { Screen } from 'components/common/screen';
 import { Section } from 'components/common/section';
 import { SwitchRow } from 'components/common/switch-row';
-import { LanguageSection } from 'components/settings/language-section';
+import { LanguageRow } from 'components/settings/language-row';
 import { StopDurationRow } from 'components/settings/stop-duration-row';
 import { SCREENS } from 'config/screens';
 import { DailyMushroomContainer } from 'containers/daily-mushroom';
@@ -23,8 +23,8 @@ export function SettingsContainer() {
   const readyRegion = useSelector(selectReadyRegion);
   return (
     <Screen title={t('tabs.settings')}>
-      <LanguageSection language={language} onChange={value => dispatch(updateSetting('language', value))} />
       <Section>
+        <LanguageRow language={language} onChange={value => dispatch(updateSetting('language', value))} />
         <ProtectionRowContainer />
       </Section>
       <Section title={t('settings.mapAndTracks')}>
