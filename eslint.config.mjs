@@ -13,6 +13,7 @@ const LAYERS = [
   'hooks',
   'listeners',
   'redux-modules',
+  'services',
   'storage',
   'helpers',
   'platform',
@@ -26,7 +27,7 @@ const restrictedZones = [
     target: `./app/${layer}`,
     from: toDirectories(LAYERS.slice(0, index + 1))
   })),
-  { target: toDirectories(['components', 'hooks']), from: toDirectories(['listeners', 'redux-modules', 'storage']) },
+  { target: toDirectories(['components', 'hooks']), from: toDirectories(['listeners', 'redux-modules', 'services', 'storage']) },
   { target: './app/containers', from: './app/storage' },
   { target: toDirectories(LAYERS.filter(layer => layer !== 'platform')), from: './app/platform' },
   { target: './app', from: ['./dev', './test', './tools'] },

@@ -1,6 +1,7 @@
 import { loadDisclaimerFlag } from 'redux-modules/app';
 import { appStarted } from 'redux-modules/events';
 import { loadSettings } from 'redux-modules/settings';
+import { createTrackRecorder } from 'services/recording';
 import { openJournal } from 'storage/journal';
 import { createKeychainSlots } from 'storage/secrets/keychain-slots';
 import { createAppStore } from './store';
@@ -15,6 +16,7 @@ export async function startCore({ platform, i18n, router }) {
     journal,
     database: journal.database,
     keychainSlots: createKeychainSlots(platform.keychain),
+    trackRecorder: createTrackRecorder({ journal, clock: platform.clock, i18n }),
     // The recording's points that a full disk has kept out of the database.
     uncommittedPoints: []
   };

@@ -46,12 +46,13 @@ test('acceptance 7: three wrong passcodes lock input for 30 s; the recovery code
     await enterPasscode(app, '1111');
   }
   await expect(app.screen.getByRole('timer')).toHaveText(/^0:\d\d$/);
-  await expect(app.getButton('1')).toBeDisabled();
+  await expect(app.getButton('1')).toBeHidden();
   expect(await app.querySql('SELECT lockoutDurationMs FROM protection')).toEqual([{ lockoutDurationMs: 30000 }]);
 
   await app.relaunch();
   await app.getButton('Unlock secret finds').click();
-  await expect(app.getButton('1')).toBeDisabled();
+  await expect(app.screen.getByRole('timer')).toBeInViewport();
+  await expect(app.getButton('1')).toBeHidden();
   await app.getButton('Forgot your passcode?').click();
   await app.screen.getByLabel('All 32 digits').fill(recoveryCode);
   await app.getButton('Continue').click();

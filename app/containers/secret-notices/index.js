@@ -9,19 +9,30 @@ import { selectIsEditorOpen } from 'redux-modules/find-editor';
 import { listStoredDrafts } from 'redux-modules/find-editor/draft';
 import { editFind } from 'redux-modules/find-editor/open-editor';
 import { reportError } from 'redux-modules/messages';
-import { selectIsPasscodeMissing, selectIsRecoveryCodePending } from 'redux-modules/secrets';
+import {
+  requireUnlock,
+  selectIsLocked,
+  selectIsPasscodeMissing,
+  selectIsRecoveryCodePending
+} from 'redux-modules/secrets';
 import { openPasscodeChange, openRecoveryCodeChange } from 'redux-modules/secrets/setup-screens';
 import { countUnreadableRecords, deleteDamagedRecords } from 'redux-modules/secrets/unreadable-records';
 
+const checkSecretPositions =
+  () =>
+  (dispatch, getState, { journal }) =>
+    journal.areSecretPositionsKnown();
 const findResumableDraftId = isEditorOpen => dispatch => !isEditorOpen && dispatch(listStoredDrafts())[0]?.findId;
 
-/** Reports a lost passcode slot, an unconfirmed recovery code, unreadable secret records and an interrupted draft. */
+/** Reports whatever about secret finds waits for the user, and an interrupted draft. */
 export function SecretNoticesContainer() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isPasscodeMissing = useSelector(selectIsPasscodeMissing);
   const isRecoveryCodePending = useSelector(selectIsRecoveryCodePending);
   const { damagedCount, newerCount } = useJournalQuery(countUnreadableRecords);
+  const arePositionsKnown = useJournalQuery(checkSecretPositions);
+  const isSortDue = useSelector(selectIsLocked) && !arePositionsKnown;
   const draftId = useJournalQuery(findResumableDraftId, useSelector(selectIsEditorOpen));
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const runThunk = thunk => dispatch(thunk).catch(error => dispatch(reportError(error)));
@@ -31,7 +42,7 @@ export function SecretNoticesContainer() {
     runThunk(deleteDamagedRecords());
   }
 
-  if (!isPasscodeMissing && !isRecoveryCodePending && damagedCount + newerCount === 0 && !draftId) {
+  if (!isPasscodeMissing && !isSortDue && !isRecoveryCodePending && damagedCount + newerCount === 0 && !draftId) {
     return null;
   }
   return (
@@ -42,6 +53,14 @@ export function SecretNoticesContainer() {
           text={t('secrets.passcodeMissing')}
           actionLabel={t('secrets.settings.changePasscode')}
           onAction={() => dispatch(openPasscodeChange())}
+        />
+      )}
+      {isSortDue && (
+        <Notice
+          icon="lock-outline"
+          text={t('secrets.unlockDue')}
+          actionLabel={t('secrets.unlockButton')}
+          onAction={() => runThunk(requireUnlock())}
         />
       )}
       {isRecoveryCodePending && (

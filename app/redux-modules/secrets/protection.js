@@ -28,7 +28,7 @@ function applyProtection() {
 
 /**
  * Turns protection on with an existing key pair and its recovery slot, encrypts everything secret, and unlocks.
- * `options` are those of `journal.enableProtection`.
+ * With a null `passcode`, the next unlock needs the recovery code. `options` are those of `journal.enableProtection`.
  */
 export function adoptKeyPair({ publicKey, privateKey, recoverySlot, passcode, isBiometricsRequested, ...options }) {
   return async (dispatch, getState, { database, journal, keychainSlots }) => {
@@ -36,7 +36,9 @@ export function adoptKeyPair({ publicKey, privateKey, recoverySlot, passcode, is
       throw new Error('protection is already on; a new key would overwrite the slots of the current one');
     }
     const initialLockCount = options.lockCount ?? journal.getLockCount();
-    await keychainSlots.writePasscodeSlot(0, passcode, privateKey);
+    if (passcode !== null) {
+      await keychainSlots.writePasscodeSlot(0, passcode, privateKey);
+    }
     const isBiometricsEnabled = Boolean(isBiometricsRequested) && (await dispatch(writeBiometricSlot(privateKey)));
     await journal.enableProtection({
       ...options,
@@ -48,6 +50,7 @@ export function adoptKeyPair({ publicKey, privateKey, recoverySlot, passcode, is
     if (!selectIsForeground(getState())) {
       journal.lock();
     }
+    dispatch(passcodeSlotChecked(passcode !== null));
     await dispatch(applyProtection());
   };
 }

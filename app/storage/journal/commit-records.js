@@ -92,9 +92,11 @@ async function stageTrack(context, { points, hasStoredPoints, seq, ...fields }, 
 export async function commitRecords(context, changes) {
   const { database, secretPositions, session } = context;
   const { finds = [], deletedFindIds = [], publicKey = readPublicKey(database), writeOtherRows } = changes;
-  const unreadableFindIds = session.unreadableRecords
-    .filter(({ kind, id }) => kind === 'find' && !deletedFindIds.includes(id))
-    .map(({ id }) => id);
+  const givenIds = new Set([finds, changes.tracks ?? [], changes.waypoints ?? []].flat().map(({ id }) => id));
+  const unreadableRecords = session.unreadableRecords.filter(
+    ({ id }) => !givenIds.has(id) && !deletedFindIds.includes(id)
+  );
+  const unreadableFindIds = unreadableRecords.filter(({ kind }) => kind === 'find').map(({ id }) => id);
   const { tracks, waypoints, positions } = await sortRecords(context, {
     tracks: [],
     waypoints: [],
@@ -126,5 +128,6 @@ export async function commitRecords(context, changes) {
   if (arePositionsChanged) {
     secretPositions.setPositions(positions);
   }
+  session.unreadableRecords = session.isLocked ? [] : unreadableRecords;
   return records;
 }

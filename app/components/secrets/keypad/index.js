@@ -11,11 +11,10 @@ import styles from './styles';
 const DOT_INDEXES = Array.from({ length: PASSCODE_MAX_LENGTH }, (_, index) => index);
 
 /** A large passcode keypad. `children` is the prompt or the error above the dots. */
-export function Keypad({ isBusy, isDisabled, onSubmit, children }) {
+export function Keypad({ isBusy, onSubmit, children }) {
   const { t } = useTranslation();
   const [passcode, setPasscode] = useState('');
-  const disabled = isBusy || isDisabled;
-  const canSubmit = !disabled && isValidPasscode(passcode);
+  const canSubmit = !isBusy && isValidPasscode(passcode);
 
   function submitPasscode() {
     setPasscode('');
@@ -26,11 +25,11 @@ export function Keypad({ isBusy, isDisabled, onSubmit, children }) {
     <Touchable
       key={digit}
       isRepeatable
-      disabled={disabled}
+      disabled={isBusy}
       style={styles.key}
       onPress={() => setPasscode(digits => `${digits}${digit}`.slice(0, PASSCODE_MAX_LENGTH))}
     >
-      <Text variant="headline" color={disabled ? 'border' : 'text'}>
+      <Text variant="headline" color={isBusy ? 'border' : 'text'}>
         {digit}
       </Text>
     </Touchable>
@@ -58,11 +57,11 @@ export function Keypad({ isBusy, isDisabled, onSubmit, children }) {
         <Touchable
           aria-label={t('secrets.keypad.erase')}
           isRepeatable
-          disabled={disabled}
+          disabled={isBusy}
           style={styles.key}
           onPress={() => setPasscode(digits => digits.slice(0, -1))}
         >
-          <Icon name="backspace-outline" color={disabled ? 'border' : 'text'} size={28} />
+          <Icon name="backspace-outline" color={isBusy ? 'border' : 'text'} size={28} />
         </Touchable>
         {renderDigitKey('0')}
         <Touchable

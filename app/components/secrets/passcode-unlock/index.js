@@ -26,13 +26,13 @@ export function PasscodeUnlock({ error, lockoutEndMs, isBusy, onSubmit, onBiomet
       }
       tray={<Button variant="text" label={t('secrets.unlock.forgot')} onPress={onRecover} />}
     >
-      <Keypad isBusy={isBusy} isDisabled={isLockedOut} onSubmit={onSubmit}>
-        {isLockedOut ? (
-          <LockoutCountdown endMs={lockoutEndMs} />
-        ) : (
+      {isLockedOut ? (
+        <LockoutCountdown endMs={lockoutEndMs} />
+      ) : (
+        <Keypad isBusy={isBusy} onSubmit={onSubmit}>
           <KeypadPrompt text={t('secrets.unlock.prompt')} error={error} />
-        )}
-      </Keypad>
+        </Keypad>
+      )}
     </Screen>
   );
 }

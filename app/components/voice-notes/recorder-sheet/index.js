@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from 'components/common/button';
+import { ConfirmationSheet } from 'components/common/confirmation-sheet';
 import { Icon } from 'components/common/icon';
 import { Sheet } from 'components/common/sheet';
 import { Text } from 'components/common/text';
@@ -8,9 +10,25 @@ import { LevelMeter } from 'components/voice-notes/level-meter';
 import { formatMinutes } from 'helpers/dates/format-clock';
 import styles from './styles';
 
+/** Discarding a longer recording asks first. */
+const MAX_UNCONFIRMED_DISCARD_SEC = 3;
+
 /** Dismissing the sheet calls `onStop`, so a stray touch never loses a recording. */
 export function RecorderSheet({ isRecording, isStopping, durationSec, levels, onStop, onDiscard }) {
   const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestDiscard = () => (durationSec > MAX_UNCONFIRMED_DISCARD_SEC ? setIsConfirmingDiscard(true) : onDiscard());
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmationSheet
+        title={t('voiceNotes.discardTitle')}
+        body={t('voiceNotes.discardBody')}
+        confirmLabel={t('voiceNotes.discard')}
+        onConfirm={onDiscard}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
   return (
     <Sheet title={t('voiceNotes.title')} onDismiss={onStop}>
       <View style={styles.status}>
@@ -26,7 +44,7 @@ export function RecorderSheet({ isRecording, isStopping, durationSec, levels, on
         </Text>
       </View>
       <Button icon="stop" label={t('voiceNotes.stopRecording')} isBusy={isStopping} onPress={onStop} />
-      <Button variant="text" label={t('voiceNotes.discard')} onPress={onDiscard} />
+      <Button variant="text" label={t('voiceNotes.discard')} onPress={requestDiscard} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { showMessage } from 'redux-modules/messages';
 import {
   loadProtection,
   lockoutEnded,
+  requireUnlock,
   secretFindsLoaded,
   selectIsPasscodeMissing,
   selectIsProtected,
@@ -13,6 +14,7 @@ import { lockSecrets } from 'redux-modules/secrets/session';
 import { checkPasscodeSlot, startLockout } from 'redux-modules/secrets/unlock';
 import { readFind } from 'storage/finds/find-repository';
 import { updateProtection } from 'storage/secrets/protection-repository';
+import { registerStalePositionListener } from './stale-position';
 
 const UNLOCK_DURATION_MS = 5 * 60000;
 
@@ -26,7 +28,7 @@ async function waitUntil(deadlineMs, { delay, extra }) {
   }
 }
 
-async function initializeProtection(action, { dispatch, getState, extra: { keychainSlots } }) {
+async function initializeProtection(action, { dispatch, getState, extra: { journal, keychainSlots } }) {
   const protection = dispatch(loadProtection());
   if (!protection) {
     // Keychain entries outlive an uninstall on iOS.
@@ -38,6 +40,10 @@ async function initializeProtection(action, { dispatch, getState, extra: { keych
   await dispatch(checkPasscodeSlot());
   if (selectIsPasscodeMissing(getState())) {
     dispatch(showMessage({ key: 'secrets.passcodeMissing' }));
+  } else if (!journal.areSecretPositionsKnown() && !journal.openError) {
+    dispatch(
+      showMessage({ key: 'secrets.unlockDue', actions: [{ labelKey: 'editor.unlock', action: requireUnlock() }] })
+    );
   }
 }
 
@@ -51,6 +57,8 @@ export function registerSecretListeners(startListening) {
       dispatch(secretFindsLoaded(rows.map(({ id }) => readFind(database, id))));
     }
   });
+
+  registerStalePositionListener(startListening);
 
   startListening({ actionCreator: appBackgrounded, effect: (action, { dispatch }) => dispatch(lockSecrets()) });
 
