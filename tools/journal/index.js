@@ -1,0 +1,59 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { RECOVERY_CODE_LENGTH } from 'helpers/secrets/recovery-code';
+import { selectJournalDamageDetails } from 'redux-modules/journal';
+import { unlockWithRecoveryCode } from 'redux-modules/secrets/unlock';
+import { launchCore } from './launch-core';
+import { listJournal } from './list-journal';
+
+const USAGE = 'Usage: npm run -s journal -- DIRECTORY list [--recovery-code CODE]';
+
+const OPTIONS = { 'recovery-code': { type: 'string' }, help: { type: 'boolean', short: 'h' } };
+
+// npm runs scripts in the project's root, and passes the caller's directory in INIT_CWD.
+const resolvePath = argument => path.resolve(process.env.INIT_CWD ?? '', argument);
+
+function assertJournalIntact({ journal, store }) {
+  const details = journal.openError?.message ?? selectJournalDamageDetails(store.getState());
+  if (details) {
+    throw new Error(details);
+  }
+}
+
+async function unlockJournal({ store }, recoveryCode) {
+  const result = await store.dispatch(unlockWithRecoveryCode(recoveryCode));
+  if (result !== 'unlocked') {
+    const cause =
+      result === 'wrongRecoveryLength' ? `must have ${RECOVERY_CODE_LENGTH} digits` : 'does not open this journal';
+    throw new Error(`wrong recovery code: it ${cause}`);
+  }
+}
+
+async function runCommand() {
+  const { values: options, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+  const [directory, commandName] = positionals;
+  if (options.help) {
+    return USAGE;
+  }
+  if (commandName !== 'list' || positionals.length !== 2) {
+    throw new Error(USAGE);
+  }
+  const core = await launchCore(resolvePath(directory));
+  try {
+    assertJournalIntact(core);
+    if (core.journal.isLocked() && options['recovery-code'] !== undefined) {
+      await unlockJournal(core, options['recovery-code']);
+    }
+    const result = await listJournal(core);
+    assertJournalIntact(core);
+    return JSON.stringify(result);
+  } finally {
+    core.stopListeners();
+    await core.journal.close();
+  }
+}
+
+runCommand().then(console.log, error => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
