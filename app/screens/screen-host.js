@@ -42,8 +42,8 @@ export function ScreenHost({ Container, screenName, componentId, onResult, ...pr
     () => ({ isVisible, hasSheet, registerSheet, previewSheetHeight, setPreviewSheetHeight }),
     [isVisible, hasSheet, registerSheet, previewSheetHeight]
   );
-  // The map's layout has a slot for messages, clear of its panels.
-  const hasMessageSlot = screenName === SCREENS.map && !hasSheet;
+  // The map and pocket mode draw messages in their own layouts.
+  const hasMessageSlot = screenName === SCREENS.pocketMode || (screenName === SCREENS.map && !hasSheet);
 
   // `pop` removes the top of the stack, so a lower screen waits until it is on top.
   useEffect(() => {
