@@ -4,11 +4,14 @@ import { buildBorder } from './build-border';
 import { buildFeatures } from './build-features';
 import { buildLabels } from './build-labels';
 import { buildOblastBoundaries, buildOblastLookupAreas, extractOblasts } from './build-oblasts';
-import { readGeoNames, readLandRings, readNaturalEarthLayer } from './read-sources';
+import { buildVillages } from './build-villages';
+import { readGeoNames, readLandRings, readNaturalEarthLayer, readPostalPlaces } from './read-sources';
 
-async function buildOverview([packageDirectory, naturalEarthDirectory]) {
-  if (!naturalEarthDirectory) {
-    throw new Error('Usage: npm run build:overview -- NODE_MODULES_DIRECTORY NATURAL_EARTH_DIRECTORY');
+async function buildOverview([packageDirectory, naturalEarthDirectory, postalCodesPath]) {
+  if (!postalCodesPath) {
+    throw new Error(
+      'Usage: npm run build:overview -- NODE_MODULES_DIRECTORY NATURAL_EARTH_DIRECTORY POSTAL_CODES_FILE'
+    );
   }
   const readLayer = layerPath => readNaturalEarthLayer(naturalEarthDirectory, layerPath);
   const [borderRing, ...waterRings] = readLandRings(packageDirectory);
@@ -16,6 +19,8 @@ async function buildOverview([packageDirectory, naturalEarthDirectory]) {
   const oblasts = extractOblasts(await readLayer('cultural/ne_10m_admin_1_states_provinces_lakes'));
   const oblastLookupAreas = buildOblastLookupAreas(oblasts, border);
   const labels = buildLabels({ border, geoNames: readGeoNames(packageDirectory) });
+  const postalPlaces = await readPostalPlaces(postalCodesPath);
+  const villages = buildVillages({ postalPlaces, labels, border, oblastLookupAreas });
   const features = buildFeatures({
     border,
     waterRings,
@@ -30,6 +35,7 @@ async function buildOverview([packageDirectory, naturalEarthDirectory]) {
   writeGeoJson('overview-oblasts.json', oblastLookupAreas);
   writeGeoJson('overview-labels.json', labels);
   writeSerializedGeoJson('overview-features.json', features);
+  writeSerializedGeoJson('overview-villages.json', villages);
 }
 
 buildOverview(process.argv.slice(2)).catch(error => {

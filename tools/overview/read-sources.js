@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { createGunzip } from 'node:zlib';
 import { coordAll, flatten } from '@turf/turf';
 import { read as readShapefile } from 'shapefile';
 import { BELARUS_BOUNDS } from 'config/map';
@@ -32,6 +34,19 @@ export function readGeoNames(packageDirectory) {
         }
       ])
   );
+}
+
+/** Resolves to the Belarusian rows of GeoNames' postal codes, from a gzipped file with one JSON object per line. */
+export async function readPostalPlaces(filePath) {
+  const places = [];
+  for await (const line of createInterface({ input: createGunzip().end(readFileSync(filePath)) })) {
+    const row = JSON.parse(line);
+    if (row.country_code === 'BY') {
+      const { postal_code: postalCode, state: oblastName, latitude: lat, longitude: lon, accuracy } = row;
+      places.push({ name: row.city.replaceAll(' - ', '-'), postalCode, oblastName, lat, lon, accuracy });
+    }
+  }
+  return places;
 }
 
 /** Returns the single-part features of a Natural Earth layer that have a vertex within `BELARUS_BOUNDS`. */

@@ -9,9 +9,15 @@ import {
   transformScale
 } from '@turf/turf';
 import { ZONE_LEVELS } from 'helpers/zones/zone-levels';
-import { bufferFeature, intersectPolygons, simplifyGeometry, subtractPolygon, unitePolygons } from '../geodata/geometry-operations';
+import {
+  bufferFeature,
+  intersectPolygons,
+  simplifyGeometry,
+  subtractPolygon,
+  unitePolygons
+} from '../geodata/geometry-operations';
 import { buildContours } from './build-contours';
-import { buildVoronoiCells } from './build-voronoi-cells';
+import { buildTownCells } from './build-town-cells';
 import { buildInhabitedLand } from './inhabited-land';
 import { roundPartition } from './round-partition';
 
@@ -54,10 +60,7 @@ function createZone(geometry, { name, level, source }) {
  */
 export function buildZones({ contours, settlements, towns }) {
   const settlementContours = buildContours({ settlements, uninhabitedAreas: [] });
-  const townCells = buildVoronoiCells(towns).map((cell, index) => {
-    const { ru, be, en } = towns[index].properties;
-    return { cell, name: { ru, be, en } };
-  });
+  const townCells = buildTownCells(towns);
   const zones = ZONE_LEVELS.flatMap((level, rank) => {
     const band = subtractPolygon(contours[level], contours[ZONE_LEVELS[rank + 1]]);
     return splitBySource(band, settlementContours[level], settlements).flatMap(({ polygon, source }) =>

@@ -33,7 +33,10 @@ function sampleInhabitedLand(settlement, settlements, findZone) {
   const circles = [0.5, 1].map(fraction => circle(center, fraction * INHABITED_RADIUS_KM, { steps: 24 }));
   return [center, ...circles.flatMap(coordAll)].map(([lon, lat]) => {
     const distancesM = neighbours.map(other => computeDistance({ lat, lon }, other));
-    return { zone: findZone({ lat, lon }), nearestLevel: neighbours[distancesM.indexOf(Math.min(...distancesM))].level };
+    return {
+      zone: findZone({ lat, lon }),
+      nearestLevel: neighbours[distancesM.indexOf(Math.min(...distancesM))].level
+    };
   });
 }
 

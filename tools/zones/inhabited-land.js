@@ -1,7 +1,8 @@
-import { bbox, booleanPointInPolygon, circle, coordAll, point } from '@turf/turf';
+import { bbox, booleanPointInPolygon, circle, coordAll, polygon as createPolygon } from '@turf/turf';
+import { computeDistance } from 'helpers/geo/compute-distance';
+import { createLocalProjection } from 'helpers/geo/create-local-projection';
 import { toCoordinates } from 'helpers/geo/to-coordinates';
-import { bufferFeature, intersectPolygons, subtractPolygon, unitePolygons } from '../geodata/geometry-operations';
-import { buildVoronoiCells } from './build-voronoi-cells';
+import { subtractPolygon, unitePolygons } from '../geodata/geometry-operations';
 
 /** Within this distance of a listed settlement the list outranks the estimates. */
 export const INHABITED_RADIUS_KM = 1;
@@ -22,14 +23,32 @@ export function buildInhabitedLand(settlements, polygon) {
   return polygon && unitePolygons(settlements.map(createDisc).filter(disc => overlapsPolygon(disc, polygon)));
 }
 
-/** Lowers the inhabited land of each settlement that is not legally prohibited from 'prohibited' to 'high'. */
+/** Returns a rectangle over the part of the disc of `settlement` that is clearly nearer to `neighbour`. */
+function createNeighbourSide(settlement, neighbour) {
+  const { toPoint, toPosition } = createLocalProjection(settlement);
+  const { x, y } = toPoint(neighbour);
+  const angleRad = Math.atan2(y, x);
+  const startM = Math.hypot(x, y) / 2 + 500 * MARGIN_KM;
+  const endM = 2000 * INHABITED_RADIUS_KM;
+  const [cos, sin] = [Math.cos(angleRad), Math.sin(angleRad)];
+  const getCorner = (alongM, acrossM) =>
+    toCoordinates(toPosition({ x: alongM * cos - acrossM * sin, y: alongM * sin + acrossM * cos }));
+  const corners = [getCorner(startM, -endM), getCorner(endM, -endM), getCorner(endM, endM), getCorner(startM, endM)];
+  return createPolygon([[...corners, corners[0]]]);
+}
+
+/** Lowers from 'prohibited' to 'high' the inhabited land whose nearest settlement is not legally prohibited. */
 export function excludeInhabitedLand({ prohibited, ...lowerContours }, settlements) {
-  const cells = buildVoronoiCells(settlements.map(settlement => point(toCoordinates(settlement))));
-  const exclusions = settlements.map((settlement, index) => {
-    const disc = createDisc(settlement);
-    return settlement.level !== 'prohibited' && prohibited && overlapsPolygon(disc, prohibited)
-      ? intersectPolygons(disc, bufferFeature(cells[index], MARGIN_KM))
-      : null;
-  });
+  const isProhibited = settlement => settlement.level === 'prohibited';
+  const exclusions = settlements
+    .filter(
+      settlement => !isProhibited(settlement) && prohibited && overlapsPolygon(createDisc(settlement), prohibited)
+    )
+    .map(settlement => {
+      const neighbourSides = settlements
+        .filter(other => isProhibited(other) && computeDistance(settlement, other) < 2000 * INHABITED_RADIUS_KM)
+        .map(neighbour => createNeighbourSide(settlement, neighbour));
+      return subtractPolygon(createDisc(settlement), unitePolygons(neighbourSides));
+    });
   return { ...lowerContours, prohibited: subtractPolygon(prohibited, unitePolygons(exclusions)) };
 }

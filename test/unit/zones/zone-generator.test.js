@@ -7,6 +7,7 @@ import { unitePolygons } from '../../../tools/geodata/geometry-operations';
 import { buildContours } from '../../../tools/zones/build-contours';
 import { buildZones } from '../../../tools/zones/build-zones';
 import { checkRequirements } from '../../../tools/zones/check-requirements';
+import { excludeInhabitedLand } from '../../../tools/zones/inhabited-land';
 import { readSettlements } from '../../../tools/zones/read-inputs';
 import { offsetPosition } from '../../support/routes';
 
@@ -35,6 +36,30 @@ describe('zone generator', () => {
   ])('at %d km east of the settlement produces %j', (eastKm, expectedIds) => {
     const foundZones = createPolygonSearch(zones.features)(getPosition(eastKm));
     expect(foundZones.map(zone => zone.id)).toEqual(expectedIds);
+  });
+
+  it('follows the nearest listed settlement within 1 km of it, inside a prohibited estimate', () => {
+    const villages = [
+      { ...getPosition(11), level: 'elevated' },
+      { ...getPosition(12), level: 'prohibited' },
+      { ...getPosition(18), level: 'high' }
+    ];
+    const areas = [{ ...getPosition(12), level: 'prohibited', radiusKm: 10 }];
+    const searchZones = createPolygonSearch(
+      buildZones({
+        contours: excludeInhabitedLand(buildContours({ settlements: villages, uninhabitedAreas: areas }), villages),
+        settlements: villages,
+        towns: [createTown('West', -50), createTown('East', 9)]
+      }).features
+    );
+    expect([9.8, 10, 11.45, 11.6, 19, 19.2].map(eastKm => searchZones(getPosition(eastKm))[0].id)).toEqual([
+      'east-prohibited',
+      'east-high',
+      'east-high',
+      'east-prohibited',
+      'east-high',
+      'east-prohibited-estimate'
+    ]);
   });
 
   it('leaves no gap between neighbouring zones', () => {
