@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 import { isWithinBounds } from 'helpers/geo/is-within-bounds';
 import { selectViewport, viewportChanged } from 'redux-modules/map';
 import { reportError } from 'redux-modules/messages';
@@ -9,10 +9,13 @@ const isCenteredOnRegion = ({ center: [lon, lat] }, region) => isWithinBounds({ 
 
 export const regionSlice = createSlice({
   name: 'region',
-  initialState: { readyRegion: null, download: null, isNoticeDismissed: false },
+  initialState: { isLoaded: false, readyRegion: null, download: null, dismissedNotice: null },
   reducers: {
-    /** Payload: `{ readyRegion, download }`. */
-    regionsLoaded: (state, { payload }) => ({ ...state, ...payload }),
+    regionsLoaded(state, { payload: { readyRegion, download } }) {
+      state.isLoaded = true;
+      state.readyRegion = readyRegion;
+      state.download ??= download;
+    },
     downloadStarted(state, { payload: { id, bbox } }) {
       state.download = { id, bbox, status: 'downloading', progress: 0, receivedBytes: 0 };
     },
@@ -20,8 +23,15 @@ export const regionSlice = createSlice({
     downloadProgressed(state, { payload }) {
       Object.assign(state.download, payload);
     },
-    downloadFailed(state, { payload: failureReason }) {
-      Object.assign(state.download, { status: 'failed', failureReason });
+    /** `partialResult` is null, or `{ gaps: [{ style, percent }], isSchemeOnly }` when the user may keep what arrived. */
+    downloadFailed(state, { payload: { failureReason, partialResult } }) {
+      Object.assign(state.download, { status: 'failed', failureReason, partialResult });
+    },
+    /** A partial result needs a decision, so seeing it is not enough. */
+    failureSeen({ download }) {
+      if (download?.status === 'failed' && !download.partialResult) {
+        download.isSeen = true;
+      }
     },
     downloadCompleted: (state, { payload: readyRegion }) => ({ ...state, readyRegion, download: null }),
     /** Cancels a running download, or forgets a failed one. */
@@ -31,14 +41,14 @@ export const regionSlice = createSlice({
     regionDeleted(state) {
       state.readyRegion = null;
     },
-    dismissRegionNotice(state) {
-      state.isNoticeDismissed = true;
+    noticeDismissed(state, { payload: notice }) {
+      state.dismissedNotice = notice;
     }
   },
   extraReducers: builder =>
     builder.addCase(viewportChanged, (state, { payload: viewport }) => {
-      if (state.isNoticeDismissed && state.readyRegion && isCenteredOnRegion(viewport, state.readyRegion)) {
-        state.isNoticeDismissed = false;
+      if (state.readyRegion && isCenteredOnRegion(viewport, state.readyRegion)) {
+        state.dismissedNotice = null;
       }
     })
 });
@@ -49,9 +59,12 @@ export const {
   downloadProgressed,
   downloadFailed,
   downloadCompleted,
-  discardDownload,
-  dismissRegionNotice
+  failureSeen,
+  discardDownload
 } = regionSlice.actions;
+
+/** Makes the partial result of a failed download the ready region. */
+export const acceptPartialDownload = createAction('region/acceptPartialDownload');
 
 /** Returns null or `{ id, bbox: [west, south, east, north], sizeBytes, downloadedAt, archives }`. */
 export const selectReadyRegion = state => state.region.readyRegion;
@@ -67,15 +80,41 @@ export function selectDisplayedStyle(state) {
   return !archives || archives[mapStyle] ? mapStyle : Object.keys(archives)[0];
 }
 
-/** Returns which notice the map shows: 'downloading', 'failed', 'missing', 'outside' or null. */
-export function selectRegionNotice(state) {
-  const { readyRegion, download, isNoticeDismissed } = state.region;
-  const viewport = selectViewport(state);
-  const isOutside = readyRegion && viewport && !isCenteredOnRegion(viewport, readyRegion);
-  if (isNoticeDismissed || (readyRegion && !isOutside)) {
-    return null;
+function getFailureNotice({ failureReason, partialResult }) {
+  if (partialResult) {
+    return 'partial';
   }
-  return download?.status ?? (readyRegion ? 'outside' : 'missing');
+  return failureReason === 'damaged' ? 'damaged' : 'failed';
+}
+
+/** Returns 'failed', 'partial' or 'damaged' for a failure that the user has not seen or decided on, or null. */
+export function selectFailureNotice(state) {
+  const download = selectDownload(state);
+  return download?.status === 'failed' && !download.isSeen ? getFailureNotice(download) : null;
+}
+
+function selectCoverageNotice(state) {
+  const region = selectReadyRegion(state);
+  if (!region) {
+    return selectIsDownloading(state) ? 'downloading' : 'missing';
+  }
+  const viewport = selectViewport(state);
+  return viewport && !isCenteredOnRegion(viewport, region) ? 'outside' : null;
+}
+
+/** Returns which notice the map shows: that of `selectFailureNotice`, 'downloading', 'missing', 'outside' or null. */
+export function selectRegionNotice(state) {
+  const notice = selectFailureNotice(state) ?? selectCoverageNotice(state);
+  return state.region.isLoaded && notice !== state.region.dismissedNotice ? notice : null;
+}
+
+export function dismissRegionNotice() {
+  return (dispatch, getState) => {
+    const state = getState();
+    dispatch(
+      selectFailureNotice(state) ? failureSeen() : regionSlice.actions.noticeDismissed(selectRegionNotice(state))
+    );
+  };
 }
 
 /** Starts the download of `bbox`, unless one is running. It continues in a listener when its screen closes. */

@@ -3,8 +3,8 @@ import { PMTiles, TileType } from 'pmtiles';
 
 const stripHtml = html => html.replace(/<[^>]*>/g, '').replace(/&copy;/g, '©');
 
-/** Resolves to `{ vector }` or `{ raster }`, according to the tile type of the PMTiles file at `filePath`. */
-export async function openPmtilesSource(filePath) {
+/** Serves the PMTiles file at `filePath` as a static host does. Resolves to `{ vector }` or `{ raster }`. */
+export async function servePmtilesFile(application, filePath) {
   const file = await open(filePath);
   const archive = new PMTiles({
     getKey: () => filePath,
@@ -15,13 +15,10 @@ export async function openPmtilesSource(filePath) {
   });
   const { tileType, maxZoom } = await archive.getHeader();
   const { attribution = '' } = await archive.getMetadata();
+  await file.close();
 
-  async function readTile({ z, x, y }) {
-    const tile = await archive.getZxy(z, x, y);
-    return tile && new Uint8Array(tile.data);
-  }
-
-  return {
-    [tileType === TileType.Mvt ? 'vector' : 'raster']: { readTile, maxZoom, attribution: stripHtml(attribution) }
-  };
+  const sourceName = tileType === TileType.Mvt ? 'vector' : 'raster';
+  const urlPath = `/${sourceName}.pmtiles`;
+  application.get(urlPath, (request, response) => response.sendFile(filePath, { dotfiles: 'allow' }));
+  return { [sourceName]: { urlPath, maxZoom, attribution: stripHtml(attribution) } };
 }

@@ -1,9 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import { ZOOM_LEVELS } from 'config/map';
 import { isWithinBounds } from 'helpers/geo/is-within-bounds';
-import { MAX_CONCURRENT_REQUESTS } from 'helpers/tiles/fetch-source-tiles';
+import { MAX_CONCURRENT_REQUESTS } from 'helpers/tiles/fetch-xyz-tiles';
 import { viewportChanged } from 'redux-modules/map';
 import {
+  acceptPartialDownload,
   deleteRegion,
   dismissRegionNotice,
   downloadRegion,
@@ -27,6 +28,7 @@ import {
   listArchivePaths,
   queryArchive
 } from '../support/regions';
+import { flushPromises } from '../support/test-device';
 
 it('writes each style to an MBTiles archive in the form that MapLibre Native reads', async () => {
   const { app, tileSource, relaunchApp } = await launchWithTileSource();
@@ -105,7 +107,9 @@ it('bounds the requests in flight and the tiles in memory, and reports progress'
 it.each([204, 404])('treats status %i as an empty tile and records the highest zoom received', async status => {
   const { app, tileSource } = await launchWithTileSource();
   tileSource.setInterceptor(({ z }) => z > 13 && new Response(null, { status }));
-  await runRegionDownload(app.store, BBOX_A);
+  expect(await runRegionDownload(app.store, BBOX_A)).toBe('incomplete');
+  app.store.dispatch(acceptPartialDownload());
+  await flushPromises();
   const { satellite } = selectReadyRegion(app.store.getState()).archives;
   expect(await queryArchive(app, satellite, "SELECT value FROM metadata WHERE name = 'maxzoom'")).toEqual([
     { value: '13' }
@@ -116,6 +120,8 @@ it('keeps no archive for a style without tiles and displays the other style', as
   const { app, tileSource } = await launchWithTileSource();
   tileSource.setInterceptor(({ sourceName }) => sourceName === 'vector' && 'empty');
   await runRegionDownload(app.store, BBOX_A);
+  app.store.dispatch(acceptPartialDownload());
+  await flushPromises();
   await expectOnlyRegion(app, BBOX_A);
   expect(selectDisplayedStyle(app.store.getState())).toBe('satellite');
 });
@@ -135,7 +141,9 @@ it('shows the notice outside the region, and again after a dismissal once the ma
     return selectRegionNotice(store.getState());
   }
   expect(getNoticeAt([26.9, 54.3])).toBe('missing');
+  store.dispatch(dismissRegionNotice());
   await runRegionDownload(store, BBOX_A);
+  expect(getNoticeAt([27, 54.3])).toBe('outside');
   expect(getNoticeAt([26.9, 54.3])).toBeNull();
   expect(getNoticeAt([27, 54.3])).toBe('outside');
   store.dispatch(dismissRegionNotice());

@@ -31,12 +31,3 @@ export function ZoneEntryNoticeContainer() {
     )
   );
 }
-
-export function ZoneStatusContainer() {
-  return (
-    <>
-      <ZoneChipContainer />
-      <ZoneEntryNoticeContainer />
-    </>
-  );
-}

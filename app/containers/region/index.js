@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from 'components/common/empty-state';
@@ -7,13 +7,16 @@ import { RegionStatus } from 'components/region/region-status';
 import { listTileSources } from 'helpers/tiles/tile-sources';
 import { usePlatform } from 'hooks/use-platform';
 import {
+  acceptPartialDownload,
   deleteRegion,
   discardDownload,
   downloadRegion,
+  failureSeen,
   selectDisplayedStyle,
   selectDownload,
   selectReadyRegion
 } from 'redux-modules/region';
+import { selectIsLocked } from 'redux-modules/secrets';
 import { RegionPickerContainer } from './region-picker';
 
 /** With `isInitiallyPicking` the screen opens on the choice of a new area although a region is ready. */
@@ -24,9 +27,13 @@ export function OfflineRegionContainer({ isInitiallyPicking = false, onClose }) 
   const region = useSelector(selectReadyRegion);
   const download = useSelector(selectDownload);
   const mapStyle = useSelector(selectDisplayedStyle);
+  const isLocked = useSelector(selectIsLocked);
   // Null, or the props of the picker that the user asked for.
   const [pickerProps, setPickerProps] = useState(isInitiallyPicking ? {} : null);
   const screenProps = { region, mapStyle, onBack: () => onClose() };
+
+  // A failure counts as seen when the user leaves this screen.
+  useEffect(() => () => void dispatch(failureSeen()), [dispatch]);
 
   function startDownload(bbox) {
     setPickerProps(null);
@@ -52,13 +59,15 @@ export function OfflineRegionContainer({ isInitiallyPicking = false, onClose }) 
     );
   }
   if (isConfigured && !download && (pickerProps || !region)) {
-    return <RegionPickerContainer {...screenProps} {...pickerProps} onDownload={startDownload} />;
+    // The key discards a camera and markers that may show a secret find.
+    return <RegionPickerContainer key={isLocked} {...screenProps} {...pickerProps} onDownload={startDownload} />;
   }
   return (
     <RegionStatus
       {...screenProps}
       download={download}
       isConfigured={isConfigured}
+      onAccept={() => dispatch(acceptPartialDownload())}
       onRetry={() => startDownload(download.bbox)}
       onCancel={region ? () => dispatch(discardDownload()) : openPicker}
       onChooseAnother={openPicker}

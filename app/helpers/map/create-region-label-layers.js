@@ -5,6 +5,13 @@ import { interpolateByZoom, matchKinds } from './style-expressions';
 
 /** Bottom to top, which is also ascending priority when labels collide. */
 const LABELS = [
+  {
+    id: 'compartmentLabel',
+    sourceLayer: 'forest_compartment_labels',
+    textField: ['get', 'ref'],
+    size: interpolateByZoom(12, 12, 15, 17),
+    color: colors.accent
+  },
   { id: 'streetLabel', sourceLayer: 'street_labels', size: 12, color: colors.secondaryText, placement: 'line' },
   { id: 'riverLabel', sourceLayer: 'water_lines_labels', size: 13, color: SCHEME_COLORS.waterLabel, placement: 'line' },
   { id: 'lakeLabel', sourceLayer: 'water_polygons_labels', size: 13, color: SCHEME_COLORS.waterLabel },
@@ -33,13 +40,13 @@ const LABELS = [
 /** Returns the label layers of `mapStyle`. A name is in `language` where the tile has it, and otherwise the local one. */
 export function createRegionLabelLayers({ mapStyle, language }) {
   const isOverImagery = mapStyle === 'satellite';
-  return LABELS.map(({ sourceLayer, size, color = colors.text, placement = 'point', ...layer }) => ({
+  return LABELS.map(({ sourceLayer, textField, size, color = colors.text, placement = 'point', ...layer }) => ({
     ...layer,
     type: 'symbol',
     'source-layer': sourceLayer,
     layout: {
       'symbol-placement': placement,
-      'text-field': ['coalesce', ['get', `name_${language}`], ['get', 'name']],
+      'text-field': textField ?? ['coalesce', ['get', `name_${language}`], ['get', 'name']],
       'text-font': MAP_FONT,
       'text-size': size,
       'text-max-width': 8,

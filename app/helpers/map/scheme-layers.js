@@ -5,28 +5,42 @@ import { matchKinds } from './style-expressions';
 const MAJOR_ROAD_KINDS = ['motorway', 'trunk', 'primary', 'secondary', 'tertiary'];
 const MINOR_ROAD_KINDS = ['unclassified', 'residential', 'living_street', 'service', 'pedestrian'];
 const PATH_KINDS = ['path', 'footway', 'bridleway', 'cycleway', 'steps'];
+const SETTLEMENT_KINDS = [
+  'residential',
+  'farmyard',
+  'industrial',
+  'commercial',
+  'retail',
+  'garages',
+  'railway',
+  'cemetery'
+];
 const MARSH_KINDS = ['marsh', 'swamp', 'bog', 'string_bog', 'wet_meadow'];
 
 /** Planetiler's Shortbread profile writes `wood` where the schema says `forest`. */
 const FOREST_KINDS = ['forest', 'wood'];
 
-/** Kinds of the `land` layer by colour name, bottom to top: a clearing is often mapped on top of its forest. */
-const LAND_KINDS = {
-  farmland: ['farmland', 'orchard', 'vineyard', 'allotments', 'plant_nursery'],
-  settlement: ['residential', 'farmyard', 'industrial', 'commercial', 'retail', 'garages', 'railway', 'cemetery'],
-  forest: FOREST_KINDS,
-  scrub: ['scrub', 'heath'],
-  clearing: ['grass', 'grassland', 'meadow', 'park', 'garden', 'village_green'],
-  bareGround: ['sand', 'beach', 'quarry', 'bare_rock', 'scree', 'shingle', 'landfill'],
-  marsh: MARSH_KINDS
+const matchForest = leafType => ['all', matchKinds(FOREST_KINDS), ['==', ['get', 'leaf_type'], leafType]];
+
+/** Filters of the `land` layer by colour name, bottom to top: a stand or a clearing is often mapped over its forest. */
+const LAND_FILTERS = {
+  farmland: matchKinds(['farmland', 'orchard', 'vineyard', 'allotments', 'plant_nursery']),
+  settlement: matchKinds(SETTLEMENT_KINDS),
+  forest: matchKinds(FOREST_KINDS),
+  needleleaved: matchForest('needleleaved'),
+  broadleaved: matchForest('broadleaved'),
+  scrub: matchKinds(['scrub', 'heath']),
+  clearing: matchKinds(['grass', 'grassland', 'meadow', 'park', 'garden', 'village_green']),
+  bareGround: matchKinds(['sand', 'beach', 'quarry', 'bare_rock', 'scree', 'shingle', 'landfill']),
+  marsh: matchKinds(MARSH_KINDS)
 };
 
-function createFillLayer(id, sourceLayer, kinds) {
+function createFillLayer(id, sourceLayer, filter) {
   return {
     id,
     type: 'fill',
     'source-layer': sourceLayer,
-    ...(kinds && { filter: matchKinds(kinds) }),
+    ...(filter && { filter }),
     paint: { 'fill-color': SCHEME_COLORS[id] }
   };
 }
@@ -42,14 +56,20 @@ function createLineLayer(id, sourceLayer, { kinds, ...lineOptions }) {
 
 const createStreetLayer = (id, options) => createLineLayer(id, 'streets', options);
 
-/** The scheme over Shortbread tiles, bottom to top. Tracks and paths have the highest contrast. */
+/**
+ * The scheme over Shortbread tiles, with the additions of tools/tiles/profile.lua where the tiles have them, bottom to
+ * top. Tracks and paths have the highest contrast.
+ */
 export const SCHEME_LAYERS = [
-  ...Object.entries(LAND_KINDS).map(([id, kinds]) => createFillLayer(id, 'land', kinds)),
+  ...Object.entries(LAND_FILTERS).map(([id, filter]) => createFillLayer(id, 'land', filter)),
   { ...createLineLayer('forestEdge', 'land', { kinds: FOREST_KINDS, widthStops: [12, 0.4, 16, 1.4] }), minzoom: 12 },
   {
     ...createLineLayer('marshEdge', 'land', { kinds: MARSH_KINDS, widthStops: [12, 0.6, 16, 1.4], dashes: [3, 3] }),
     minzoom: 12
   },
+  createLineLayer('compartment', 'forest_compartments', { color: SCHEME_COLORS.cutline, widthStops: [12, 0.4, 17, 1] }),
+  createLineLayer('cutlineCasing', 'cutlines', { color: SCHEME_COLORS.trailCasing, widthStops: [12, 2.6, 17, 10] }),
+  createLineLayer('cutline', 'cutlines', { widthStops: [12, 0.9, 17, 2], dashes: [9, 3] }),
   createLineLayer('stream', 'water_lines', { color: SCHEME_COLORS.waterEdge, widthStops: [11, 0.6, 17, 3] }),
   createLineLayer('river', 'water_lines', {
     kinds: ['river', 'canal'],

@@ -1,17 +1,15 @@
 /**
- * Runs `operation(signal)` with a signal that aborts with `parentSignal`, after the optional `timeoutMs`
- * and when the operation ends. React Native has neither `AbortSignal.any` nor `AbortSignal.timeout`.
+ * Runs `operation(signal)` with a signal that aborts with `parentSignal` and when the operation ends. React Native has
+ * no `AbortSignal.any`.
  */
-export async function runInAbortScope({ parentSignal, timeoutMs }, operation) {
+export async function runInAbortScope(parentSignal, operation) {
   throwIfAborted(parentSignal);
   const controller = new AbortController();
   const abortScope = () => controller.abort();
-  const timeoutId = timeoutMs === undefined ? null : setTimeout(abortScope, timeoutMs);
   parentSignal.addEventListener('abort', abortScope);
   try {
     return await operation(controller.signal);
   } finally {
-    clearTimeout(timeoutId);
     parentSignal.removeEventListener('abort', abortScope);
     abortScope();
   }
@@ -25,8 +23,24 @@ export function throwIfAborted(signal) {
 
 /** Resolves after `durationMs`, or as soon as `parentSignal` aborts. */
 export function waitForTimeout(durationMs, parentSignal) {
-  return runInAbortScope(
-    { parentSignal, timeoutMs: durationMs },
-    signal => new Promise(resolve => signal.addEventListener('abort', resolve))
+  let timeoutId;
+  return runInAbortScope(parentSignal, signal =>
+    new Promise(resolve => {
+      timeoutId = setTimeout(resolve, durationMs);
+      signal.addEventListener('abort', resolve);
+    }).finally(() => clearTimeout(timeoutId))
+  );
+}
+
+/** Runs `operation(item, signal)` for each item of `iterator`, `workerCount` at a time. An error aborts the others. */
+export function runWorkers(iterator, { workerCount, parentSignal }, operation) {
+  return runInAbortScope(parentSignal, signal =>
+    Promise.all(
+      Array.from({ length: workerCount }, async () => {
+        for (const item of iterator) {
+          await operation(item, signal);
+        }
+      })
+    )
   );
 }

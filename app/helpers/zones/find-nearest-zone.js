@@ -1,4 +1,6 @@
+import { computeDistance } from 'helpers/geo/compute-distance';
 import { createLocalProjection } from 'helpers/geo/create-local-projection';
+import { computeBearing } from 'helpers/guidance/bearings';
 import { clamp } from 'helpers/numbers/clamp';
 import { listZoneEdges } from './zone-edges';
 
@@ -12,7 +14,7 @@ function projectOrigin(from, to) {
   return { x: from.x + fraction * dx, y: from.y + fraction * dy };
 }
 
-/** Returns the `zone` nearest to `origin`, which lies in none, and its nearest `position`; null beyond 300 km. */
+/** Returns `{ zone, distanceM, bearingDeg }` for the zone nearest to `origin`, which lies in none; null beyond 300 km. */
 export function findNearestZone(origin) {
   const { toPoint, toPosition } = createLocalProjection(origin);
   for (const radiusM of SEARCH_RADII_M) {
@@ -27,7 +29,9 @@ export function findNearestZone(origin) {
       }
     }
     if (nearest.zone) {
-      return { zone: nearest.zone, position: toPosition(nearest.point) };
+      const { zone, point } = nearest;
+      const distanceM = computeDistance(origin, toPosition(point));
+      return { zone, distanceM, bearingDeg: computeBearing(toPoint(origin), point) };
     }
   }
   return null;

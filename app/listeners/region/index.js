@@ -1,10 +1,10 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import { appStarted } from 'redux-modules/events';
-import { discardDownload, downloadStarted, regionsLoaded } from 'redux-modules/region';
-import { deleteUnusedFiles } from 'storage/region/archive-files';
-import { deletePendingRegion, readPendingRegion, readReadyRegion } from 'storage/region/region-repository';
-import { recordFailure, runDownload } from './run-download';
+import { discardDownload, downloadStarted, failureSeen, selectDownload } from 'redux-modules/region';
+import { deletePendingRegion } from 'storage/region/region-repository';
+import { loadRegions } from './load-regions';
+import { runDownload } from './run-download';
 
 export function registerRegionListeners(startListening) {
   // A download starts only after the launch, or the previous download, has deleted its files.
@@ -12,21 +12,7 @@ export function registerRegionListeners(startListening) {
 
   startListening({
     actionCreator: appStarted,
-    effect(action, { dispatch, extra: { database, platform } }) {
-      const readyRegion = readReadyRegion(database);
-      const pendingRegion = readPendingRegion(database);
-      const isInterrupted = pendingRegion?.status === 'downloading';
-      const download = isInterrupted
-        ? { ...pendingRegion, status: 'failed', failureReason: 'interrupted' }
-        : pendingRegion;
-      dispatch(regionsLoaded({ readyRegion, download }));
-      return runExclusive(async () => {
-        await deleteUnusedFiles(platform.files, readyRegion?.id);
-        if (isInterrupted) {
-          recordFailure(database, download.id, download.failureReason);
-        }
-      });
-    }
+    effect: (action, listenerApi) => runExclusive(() => loadRegions(listenerApi))
   });
 
   startListening({
@@ -39,5 +25,11 @@ export function registerRegionListeners(startListening) {
           : deletePendingRegion(listenerApi.extra.database)
       );
     }
+  });
+
+  // The store keeps a seen failure for Retry, but the next launch does not report it again.
+  startListening({
+    predicate: (action, state) => failureSeen.match(action) && Boolean(selectDownload(state)?.isSeen),
+    effect: (action, { extra }) => runExclusive(() => deletePendingRegion(extra.database))
   });
 }

@@ -1,7 +1,5 @@
 export const ARCHIVE_DIRECTORY = 'regions';
 
-const belongsToRegion = (file, regionId) => file.path.startsWith(`${ARCHIVE_DIRECTORY}/${regionId}-`);
-
 /** A file that cannot be deleted now is deleted at the next launch. */
 const deleteFiles = (files, entries) => Promise.allSettled(entries.map(entry => files.deleteFile(entry.path)));
 
@@ -11,7 +9,8 @@ export function getArchivePath(regionId, style) {
 }
 
 export async function listRegionFiles(files, regionId) {
-  return (await files.listFiles(ARCHIVE_DIRECTORY)).filter(file => belongsToRegion(file, regionId));
+  const entries = await files.listFiles(ARCHIVE_DIRECTORY);
+  return entries.filter(file => file.path.startsWith(`${ARCHIVE_DIRECTORY}/${regionId}-`));
 }
 
 /** Only for a region that no map has drawn. */
@@ -20,10 +19,11 @@ export async function deleteRegionFiles(files, regionId) {
 }
 
 /** Only at launch: MapLibre Native keeps an archive open after its source is removed, and aborts if it changes. */
-export async function deleteUnusedFiles(files, readyRegionId) {
+export async function deleteUnusedFiles(files, readyRegion) {
+  const usedPaths = Object.values(readyRegion?.archives ?? {}).map(archive => archive.filePath);
   const entries = await files.listFiles(ARCHIVE_DIRECTORY);
   await deleteFiles(
     files,
-    entries.filter(file => !belongsToRegion(file, readyRegionId))
+    entries.filter(file => !usedPaths.includes(file.path))
   );
 }

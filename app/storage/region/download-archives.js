@@ -1,18 +1,41 @@
 import { DownloadError } from 'helpers/tiles/download-error';
-import { fetchSourceTiles } from 'helpers/tiles/fetch-source-tiles';
+import { fetchPmtiles } from 'helpers/tiles/fetch-pmtiles';
+import { fetchXyzTiles } from 'helpers/tiles/fetch-xyz-tiles';
 import { findExceededSizeLimit } from 'helpers/tiles/plan-download';
+import { isUrlTemplate } from 'helpers/tiles/tile-sources';
 import { getArchivePath, listRegionFiles } from './archive-files';
 import { validateArchive } from './validate-archive';
 import { writeArchive } from './write-archive';
 
+/** Resolves to the new archive, with its `tileCount` and the `emptyFraction` of the area. */
+async function downloadArchive(source, { platform, regionId, plan, signal }, onTile) {
+  const { databaseDriver, http, clock } = platform;
+  const { style, attribution } = source;
+  const filePath = getArchivePath(regionId, style);
+  const metadata = { name: style, bounds: plan.bbox.join(','), attribution };
+  const fetchTiles = isUrlTemplate(source.url) ? fetchXyzTiles : fetchPmtiles;
+  let expectedTileCount;
+  const tileCount = await writeArchive({ databaseDriver, filePath, metadata }, async addTile => {
+    expectedTileCount = await fetchTiles(source, { http, clock, signal }, tile => {
+      onTile(tile);
+      if (tile) {
+        addTile(tile);
+      }
+    });
+  });
+  return { style, filePath, attribution, tileCount, emptyFraction: 1 - tileCount / expectedTileCount };
+}
+
 /**
- * Downloads each source of `plan` into a new, validated archive and resolves to `{ archives, sizeBytes }`. A source
- * without tiles gets no archive. Calls `onProgress({ fetchedTileCount, receivedBytes })` after each tile.
+ * Downloads each source of `plan` into a new, validated archive, and calls `onProgress({ fetchedTileCount,
+ * receivedBytes })` after each tile. Resolves to `{ archives, sizeBytes, emptyFractions, imageryFailureReason }`.
+ * A source without tiles gets no archive, and neither does imagery that fails after the scheme has arrived.
  */
-export async function downloadArchives({ platform, regionId, plan, signal, onProgress }) {
-  const { databaseDriver, files, http, clock } = platform;
-  const archives = [];
-  const tileCountsByStyle = {};
+export async function downloadArchives({ onProgress, ...download }) {
+  const { platform, regionId, plan, signal } = download;
+  const { databaseDriver, files } = platform;
+  const results = [];
+  let imageryFailureReason = null;
   let fetchedTileCount = 0;
   let receivedBytes = 0;
 
@@ -27,31 +50,31 @@ export async function downloadArchives({ platform, regionId, plan, signal, onPro
   }
 
   for (const source of plan.sources) {
-    const { style, attribution } = source;
-    const filePath = getArchivePath(regionId, style);
-    const metadata = { name: style, bounds: plan.bbox.join(','), attribution };
-    const tileCount = await writeArchive({ databaseDriver, filePath, metadata }, addTile =>
-      fetchSourceTiles(source, { http, clock, signal }, tile => {
-        countTile(tile);
-        if (tile) {
-          addTile(tile);
-        }
-      })
-    );
-    if (tileCount === 0) {
-      await files.deleteFile(filePath);
-    } else {
-      tileCountsByStyle[style] = tileCount;
-      archives.push({ style, filePath, attribution });
+    try {
+      results.push(await downloadArchive(source, download, countTile));
+    } catch (error) {
+      // The scheme comes first.
+      if (!(error instanceof DownloadError && results[0]?.tileCount > 0)) {
+        throw error;
+      }
+      imageryFailureReason = error.reason;
+    }
+    if (imageryFailureReason || results.at(-1).tileCount === 0) {
+      await files.deleteFile(getArchivePath(regionId, source.style));
     }
   }
+  const archives = results.filter(archive => archive.tileCount > 0);
   if (archives.length === 0) {
     throw new DownloadError('noTiles', `all ${plan.tileCount} tiles are empty`);
   }
   // Validation comes last because it needs timers, which Android stops in the background while requests continue.
-  for (const { style, filePath } of archives) {
-    await validateArchive({ databaseDriver, filePath, signal }, tileCountsByStyle[style]);
+  for (const { filePath, tileCount } of archives) {
+    await validateArchive({ databaseDriver, filePath, signal }, tileCount);
   }
-  const archiveFiles = await listRegionFiles(files, regionId);
-  return { archives, sizeBytes: archiveFiles.reduce((sum, file) => sum + file.sizeBytes, 0) };
+  return {
+    archives: archives.map(({ style, filePath, attribution }) => ({ style, filePath, attribution })),
+    sizeBytes: (await listRegionFiles(files, regionId)).reduce((sum, file) => sum + file.sizeBytes, 0),
+    emptyFractions: Object.fromEntries(results.map(archive => [archive.style, archive.emptyFraction])),
+    imageryFailureReason
+  };
 }

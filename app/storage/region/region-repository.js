@@ -39,6 +39,16 @@ export function markRegionFailed(database, id, failureReason) {
   database.execute("UPDATE offline_regions SET status = 'failed', failureReason = ? WHERE id = ?", [failureReason, id]);
 }
 
+/** Removes the ready region's archives of `styles`, and the region with its last one, and records `download` as failed. */
+export function markArchivesDamaged(database, styles, download) {
+  database.runTransaction(() => {
+    styles.forEach(style => database.execute('DELETE FROM region_archives WHERE style = ?', [style]));
+    database.execute('DELETE FROM offline_regions WHERE id NOT IN (SELECT regionId FROM region_archives)');
+    replacePendingRegion(database, download);
+    markRegionFailed(database, download.id, download.failureReason);
+  });
+}
+
 /** Replaces the ready region with the pending region `id` atomically. The old files stay until the next launch. */
 export function markRegionReady(database, id, { archives, sizeBytes, downloadedAt }) {
   database.runTransaction(() => {

@@ -14,19 +14,26 @@ function isWalkable({ x, y }) {
   return water < -12 && marsh < 0 && farmland < 10 && meadow < 70;
 }
 
-/** Returns the cut lines on two sides of a forest compartment, and the clear cuts inside it. */
+/** Returns the track and the cutline on two sides of a forest compartment, its number and its clear cuts. */
 function createCompartmentFeatures(column, row) {
   const getPoint = (u, v) => rotatePoint({ x: (column + u) * COMPARTMENT_SIZE_M, y: (row + v) * COMPARTMENT_SIZE_M });
-  const tracks = [fraction => getPoint(fraction, 0), fraction => getPoint(0, fraction)].flatMap(getTrackPoint =>
-    splitLine({ layer: 'streets', kind: 'track', widthM: 4, points: sampleCurve(50, getTrackPoint) }, isWalkable)
-  );
+  const lines = [
+    { layer: 'streets', kind: 'track', points: sampleCurve(50, fraction => getPoint(0, fraction)) },
+    { layer: 'cutlines', points: sampleCurve(50, fraction => getPoint(fraction, 0)) }
+  ].flatMap(line => splitLine({ ...line, widthM: 4 }, isWalkable));
+  const attributes = { ref: String(1 + (column & 7) + 8 * (row & 15)) };
+  const label = { layer: 'forest_compartment_labels', attributes, point: getPoint(0.5, 0.5) };
   const clearCuts = [0.08, 0.38, 0.72].map((u, index) => {
     const tone = hashCell(column, row, 40 + index);
     const v = 0.01 + 0.68 * hashCell(column, row, 44 + index);
     const axis = [getPoint(u, v), getPoint(u, v + 0.13 + 0.15 * tone)];
     return { layer: 'land', kind: index === 0 ? 'grass' : 'scrub', tone, widthM: 130 - 60 * tone, axis };
   });
-  return [...tracks, ...clearCuts.filter(({ tone, axis }) => tone < 0.7 && axis.every(isInForest))];
+  return [
+    ...lines,
+    ...(isInForest(label.point) ? [label] : []),
+    ...clearCuts.filter(({ tone, axis }) => tone < 0.7 && axis.every(isInForest))
+  ];
 }
 
 function getPathJunction(column, row) {

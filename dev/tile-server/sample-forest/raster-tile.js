@@ -57,6 +57,7 @@ const FEATURE_COLORS = {
     [98, 128, 70]
   ],
   track: [[164, 154, 116]],
+  cutlines: [[126, 138, 88]],
   path: [[132, 132, 92]],
   unclassified: [[200, 188, 156]],
   tertiary: [[160, 160, 154]],

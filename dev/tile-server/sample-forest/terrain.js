@@ -73,7 +73,10 @@ export function sampleTerrain(x, y) {
     -farmland - 100
   );
   const forest = -Math.max(water, marsh, farmland, valley, glade);
+  const coniferShare = sampleNoise(x / 640, y / 640, 14) + 0.25 * patchNoise;
   return {
+    needleleaved: Math.min(400 * (coniferShare - 0.15), forest),
+    broadleaved: Math.min(400 * (-coniferShare - 0.3), forest),
     water,
     marsh,
     farmland,

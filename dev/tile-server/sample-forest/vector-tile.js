@@ -14,6 +14,7 @@ const SAMPLE_COUNT = CELL_COUNT + 2 * MARGIN_CELL_COUNT;
 
 const LAND_COVERS = [
   { name: 'forest', layer: 'land' },
+  ...['needleleaved', 'broadleaved'].map(name => ({ name, layer: 'land', tags: { kind: 'forest', leaf_type: name } })),
   { name: 'heath', layer: 'land' },
   { name: 'meadow', layer: 'land' },
   { name: 'marsh', layer: 'land' },
@@ -27,11 +28,11 @@ function traceLandCovers({ left, top, size }) {
     sampleTerrain(left + getOffsetM(index % SAMPLE_COUNT), top + getOffsetM(Math.floor(index / SAMPLE_COUNT)))
   );
   const tracer = contours().size([SAMPLE_COUNT, SAMPLE_COUNT]);
-  return LAND_COVERS.flatMap(({ name, layer }) => {
+  return LAND_COVERS.flatMap(({ name, layer, tags = { kind: name } }) => {
     const values = samples.map(sample => sample[name]);
     return tracer.contour(values, 0).coordinates.map(rings => ({
       layer,
-      tags: { kind: name },
+      tags,
       type: GEOMETRY_TYPES.polygon,
       geometry: rings.map(ring => ring.map(point => point.map(toTileUnits)).reverse())
     }));

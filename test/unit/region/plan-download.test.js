@@ -34,11 +34,12 @@ it.each([
   expect(createPlan(options).exceededLimit).toBe(expectedLimit);
 });
 
-it('lists only the styles whose URL has all three placeholders', () => {
+it('lists only the styles whose URL has all three placeholders or names a PMTiles file', () => {
   const listStyles = config => listTileSources(config).map(source => source.style);
   expect(listStyles(CONFIG)).toEqual(['scheme', 'satellite']);
   expect(listStyles({ ...CONFIG, vectorTileUrl: '' })).toEqual(['satellite']);
-  expect(listStyles({ vectorTileUrl: 'https://tiles.test/belarus.pmtiles' })).toEqual([]);
+  expect(listStyles({ vectorTileUrl: 'https://tiles.test/belarus.pmtiles' })).toEqual(['scheme']);
+  expect(listStyles({ vectorTileUrl: 'https://tiles.test/{z}/{x}.pmtiles.zip' })).toEqual([]);
 });
 
 it('iterates once over each tile of ranges that cover the bbox', () => {

@@ -54,6 +54,11 @@ it('gives each kind that a forager looks for its own paint', () => {
   const { layers } = composeStyle();
   const features = [
     'land/forest',
+    'land/forest/needleleaved',
+    'land/forest/broadleaved',
+    'cutlines',
+    'forest_compartments',
+    'forest_compartment_labels',
     'land/bog',
     'land/meadow',
     'land/scrub',
@@ -65,10 +70,10 @@ it('gives each kind that a forager looks for its own paint', () => {
     'place_labels/hamlet'
   ];
   const paints = features.map(feature => {
-    const [sourceLayer, kind] = feature.split('/');
+    const [sourceLayer, kind, leafType] = feature.split('/');
     const isMatch = layer =>
       layer['source-layer'] === sourceLayer &&
-      featureFilter(layer.filter, 'filter').filter({ zoom: 14 }, { properties: { kind } });
+      featureFilter(layer.filter, 'filter').filter({ zoom: 14 }, { properties: { kind, leaf_type: leafType } });
     return JSON.stringify(layers.filter(isMatch).map(layer => layer.paint));
   });
   expect(paints).not.toContain('[]');

@@ -1,5 +1,5 @@
 import { isWithinBounds } from 'helpers/geo/is-within-bounds';
-import { getInitialSelection } from 'helpers/map/get-initial-selection';
+import { extendToRoundedCenter, getInitialSelection } from 'helpers/map/get-initial-selection';
 import { constrainFrame, getFrameBbox, moveCorner } from 'helpers/map/selection-frame';
 import { planDownload } from 'helpers/tiles/plan-download';
 
@@ -29,14 +29,18 @@ it('restores the frame of a previous bbox', () => {
 });
 
 it('opens the picker at the same centre for map positions a kilometre apart', () => {
-  expect(getInitialSelection(undefined, { center: [26.9123, 54.3045] })).toEqual(
-    getInitialSelection(undefined, { center: [26.9, 54.298] })
+  expect(getInitialSelection(undefined, [26.9123, 54.3045])).toEqual(getInitialSelection(undefined, [26.9, 54.298]));
+});
+
+it('extends an area so that its centre does not reveal the point that it was drawn around', () => {
+  expect(extendToRoundedCenter([26.89, 54.27, 26.93, 54.31])).toEqual(
+    [26.87, 54.27, 26.93, 54.33].map(degrees => expect.closeTo(degrees, 6))
   );
 });
 
 it('opens the picker on about 100 MB that cover the map centre at its largest rounding error', () => {
   const position = { lat: 55.9249, lon: 28.0249 };
-  const { frame, viewport } = getInitialSelection(undefined, { center: [position.lon, position.lat] });
+  const { frame, viewport } = getInitialSelection(undefined, [position.lon, position.lat]);
   const bbox = getFrameBbox(frame, viewport);
   const config = { vectorTileUrl: 'https://tiles.test/{z}/{x}/{y}', rasterTileUrl: 'https://tiles.test/{z}/{x}/{y}' };
   expect(isWithinBounds(position, bbox)).toBe(true);

@@ -1,5 +1,5 @@
 import bboxPolygon from '@turf/bbox-polygon';
-import { coordAll } from '@turf/turf';
+import { bearing, coordAll, destination, distance, getCoord, midpoint, rhumbDestination } from '@turf/turf';
 import outlinesJson from 'assets/data/radiation-zone-outlines.json';
 import zoneCollection from 'assets/data/radiation-zones.json';
 import { computeDistance } from 'helpers/geo/compute-distance';
@@ -31,10 +31,13 @@ describe('radiation-zones.json', () => {
     );
   });
 
-  it('has the level of each outline beside that outline', () => {
+  it('has the level of each outline on the left of that outline', () => {
     JSON.parse(outlinesJson).features.forEach(({ geometry, properties }) => {
-      const vertices = geometry.coordinates.flat().filter((vertex, index) => index % 20 === 0);
-      const levels = vertices.map(([lon, lat]) => findNearbyLevel({ lat, lon }, 30));
+      const edges = geometry.coordinates.filter(([from, to]) => distance(from, to) > 0.2);
+      const levels = edges.map(([from, to]) => {
+        const [lon, lat] = getCoord(destination(midpoint(from, to), 0.012, bearing(from, to) - 90));
+        return findZone({ lat, lon })?.level;
+      });
       expect(new Set(levels)).toEqual(new Set([properties.level]));
     });
   });
@@ -53,6 +56,10 @@ describe('findZone', () => {
       isEstimate: false
     });
     expect(findZone({ lat: 51.7, lon: 27.35 })).toMatchObject({ sourceDate: '2006-01-01', isEstimate: true });
+  });
+
+  it('gives the town of Vetka its legal level, from the list', () => {
+    expect(findZone({ lat: 52.5611, lon: 31.1791 })).toMatchObject({ level: 'high', isEstimate: false });
   });
 
   it('selects the highest level among overlapping polygons', () => {
@@ -82,13 +89,14 @@ describe('findHighestZoneLevel', () => {
 });
 
 describe('findNearestZone', () => {
-  it('returns a point on a zone that is no farther than any vertex', () => {
+  it('points to a zone that is no farther than any vertex', () => {
     const vertices = coordAll(zoneCollection).map(([lon, lat]) => ({ lat, lon }));
     for (const origin of createPositionsInBelarus(15).filter(position => !findZone(position))) {
-      const { position } = findNearestZone(origin);
+      const { distanceM, bearingDeg } = findNearestZone(origin);
+      const [lon, lat] = getCoord(rhumbDestination([origin.lon, origin.lat], distanceM / 1000, bearingDeg));
       const minVertexDistanceM = Math.min(...vertices.map(vertex => computeDistance(origin, vertex)));
-      expect(findNearbyLevel(position, 20)).not.toBeNull();
-      expect(computeDistance(origin, position)).toBeLessThan(1.01 * minVertexDistanceM);
+      expect(findNearbyLevel({ lat, lon }, 0.02 * distanceM)).not.toBeNull();
+      expect(distanceM).toBeLessThan(1.01 * minVertexDistanceM);
     }
   });
 

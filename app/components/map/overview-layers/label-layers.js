@@ -11,6 +11,12 @@ const NO_DATA_GRID_ZOOM = 7;
 /** Rank 0 is an oblast centre and rank 3 a small town. */
 const TOWN_FILTER = ['all', matchKinds(['town']), ['<=', ['get', 'rank'], ['step', ['zoom'], 0, 5, 1, 6, 2, 7, 3]]];
 
+const PLACE_LABEL_LAYOUT = {
+  'text-variable-anchor': ['bottom', 'top', 'left', 'right'],
+  'text-radial-offset': 0.45,
+  'text-padding': 3
+};
+
 const matchRank = ([first, second, third, fourth]) => ['match', ['get', 'rank'], 0, first, 1, second, 2, third, fourth];
 
 function createLabelLayer({ layout, color = colors.text, ...layer }) {
@@ -35,11 +41,9 @@ export function createRiverLabelLayer(language) {
 
 function createTownLayers(language) {
   const layout = {
+    ...PLACE_LABEL_LAYOUT,
     'text-field': ['get', language],
     'text-size': interpolateByZoom(5, matchRank([13, 12, 11, 11]), 11, matchRank([21, 19, 17, 15])),
-    'text-variable-anchor': ['bottom', 'top', 'left', 'right'],
-    'text-radial-offset': 0.45,
-    'text-padding': 3,
     'symbol-sort-key': ['get', 'rank']
   };
   const dotPaint = {
@@ -58,6 +62,22 @@ function createTownLayers(language) {
     createLabelLayer({ id: `overview-townLabel-${name}`, filter: TOWN_FILTER, layout, ...placement })
   ]);
 }
+
+/** Above the zoom at launch. */
+export const VILLAGE_MIN_ZOOM = 9;
+
+/** They lie below the towns, so a town's label wins a collision. The source has Russian names only. */
+export const VILLAGE_LAYERS = [
+  {
+    id: 'overview-villageDot',
+    type: 'circle',
+    paint: { 'circle-radius': interpolateByZoom(9, 1.6, 12, 3), 'circle-color': colors.secondaryText }
+  },
+  createLabelLayer({
+    id: 'overview-villageLabel',
+    layout: { ...PLACE_LABEL_LAYOUT, 'text-field': ['get', 'name'], 'text-size': interpolateByZoom(9, 12, 12, 14) }
+  })
+].map(layer => ({ ...layer, minzoom: VILLAGE_MIN_ZOOM, beforeId: 'overview-townDot-highZoom' }));
 
 /** Returns the layers of the label points, in ascending priority. */
 export function createLabelLayers({ language, noDataText }) {

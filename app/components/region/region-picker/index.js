@@ -7,16 +7,30 @@ import { Text } from 'components/common/text';
 import { RegionMap } from 'components/region/region-map';
 import { SelectionFrame } from 'components/region/selection-frame';
 import { useRegionFormatters } from 'components/region/use-region-formatters';
+import { extendToRoundedCenter } from 'helpers/map/get-initial-selection';
 import { getFrameBbox } from 'helpers/map/selection-frame';
 import { planDownload } from 'helpers/tiles/plan-download';
 
 /** The Offline Region screen while an area is chosen. `region` is the ready region or null; `children` are layers. */
-export function RegionPicker({ region, mapStyle, initialSelection, config, freeBytes, onDownload, onBack, children }) {
+export function RegionPicker({
+  region,
+  mapStyle,
+  initialSelection,
+  config,
+  freeBytes,
+  isCenterRounded,
+  getOwnPosition,
+  onCameraIdle,
+  onDownload,
+  onBack,
+  children
+}) {
   const { t } = useTranslation();
   const { formatArea, formatSize } = useRegionFormatters();
   const [viewport, setViewport] = useState(initialSelection.viewport);
   const [frame, setFrame] = useState(initialSelection.frame);
-  const bbox = getFrameBbox(frame, viewport);
+  const frameBbox = getFrameBbox(frame, viewport);
+  const bbox = isCenterRounded ? extendToRoundedCenter(frameBbox) : frameBbox;
   const { areaKm2, estimatedBytes, exceededLimit, sources } = planDownload({ bbox, config, freeBytes });
 
   const tray = (
@@ -50,7 +64,7 @@ export function RegionPicker({ region, mapStyle, initialSelection, config, freeB
         region={region}
         mapStyle={mapStyle}
         initialViewState={initialSelection.viewport}
-        onViewportChange={setViewport}
+        controls={{ onViewportChange: setViewport, onCameraIdle, getOwnPosition }}
         overlay={<SelectionFrame frame={frame} isInvalid={Boolean(exceededLimit)} onChange={setFrame} />}
       >
         {children}

@@ -27,7 +27,9 @@ export function RegionStatus({ region, download, mapStyle, isConfigured, onDelet
 
   return (
     <Screen title={t('region.title')} isScrollable={false} tray={renderTray()} onBack={onBack}>
-      {region && <RegionSummary region={region} onDelete={onDelete} />}
+      {region && !download?.partialResult && (
+        <RegionSummary region={region} isPrevious={Boolean(download)} onDelete={onDelete} />
+      )}
       {/* Each status has a tray of another height, so the bounds are fitted again. */}
       <RegionMap
         key={download?.status}

@@ -1,12 +1,15 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import outlinesJson from 'assets/data/radiation-zone-outlines.json';
 import zoneCollection from 'assets/data/radiation-zones.json';
 import { useMapComponents } from 'hooks/use-platform';
-import { ZONE_FILL_LAYER, ZONE_OUTLINE_LAYER } from './layers';
+import { createBorderLayers, createFillLayer } from './layers';
 
 const ZONES_JSON = JSON.stringify(zoneCollection);
 
-/** The radiation zones. The fill fades as the map zooms in. `onPress` receives the pressed `{ lat, lon }`. */
-export function ZoneLayer({ onPress }) {
+/** The radiation zones. The optional `onPress` receives the pressed `{ lat, lon }`. */
+export const ZoneLayer = memo(function ZoneLayer({ mapStyle, onPress }) {
+  const { t } = useTranslation();
   const { GeoJSONSource, Layer } = useMapComponents();
 
   function handlePress(event) {
@@ -17,12 +20,14 @@ export function ZoneLayer({ onPress }) {
 
   return (
     <>
-      <GeoJSONSource id="zones" data={ZONES_JSON} onPress={handlePress}>
-        <Layer {...ZONE_FILL_LAYER} />
+      <GeoJSONSource id="zones" data={ZONES_JSON} onPress={onPress && handlePress}>
+        <Layer {...createFillLayer(mapStyle)} />
       </GeoJSONSource>
       <GeoJSONSource id="zone-outlines" data={outlinesJson}>
-        <Layer {...ZONE_OUTLINE_LAYER} />
+        {createBorderLayers(level => t(`zones.statuses.${level}`)).map(layer => (
+          <Layer key={layer.id} {...layer} />
+        ))}
       </GeoJSONSource>
     </>
   );
-}
+});

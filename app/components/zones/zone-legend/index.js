@@ -19,6 +19,7 @@ export function ZoneLegend({ isLayerVisible, onLayerVisibilityChange }) {
           <ZoneLevelRow key={status} status={status} />
         ))}
         <View>
+          <Text variant="caption">{t('zones.borderHint')}</Text>
           <Text variant="caption">{t('zones.approximate')}</Text>
           {listZoneSources().map(source => (
             <ZoneSource key={JSON.stringify(source)} source={source} />
