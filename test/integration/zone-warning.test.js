@@ -1,6 +1,6 @@
 import { findZone } from 'helpers/zones/find-zone';
 import { signalInterrupted } from 'redux-modules/location';
-import { finishRecording, startRecording } from 'redux-modules/recording';
+import { finishRecording, selectActiveTrack, startRecording } from 'redux-modules/recording';
 import { updateSetting } from 'redux-modules/settings';
 import {
   acknowledgeZoneWarning,
@@ -12,6 +12,7 @@ import {
 import { SAMPLE_POSITIONS } from '../../dev/simulation/sample-positions';
 import { offsetPosition } from '../support/routes';
 import { createTestDevice, flushPromises } from '../support/test-device';
+import { waitForState } from '../support/wait-for-state';
 
 /** Returns the first position south of the elevated sample that is not elevated, within 10 m of the edge. */
 function findSouthernEdge() {
@@ -117,7 +118,8 @@ describe('zone save warning', () => {
 
     const { store } = await launchApp(device);
     expect(listInterruptingLevels(store)).toEqual(['high', 'prohibited']);
-    await store.dispatch(finishRecording(''));
+    store.dispatch(finishRecording(''));
+    await waitForState(store, state => !selectActiveTrack(state));
     store.dispatch(startRecording());
     expect(listInterruptingLevels(store)).toEqual(['elevated', 'high', 'prohibited']);
   });

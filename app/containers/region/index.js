@@ -6,6 +6,7 @@ import { Screen } from 'components/common/screen';
 import { RegionStatus } from 'components/region/region-status';
 import { listTileSources } from 'helpers/tiles/tile-sources';
 import { usePlatform } from 'hooks/use-platform';
+import { selectMapViewKey } from 'redux-modules/map';
 import {
   acceptPartialDownload,
   deleteRegion,
@@ -16,7 +17,6 @@ import {
   selectDownload,
   selectReadyRegion
 } from 'redux-modules/region';
-import { selectIsLocked } from 'redux-modules/secrets';
 import { RegionPickerContainer } from './region-picker';
 
 /** With `isInitiallyPicking` the screen opens on the choice of a new area although a region is ready. */
@@ -27,7 +27,7 @@ export function OfflineRegionContainer({ isInitiallyPicking = false, onClose }) 
   const region = useSelector(selectReadyRegion);
   const download = useSelector(selectDownload);
   const mapStyle = useSelector(selectDisplayedStyle);
-  const isLocked = useSelector(selectIsLocked);
+  const viewKey = useSelector(selectMapViewKey);
   // Null, or the props of the picker that the user asked for.
   const [pickerProps, setPickerProps] = useState(isInitiallyPicking ? {} : null);
   const screenProps = { region, mapStyle, onBack: () => onClose() };
@@ -59,8 +59,8 @@ export function OfflineRegionContainer({ isInitiallyPicking = false, onClose }) 
     );
   }
   if (isConfigured && !download && (pickerProps || !region)) {
-    // The key discards a camera and markers that may show a secret find.
-    return <RegionPickerContainer key={isLocked} {...screenProps} {...pickerProps} onDownload={startDownload} />;
+    // A lock changes the key, which discards a camera that may be on a secret find.
+    return <RegionPickerContainer key={viewKey} {...screenProps} {...pickerProps} onDownload={startDownload} />;
   }
   return (
     <RegionStatus

@@ -1,12 +1,12 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { FindLayer } from 'components/finds/find-layer';
 import { RegionPicker } from 'components/region/region-picker';
 import { ZoneLayer } from 'components/zones/zone-layer';
 import { PositionLayerContainer } from 'containers/map/position-layer';
+import { useJournalQuery } from 'containers/use-journal-query';
 import { toCoordinates } from 'helpers/geo/to-coordinates';
 import { getInitialSelection } from 'helpers/map/get-initial-selection';
-import { getFrameBbox } from 'helpers/map/selection-frame';
 import { usePlatform } from 'hooks/use-platform';
 import { selectIsForeground } from 'redux-modules/app';
 import { selectLastPosition, selectRoughPosition } from 'redux-modules/location';
@@ -14,9 +14,6 @@ import { selectViewport } from 'redux-modules/map';
 import { reportError } from 'redux-modules/messages';
 import { readFindMarkers } from 'redux-modules/region-markers';
 import { selectIsProtected } from 'redux-modules/secrets';
-
-/** Finds are loaded this many points around the centre, which exceeds the view. */
-const MARKER_FRAME = { left: -400, top: -600, right: 400, bottom: 600 };
 
 /** An area is mostly chosen indoors, where a rough position is the only one. */
 const selectOwnPosition = state => selectRoughPosition(state) ?? selectLastPosition(state);
@@ -37,10 +34,7 @@ export function RegionPickerContainer({ initialBbox, ...props }) {
   const [initialSelection] = useState(() => getInitialSelection(initialBbox, selectInitialCenter(store.getState())));
   const [freeBytes, setFreeBytes] = useState(Infinity);
   const [markerViewport, setMarkerViewport] = useState(initialSelection.viewport);
-  const markers = useMemo(
-    () => dispatch(readFindMarkers({ zoom: markerViewport.zoom, bounds: getFrameBbox(MARKER_FRAME, markerViewport) })),
-    [dispatch, markerViewport]
-  );
+  const markers = useJournalQuery(readFindMarkers, markerViewport);
 
   // Measured again on each return to the app, because the user may have left to free some space.
   useEffect(() => {
@@ -55,7 +49,7 @@ export function RegionPickerContainer({ initialBbox, ...props }) {
       config={config}
       freeBytes={freeBytes}
       initialSelection={initialSelection}
-      isCenterRounded={isProtected}
+      isExtendedToGrid={isProtected}
       getOwnPosition={hasPosition ? () => selectOwnPosition(store.getState()) : null}
       onCameraIdle={setMarkerViewport}
     >

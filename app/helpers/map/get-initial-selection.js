@@ -1,7 +1,7 @@
 import { BELARUS_BOUNDS, ZOOM_LEVELS } from 'config/map';
 import { getBboxFrame } from './selection-frame';
 
-/** A map may be centred on a secret find, which the centre of a stored region must not reveal. */
+/** The main map may be centred on a secret find, which the centre of a stored region must not reveal. */
 const CENTER_STEP_DEG = 0.05;
 
 /** About 9 km wide, a day's walk and about 100 MB with imagery, at a zoom that shows the nearest towns. */
@@ -10,16 +10,6 @@ const INITIAL_ZOOM = 9;
 const RESTORED_FRAME_HALF_SIZE = 105;
 
 const getBboxCenter = ([west, south, east, north]) => [(west + east) / 2, (south + north) / 2];
-
-const roundCenter = center => center.map(degrees => Math.round(degrees / CENTER_STEP_DEG) * CENTER_STEP_DEG);
-
-/** Returns the smallest bbox that contains `bbox` and has a rounded centre. */
-export function extendToRoundedCenter(bbox) {
-  const [west, south, east, north] = bbox;
-  const [lon, lat] = roundCenter(getBboxCenter(bbox));
-  const [halfWidth, halfHeight] = [Math.max(lon - west, east - lon), Math.max(lat - south, north - lat)];
-  return [lon - halfWidth, lat - halfHeight, lon + halfWidth, lat + halfHeight];
-}
 
 function restoreSelection(bbox) {
   const center = getBboxCenter(bbox);
@@ -33,8 +23,9 @@ export function getInitialSelection(initialBbox, mapCenter) {
   if (initialBbox) {
     return restoreSelection(initialBbox);
   }
+  const center = mapCenter?.map(degrees => Math.round(degrees / CENTER_STEP_DEG) * CENTER_STEP_DEG);
   return {
-    viewport: { center: roundCenter(mapCenter ?? getBboxCenter(BELARUS_BOUNDS)), zoom: INITIAL_ZOOM },
+    viewport: { center: center ?? getBboxCenter(BELARUS_BOUNDS), zoom: INITIAL_ZOOM },
     frame: INITIAL_FRAME
   };
 }

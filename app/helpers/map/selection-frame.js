@@ -13,6 +13,12 @@ const VIEW_MARGIN = 28;
 const BOTTOM_MARGIN = 80;
 const MIN_FRAME_SIZE = 64;
 
+/** About 2.2 km of latitude. */
+const GRID_STEP_DEG = 0.02;
+
+/** Keeps an edge that is already on the grid there, despite rounding errors. In steps. */
+const GRID_TOLERANCE = 1e-3;
+
 function constrainEdges([start, end], min, max) {
   return [clamp(start, min, max - MIN_FRAME_SIZE), clamp(end, min + MIN_FRAME_SIZE, max)];
 }
@@ -43,6 +49,12 @@ export function getFrameBbox(frame, { center, zoom }) {
     return [clamp(lon, -MAX_LONGITUDE, MAX_LONGITUDE), clamp(lat, -MAX_LATITUDE, MAX_LATITUDE)];
   }
   return [...unprojectPoint(frame.left, frame.bottom), ...unprojectPoint(frame.right, frame.top)];
+}
+
+/** Moves each edge of `bbox` outwards to a grid, so that it does not reveal a secret find that it was drawn around. */
+export function extendToGrid([west, south, east, north]) {
+  const roundDown = degrees => Math.floor(degrees / GRID_STEP_DEG + GRID_TOLERANCE) * GRID_STEP_DEG;
+  return [roundDown(west), roundDown(south), Math.min(-roundDown(-east), MAX_LONGITUDE), -roundDown(-north)];
 }
 
 /** The inverse of `getFrameBbox`. */

@@ -109,5 +109,5 @@ export async function fetchPmtiles(source, context, onTile) {
     onTile(null);
   }
   // Imagery that ends at a lower zoom than planned is enlarged, so nothing is missing from it.
-  return countTiles(source.ranges.filter(({ zoom }) => zoom <= Math.max(maxZoom, REGION_ZOOMS.coarsestSatellite)));
+  return source.ranges.filter(({ zoom }) => zoom <= Math.max(maxZoom, REGION_ZOOMS.coarsestSatellite));
 }

@@ -1,7 +1,7 @@
 import { runWorkers, throwIfAborted } from './abort-scope';
 import { decodeTile } from './decode-tile';
 import { fetchWithRetry, getStatusReason } from './fetch-with-retry';
-import { countTiles, iterateTiles } from './tile-ranges';
+import { iterateTiles } from './tile-ranges';
 
 export const MAX_CONCURRENT_REQUESTS = 8;
 
@@ -9,7 +9,7 @@ const checkResponse = ({ status }) => ([200, 204, 404].includes(status) ? null :
 
 /**
  * Fetches a planned source with one request per tile, and calls `onTile` with `{ z, x, y, bytes, format }`, or with null
- * for an empty tile. Resolves to the number of tiles that a complete map has.
+ * for an empty tile. Resolves to the tile ranges that a complete map has.
  */
 export async function fetchXyzTiles({ style, url: urlTemplate, ranges }, context, onTile) {
   const options = { workerCount: MAX_CONCURRENT_REQUESTS, parentSignal: context.signal };
@@ -20,5 +20,5 @@ export async function fetchXyzTiles({ style, url: urlTemplate, ranges }, context
     const content = status === 200 ? decodeTile(bytes, style) : null;
     onTile(content && { ...tile, ...content });
   });
-  return countTiles(ranges);
+  return ranges;
 }

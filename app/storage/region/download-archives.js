@@ -2,10 +2,19 @@ import { DownloadError } from 'helpers/tiles/download-error';
 import { fetchPmtiles } from 'helpers/tiles/fetch-pmtiles';
 import { fetchXyzTiles } from 'helpers/tiles/fetch-xyz-tiles';
 import { findExceededSizeLimit } from 'helpers/tiles/plan-download';
+import { countTiles } from 'helpers/tiles/tile-ranges';
 import { isUrlTemplate } from 'helpers/tiles/tile-sources';
 import { getArchivePath, listRegionFiles } from './archive-files';
 import { validateArchive } from './validate-archive';
 import { writeArchive } from './write-archive';
+
+/** The highest zoom measures the empty area best. All zooms together also cover a server that lacks whole zooms. */
+function computeEmptyFraction(expectedRanges, tileCountsByZoom) {
+  const getFraction = ranges =>
+    1 - ranges.reduce((sum, { zoom }) => sum + (tileCountsByZoom[zoom] ?? 0), 0) / countTiles(ranges);
+  const highestZoomFraction = getFraction(expectedRanges.slice(-1));
+  return Math.max(getFraction(expectedRanges), highestZoomFraction < 1 ? highestZoomFraction : 0);
+}
 
 /** Resolves to the new archive, with its `tileCount` and the `emptyFraction` of the area. */
 async function downloadArchive(source, { platform, regionId, plan, signal }, onTile) {
@@ -14,16 +23,19 @@ async function downloadArchive(source, { platform, regionId, plan, signal }, onT
   const filePath = getArchivePath(regionId, style);
   const metadata = { name: style, bounds: plan.bbox.join(','), attribution };
   const fetchTiles = isUrlTemplate(source.url) ? fetchXyzTiles : fetchPmtiles;
-  let expectedTileCount;
+  const tileCountsByZoom = {};
+  let expectedRanges;
   const tileCount = await writeArchive({ databaseDriver, filePath, metadata }, async addTile => {
-    expectedTileCount = await fetchTiles(source, { http, clock, signal }, tile => {
+    expectedRanges = await fetchTiles(source, { http, clock, signal }, tile => {
       onTile(tile);
       if (tile) {
+        tileCountsByZoom[tile.z] = (tileCountsByZoom[tile.z] ?? 0) + 1;
         addTile(tile);
       }
     });
   });
-  return { style, filePath, attribution, tileCount, emptyFraction: 1 - tileCount / expectedTileCount };
+  const emptyFraction = computeEmptyFraction(expectedRanges, tileCountsByZoom);
+  return { style, filePath, attribution, tileCount, emptyFraction };
 }
 
 /**

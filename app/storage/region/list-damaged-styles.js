@@ -1,7 +1,6 @@
+import { isCorruptionError } from 'storage/errors';
 import { listRegionFiles } from './archive-files';
 import { runWithArchive } from './run-with-archive';
-
-const CORRUPTION_PATTERN = /malformed|not a database/;
 
 async function isArchiveDamaged(databaseDriver, file) {
   if (!file?.sizeBytes) {
@@ -14,7 +13,7 @@ async function isArchiveDamaged(databaseDriver, file) {
     });
   } catch (error) {
     // Any other error may be temporary, and must not cost the user a map.
-    return CORRUPTION_PATTERN.test(error.message);
+    return isCorruptionError(error);
   }
 }
 

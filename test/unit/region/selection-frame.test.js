@@ -1,6 +1,6 @@
 import { isWithinBounds } from 'helpers/geo/is-within-bounds';
-import { extendToRoundedCenter, getInitialSelection } from 'helpers/map/get-initial-selection';
-import { constrainFrame, getFrameBbox, moveCorner } from 'helpers/map/selection-frame';
+import { getInitialSelection } from 'helpers/map/get-initial-selection';
+import { constrainFrame, extendToGrid, getFrameBbox, moveCorner } from 'helpers/map/selection-frame';
 import { planDownload } from 'helpers/tiles/plan-download';
 
 const FRAME = { left: -100, top: -100, right: 100, bottom: 100 };
@@ -32,10 +32,12 @@ it('opens the picker at the same centre for map positions a kilometre apart', ()
   expect(getInitialSelection(undefined, [26.9123, 54.3045])).toEqual(getInitialSelection(undefined, [26.9, 54.298]));
 });
 
-it('extends an area so that its centre does not reveal the point that it was drawn around', () => {
-  expect(extendToRoundedCenter([26.89, 54.27, 26.93, 54.31])).toEqual(
-    [26.87, 54.27, 26.93, 54.33].map(degrees => expect.closeTo(degrees, 6))
-  );
+it('extends nearby areas to the same grid lines, and leaves the result unchanged', () => {
+  const bbox = extendToGrid([26.891, 54.271, 26.893, 54.282]);
+  expect(bbox).toEqual([26.88, 54.26, 26.9, 54.3].map(degrees => expect.closeTo(degrees, 6)));
+  expect(extendToGrid([26.882, 54.263, 26.885, 54.299])).toEqual(bbox);
+  const { frame, viewport } = getInitialSelection(bbox, null);
+  expect(extendToGrid(getFrameBbox(frame, viewport))).toEqual(bbox);
 });
 
 it('opens the picker on about 100 MB that cover the map centre at its largest rounding error', () => {

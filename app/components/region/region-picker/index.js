@@ -7,8 +7,7 @@ import { Text } from 'components/common/text';
 import { RegionMap } from 'components/region/region-map';
 import { SelectionFrame } from 'components/region/selection-frame';
 import { useRegionFormatters } from 'components/region/use-region-formatters';
-import { extendToRoundedCenter } from 'helpers/map/get-initial-selection';
-import { getFrameBbox } from 'helpers/map/selection-frame';
+import { extendToGrid, getFrameBbox } from 'helpers/map/selection-frame';
 import { planDownload } from 'helpers/tiles/plan-download';
 
 /** The Offline Region screen while an area is chosen. `region` is the ready region or null; `children` are layers. */
@@ -18,7 +17,7 @@ export function RegionPicker({
   initialSelection,
   config,
   freeBytes,
-  isCenterRounded,
+  isExtendedToGrid,
   getOwnPosition,
   onCameraIdle,
   onDownload,
@@ -30,7 +29,7 @@ export function RegionPicker({
   const [viewport, setViewport] = useState(initialSelection.viewport);
   const [frame, setFrame] = useState(initialSelection.frame);
   const frameBbox = getFrameBbox(frame, viewport);
-  const bbox = isCenterRounded ? extendToRoundedCenter(frameBbox) : frameBbox;
+  const bbox = isExtendedToGrid ? extendToGrid(frameBbox) : frameBbox;
   const { areaKm2, estimatedBytes, exceededLimit, sources } = planDownload({ bbox, config, freeBytes });
 
   const tray = (
