@@ -3,6 +3,7 @@ import { appSlice } from 'redux-modules/app';
 import { findEditorSlice } from 'redux-modules/find-editor';
 import { findListSlice } from 'redux-modules/find-list';
 import { findMarkersSlice } from 'redux-modules/find-markers';
+import { headingSlice } from 'redux-modules/heading';
 import { journalSlice } from 'redux-modules/journal';
 import { locationSlice } from 'redux-modules/location';
 import { mapSlice } from 'redux-modules/map';
@@ -15,6 +16,7 @@ import { settingsSlice } from 'redux-modules/settings';
 import { speciesSlice } from 'redux-modules/species';
 import { tracksSlice } from 'redux-modules/tracks';
 import { voiceNotesSlice } from 'redux-modules/voice-notes';
+import { walkWarningsSlice } from 'redux-modules/walk-warnings';
 import { waypointsSlice } from 'redux-modules/waypoints';
 import { zonesSlice } from 'redux-modules/zones';
 
@@ -23,18 +25,20 @@ export const rootReducer = combineSlices(
   findEditorSlice,
   findListSlice,
   findMarkersSlice,
+  guidanceSlice,
+  headingSlice,
   journalSlice,
   locationSlice,
   mapSlice,
   messagesSlice,
   recordingSlice,
   regionSlice,
-  guidanceSlice,
   secretsSlice,
   settingsSlice,
   speciesSlice,
   tracksSlice,
   voiceNotesSlice,
+  walkWarningsSlice,
   waypointsSlice,
   zonesSlice
 );
