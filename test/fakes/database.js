@@ -18,7 +18,7 @@ export function createFakeDatabaseDriver({ directory, faults }) {
       // A killed process loses nothing that it has handed to the OS, so fsync would only cost time here.
       sqlite.exec('PRAGMA synchronous = OFF');
       // node-sqlite3-wasm locks by creating a directory, which would dominate the time of every query.
-      sqlite.exec('PRAGMA journal_mode = TRUNCATE; PRAGMA locking_mode = EXCLUSIVE');
+      sqlite.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
       return {
         execute(sql, parameters) {
           const writeKind = WRITE_PATTERN.exec(sql)?.[1];
