@@ -8,7 +8,8 @@ const BASE_DURATION_MS = 1500;
 const DURATION_PER_CHARACTER_MS = 80;
 const DURATION_PER_ACTION_MS = 3000;
 
-export function MessageContainer({ placement }) {
+/** Returns the current message as `{ text, actions }`, or null, and dismisses it once it has had time to be read. */
+export function useMessage() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const message = useSelector(selectMessage);
@@ -32,5 +33,10 @@ export function MessageContainer({ placement }) {
     }
   }, [dispatch, message, text, actions.length]);
 
-  return message && <Toast text={text} actions={actions} placement={placement} />;
+  return message && { text, actions };
+}
+
+export function MessageContainer({ placement }) {
+  const message = useMessage();
+  return message && <Toast {...message} placement={placement} />;
 }
