@@ -1,74 +1,91 @@
-import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
-import {
-  clearUnmatchedFilters,
-  EMPTY_FILTERS,
-  getFilterValues,
-  mapFilterNames,
-  matchesFilters
-} from 'helpers/finds/find-filters';
-import { mergePreviews, toSecretPreview } from 'helpers/finds/find-previews';
-import { secretsLocked } from 'redux-modules/events';
+import { createSlice } from '@reduxjs/toolkit';
+import { AROUND_TODAY, createFindCriteria, EMPTY_FILTERS } from 'helpers/finds/find-filters';
+import { secretViewCleared } from 'redux-modules/events';
 import { selectReadyRegion } from 'redux-modules/region';
-import { selectSecretFinds } from 'redux-modules/secrets';
+import { listFindPreviews } from 'storage/finds/find-previews';
+import { listMonthTotals, listSpeciesTotals, readFilterValues, readFindTotals } from 'storage/finds/find-totals';
 
-/** Holds ordinary finds only. The selectors add secret finds, so a lock removes them from every result at once. */
+const PAGE_SIZE = 20;
+
+/** `filters` apply to the map too. `previews` and `totals` are null until the Finds tab opens. */
 export const findListSlice = createSlice({
   name: 'findList',
-  initialState: {
-    filters: EMPTY_FILTERS,
-    filterValues: mapFilterNames(() => []),
-    totals: { findCount: 0, weightGrams: 0 },
-    previews: []
-  },
+  initialState: { filters: EMPTY_FILTERS, totals: null, previews: null },
   reducers: {
-    /** Payload: the members of the state to replace. */
-    findListLoaded: (state, { payload }) => ({ ...state, ...payload })
+    /** Payload: the filters to set. `AROUND_TODAY` spans all years, so it and a year replace each other. */
+    changeFindFilters({ filters }, { payload }) {
+      Object.assign(filters, payload);
+      if (filters.period === AROUND_TODAY && filters.year !== null) {
+        filters[payload.period === AROUND_TODAY ? 'year' : 'period'] = null;
+      }
+    },
+    findListLoaded: (state, { payload: { totals, previews } }) => ({ ...state, totals, previews })
   },
   extraReducers: builder =>
-    builder.addCase(secretsLocked, state => {
-      state.filters = clearUnmatchedFilters(state.filters, state.filterValues);
+    builder.addCase(secretViewCleared, state => {
+      state.previews &&= state.previews.filter(preview => !preview.isSecret);
     })
 });
 
-export const { findListLoaded } = findListSlice.actions;
-
-/** Payload: the filters to change; see `EMPTY_FILTERS`. */
-export const changeFindFilters = createAction('findList/changeFindFilters');
-export const loadMoreFinds = createAction('findList/loadMoreFinds');
+const { findListLoaded } = findListSlice.actions;
+export const { changeFindFilters } = findListSlice.actions;
 
 export const selectFindFilters = state => state.findList.filters;
-export const selectLoadedPreviews = state => state.findList.previews;
-export const selectHasMoreFinds = state => state.findList.previews.length < state.findList.totals.findCount;
+export const selectIsFilterOn = state => Object.values(state.findList.filters).some(value => value !== null);
 export const selectDownloadedBounds = state => selectReadyRegion(state)?.bbox ?? null;
 
-const selectSecretEntries = createSelector([selectSecretFinds, selectDownloadedBounds], (finds, bounds) =>
-  finds.map(find => ({ preview: toSecretPreview(find), filterValues: getFilterValues(find, bounds) }))
-);
-
-const selectSecretPreviews = createSelector([selectSecretEntries, selectFindFilters], (entries, filters) =>
-  entries.filter(entry => matchesFilters(entry.filterValues, filters)).map(entry => entry.preview)
-);
-
 /** Returns the loaded rows of the filtered list, newest first. */
-export const selectFindPreviews = createSelector(
-  [selectLoadedPreviews, selectSecretPreviews, selectHasMoreFinds],
-  mergePreviews
-);
+export const selectFindPreviews = state => state.findList.previews;
 
 /** Returns `{ findCount, weightGrams }` of the whole filtered list. */
-export const selectFindTotals = createSelector(
-  [state => state.findList.totals, selectSecretPreviews],
-  (totals, secretPreviews) => ({
-    findCount: totals.findCount + secretPreviews.length,
-    weightGrams: secretPreviews.reduce((sum, preview) => sum + (preview.weightGrams ?? 0), totals.weightGrams)
-  })
-);
+export const selectFindTotals = state => state.findList.totals;
+
+/** Is true under a filter that matches nothing, so that the list can offer to reset it. */
+export const selectHasFinds = state =>
+  selectFindTotals(state) !== null && (selectIsFilterOn(state) || selectFindTotals(state).findCount > 0);
+
+/** Returns the query criteria of the current filters. */
+export function getFilterCriteria() {
+  return (dispatch, getState, { platform }) =>
+    createFindCriteria(selectFindFilters(getState()), {
+      downloadedBounds: selectDownloadedBounds(getState()),
+      nowMs: platform.clock.getWallTimeMs()
+    });
+}
+
+/** Loads the totals and the first page, or the first `rowCount` rows if that is more. */
+export function loadFindList(rowCount = 0) {
+  return (dispatch, getState, { database }) => {
+    const criteria = dispatch(getFilterCriteria());
+    const totals = readFindTotals(database, criteria);
+    // The known total lets the index scan stop at the last match.
+    const limit = Math.min(Math.max(rowCount, PAGE_SIZE), totals.findCount);
+    dispatch(findListLoaded({ totals, previews: listFindPreviews(database, criteria, { limit }) }));
+  };
+}
+
+export function loadMoreFinds() {
+  return (dispatch, getState, { database }) => {
+    const { totals, previews } = getState().findList;
+    if (previews.length < totals.findCount) {
+      const page = listFindPreviews(database, dispatch(getFilterCriteria()), {
+        after: previews.at(-1),
+        limit: PAGE_SIZE
+      });
+      dispatch(findListLoaded({ totals, previews: [...previews, ...page] }));
+    }
+  };
+}
 
 /** Returns, by filter name, the values that at least one visible find has. */
-export const selectFilterValues = createSelector(
-  [state => state.findList.filterValues, selectSecretEntries],
-  (filterValues, entries) =>
-    mapFilterNames(name => [...new Set([...filterValues[name], ...entries.flatMap(entry => entry.filterValues[name])])])
-);
+export function loadFilterValues() {
+  return (dispatch, getState, { database }) => readFilterValues(database);
+}
 
-export const selectHasFinds = state => selectFilterValues(state).species.length > 0;
+/** Returns `{ speciesTotals, monthTotals }` of the filtered finds. */
+export function loadFindSummary() {
+  return (dispatch, getState, { database }) => {
+    const criteria = dispatch(getFilterCriteria());
+    return { speciesTotals: listSpeciesTotals(database, criteria), monthTotals: listMonthTotals(database, criteria) };
+  };
+}

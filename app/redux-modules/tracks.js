@@ -1,11 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { SCREENS } from 'config/screens';
+import { getTrackZoneStatus } from 'helpers/trip/get-track-zone-status';
 import { expandBounds } from 'helpers/geo/expand-bounds';
 import { computeTrackBounds } from 'helpers/tracks/compute-track-bounds';
 import { createTrackLine } from 'helpers/tracks/track-line';
-import { secretsLocked } from 'redux-modules/events';
+import { secretViewCleared } from 'redux-modules/events';
 import { closeMapSheet, followPosition, moveCamera } from 'redux-modules/map';
 import { reportError } from 'redux-modules/messages';
+import { countTrackFinds } from 'storage/finds/find-totals';
 import { listFinishedTracks, readFinishedTrack } from 'storage/tracks/track-repository';
 
 export const TRACK_PAGE_SIZE = 20;
@@ -15,15 +17,15 @@ const CAMERA_MARGIN_DEG = 0.0003;
 
 export const tracksSlice = createSlice({
   name: 'tracks',
-  // `list` is null until the Tracks tab opens; `selection` is `{ track, line }`.
+  // `list` is null until the Tracks tab opens; `selection` is `{ track, line, zoneStatus }`.
   initialState: { list: null, hasNextPage: false, selection: null },
   reducers: {
-    trackListLoaded: (state, { payload }) => ({ ...state, ...payload }),
+    trackListLoaded: (state, { payload: { list, hasNextPage } }) => ({ ...state, list, hasNextPage }),
     trackSelected: (state, { payload: selection }) => ({ ...state, selection }),
     closeTrack: state => ({ ...state, selection: null }),
     trackDeleted: (state, { payload: trackId }) => removeTracks(state, track => track.id === trackId)
   },
-  extraReducers: builder => builder.addCase(secretsLocked, state => removeTracks(state, track => track.isSecret))
+  extraReducers: builder => builder.addCase(secretViewCleared, state => removeTracks(state, track => track.isSecret))
 });
 
 function removeTracks(state, isRemoved) {
@@ -40,12 +42,18 @@ export const selectTrackList = state => state.tracks.list;
 /** Returns the finished track that is open on the map, or null. */
 export const selectSelectedTrack = state => state.tracks.selection?.track ?? null;
 export const selectSelectedTrackLine = state => state.tracks.selection?.line ?? null;
+export const selectSelectedTrackZoneStatus = state => state.tracks.selection?.zoneStatus ?? 'unknown';
 
 /** Sets the list to `precedingTracks` and up to `count` tracks that follow them. */
 export function loadTrackList({ precedingTracks = [], count = TRACK_PAGE_SIZE } = {}) {
   return (dispatch, getState, { database }) => {
     const tracks = listFinishedTracks(database, { cursor: precedingTracks.at(-1), limit: count + 1 });
-    const list = [...precedingTracks, ...tracks.slice(0, count)];
+    const findCounts = countTrackFinds(
+      database,
+      tracks.map(track => track.id)
+    );
+    const page = tracks.slice(0, count).map(track => ({ ...track, findCount: findCounts[track.id] ?? 0 }));
+    const list = [...precedingTracks, ...page];
     dispatch(trackListLoaded({ list, hasNextPage: tracks.length > count }));
   };
 }
@@ -80,12 +88,15 @@ export function refreshTracks() {
 /** Shows a finished track on the map. Resolves to false when it is hidden. */
 export function openTrack(trackId) {
   return async (dispatch, getState, { database, journal, router }) => {
+    const points =
+      readFinishedTrack(database, trackId) &&
+      (await journal.readTrackPoints(trackId).catch(error => dispatch(reportError(error))));
+    // Read again, because a lock may have hidden the track while its points were decrypted.
     const track = readFinishedTrack(database, trackId);
-    if (!track) {
+    if (!track || !points) {
       return false;
     }
-    const points = await journal.readTrackPoints(trackId);
-    dispatch(trackSelected({ track, line: createTrackLine(points) }));
+    dispatch(trackSelected({ track, line: createTrackLine(points), zoneStatus: getTrackZoneStatus(points) }));
     if (points.length > 0) {
       dispatch(moveCamera({ bounds: expandBounds(computeTrackBounds(points), CAMERA_MARGIN_DEG) }));
     }

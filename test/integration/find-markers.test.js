@@ -1,22 +1,26 @@
-import { journalChanged, secretsLocked } from 'redux-modules/events';
-import { openFindMarker, selectFindMarkers } from 'redux-modules/find-markers';
+import { journalChanged } from 'redux-modules/events';
+import { changeFindFilters } from 'redux-modules/find-list';
+import { frameFilteredFinds, openFindMarker, selectFindMarkers, showFindOnMap } from 'redux-modules/find-markers';
 import { closeMapSheet, selectCameraTarget, selectMapSheet, viewportChanged } from 'redux-modules/map';
-import { secretFindsLoaded } from 'redux-modules/secrets';
+import { closeTrack, openTrack } from 'redux-modules/tracks';
+import { clearSecretTables } from 'storage/secrets/secret-tables';
 import { deleteFindRows, insertFindRows } from 'storage/finds/find-repository';
 import { generateFinds } from '../benchmarks/generate-finds';
 import { createFind } from '../support/finds';
+import { createTrack } from '../support/records';
 import { createTestDevice } from '../support/test-device';
 import { createViewport } from '../support/viewports';
 
 const POSITION = { lat: 53.98, lon: 26.5 };
 
 async function launchMap(finds) {
-  const { store, database } = await createTestDevice().launchApp();
+  const { store, database, journal } = await createTestDevice().launchApp();
   const { dispatch, getState } = store;
   finds.forEach(find => insertFindRows(database, find));
   dispatch(journalChanged());
   return {
     database,
+    journal,
     dispatch,
     getState,
     getMarkers: () => selectFindMarkers(getState()),
@@ -39,10 +43,10 @@ describe('find markers', () => {
     const distantFind = createFind({ lat: 53.99, lon: 26.51 });
     const { dispatch, getState, getMarkers, showPosition } = await launchMap([
       stackedFinds[0],
+      { ...stackedFinds[1], isSecret: true },
       stackedFinds[2],
       distantFind
     ]);
-    dispatch(secretFindsLoaded([stackedFinds[1]]));
     const listSheetIds = () => selectMapSheet(getState()).previews.map(preview => preview.id);
     expect(getMarkers()).toMatchObject([{ findCount: 4 }]);
 
@@ -89,12 +93,65 @@ describe('find markers', () => {
   });
 
   it('removes secret finds from markers and cluster counts on lock', async () => {
-    const { dispatch, getMarkers } = await launchMap([createFind(POSITION)]);
-    dispatch(secretFindsLoaded([createFind(POSITION), createFind({ lat: 52.4, lon: 31 })]));
-    expect(getMarkers()).toMatchObject([{ findCount: 2 }, { findCount: 1 }]);
+    const secretFinds = [POSITION, { lat: 52.4, lon: 31 }].map(position => createFind({ ...position, isSecret: true }));
+    const { database, dispatch, getMarkers } = await launchMap([createFind(POSITION), ...secretFinds]);
+    expect(getMarkers()).toMatchObject([{ findCount: 2, hasSecretFind: true }, { findCount: 1 }]);
 
-    dispatch(secretsLocked());
+    clearSecretTables(database);
+    dispatch(journalChanged());
 
-    expect(getMarkers()).toMatchObject([{ ...POSITION, findCount: 1, secretFinds: [] }]);
+    expect(getMarkers()).toMatchObject([
+      { ...POSITION, findCount: 1, hasSecretFind: false, speciesId: 'boletus_edulis' }
+    ]);
+  });
+
+  it('computes under a filter that matches every find the markers that the stored cells give', async () => {
+    const { database, dispatch, getMarkers, showPosition } = await launchMap([]);
+    const [firstFind] = generateFinds(database, 300, 2);
+    database.execute('UPDATE finds SET year = 2025');
+    for (const zoom of [5, 10, 13, 15, 18]) {
+      dispatch(changeFindFilters({ year: null }));
+      showPosition(firstFind, zoom);
+      const expectedMarkers = getMarkers();
+      dispatch(changeFindFilters({ year: 2025 }));
+      expect(expectedMarkers).not.toEqual([]);
+      expect(getMarkers()).toEqual(expectedMarkers);
+    }
+  });
+
+  it('shows, frames and opens only the filtered finds', async () => {
+    const morel = createFind({ ...POSITION, speciesId: 'morchella_esculenta' });
+    const { dispatch, getState, getMarkers } = await launchMap([
+      morel,
+      createFind(POSITION),
+      createFind({ lat: 52.4 })
+    ]);
+    dispatch(changeFindFilters({ species: morel.speciesId }));
+    expect(getMarkers()).toMatchObject([{ findCount: 1, speciesId: morel.speciesId }]);
+
+    dispatch(frameFilteredFinds());
+    expect(selectCameraTarget(getState()).bounds[1]).toBeCloseTo(POSITION.lat, 2);
+    dispatch(openFindMarker(getMarkers()[0]));
+    expect(selectMapSheet(getState()).previews).toMatchObject([{ id: morel.id }]);
+  });
+
+  it('gives each find of an opened track its own marker, and keeps the other finds', async () => {
+    const track = createTrack(POSITION);
+    const { dispatch, journal, getMarkers } = await launchMap([createFind(POSITION), createFind(POSITION)]);
+    const listCounts = () => getMarkers().map(marker => marker.findCount);
+    await journal.saveRecords({ tracks: [track], finds: [1, 2, 3].map(() => createFind({ trackId: track.id })) });
+
+    await dispatch(openTrack(track.id));
+    expect(listCounts()).toEqual([2, 1, 1, 1]);
+    dispatch(closeTrack());
+    expect(listCounts()).toEqual([5]);
+  });
+
+  it('centres the map on a find with its card open', async () => {
+    const find = createFind(POSITION);
+    const { dispatch, getState } = await launchMap([find, createFind(POSITION)]);
+    dispatch(showFindOnMap(find.id));
+    expect(selectCameraTarget(getState()).center).toEqual([POSITION.lon, POSITION.lat]);
+    expect(selectMapSheet(getState()).previews).toMatchObject([{ id: find.id }]);
   });
 });

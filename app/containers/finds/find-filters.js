@@ -1,29 +1,55 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { FindFilters } from 'components/finds/find-filters';
+import { FilterSheet } from 'components/finds/find-filters/filter-sheet';
+import { useJournalQuery } from 'containers/use-journal-query';
+import { AROUND_TODAY } from 'helpers/finds/find-filters';
 import { listFilterChoices } from 'helpers/finds/list-filter-choices';
 import {
   changeFindFilters,
+  loadFilterValues,
   selectDownloadedBounds,
-  selectFilterValues,
   selectFindFilters
 } from 'redux-modules/find-list';
-import { selectSpeciesById } from 'redux-modules/species';
+import { useFilterLabels, useLabelOptions } from './use-filter-labels';
+
+function FilterSheetContainer(props) {
+  const choices = listFilterChoices(props.name, {
+    ...useLabelOptions(),
+    filterValues: useJournalQuery(loadFilterValues),
+    hasDownloadedArea: useSelector(selectDownloadedBounds) !== null
+  });
+  return <FilterSheet {...props} choices={choices} />;
+}
 
 export function FindFiltersContainer() {
-  const {
-    t,
-    i18n: { language }
-  } = useTranslation();
   const dispatch = useDispatch();
   const filters = useSelector(selectFindFilters);
-  const filterValues = useSelector(selectFilterValues);
-  const speciesById = useSelector(selectSpeciesById);
-  const hasDownloadedArea = useSelector(selectDownloadedBounds) !== null;
-  const choices = useMemo(
-    () => listFilterChoices({ filterValues, speciesById, hasDownloadedArea, t, language }),
-    [filterValues, speciesById, hasDownloadedArea, t, language]
+  const labels = useFilterLabels();
+  const [openFilterName, setOpenFilterName] = useState(null);
+  const isAroundToday = filters.period === AROUND_TODAY;
+
+  function selectValue(value) {
+    setOpenFilterName(null);
+    dispatch(changeFindFilters({ [openFilterName]: value }));
+  }
+
+  return (
+    <>
+      <FindFilters
+        labels={labels}
+        isAroundToday={isAroundToday}
+        onOpenFilter={setOpenFilterName}
+        onToggleAroundToday={() => dispatch(changeFindFilters({ period: isAroundToday ? null : AROUND_TODAY }))}
+      />
+      {openFilterName && (
+        <FilterSheetContainer
+          name={openFilterName}
+          selectedValue={filters[openFilterName]}
+          onSelect={selectValue}
+          onDismiss={() => setOpenFilterName(null)}
+        />
+      )}
+    </>
   );
-  return <FindFilters filters={filters} choices={choices} onChange={changes => dispatch(changeFindFilters(changes))} />;
 }

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from 'components/common/empty-state';
@@ -6,7 +7,7 @@ import { Screen } from 'components/common/screen';
 import { LockButtonContainer } from 'containers/lock-button';
 import { SecretNoticesContainer } from 'containers/secret-notices';
 import { addFindHere } from 'redux-modules/find-editor/open-editor';
-import { selectHasFinds } from 'redux-modules/find-list';
+import { loadFindList, selectHasFinds } from 'redux-modules/find-list';
 import { enableLocation, selectIsLocationDenied } from 'redux-modules/location';
 import { FindListContainer } from './find-list';
 
@@ -15,6 +16,10 @@ export function FindsContainer() {
   const dispatch = useDispatch();
   const hasFinds = useSelector(selectHasFinds);
   const isLocationDenied = useSelector(selectIsLocationDenied);
+  useLayoutEffect(() => {
+    dispatch(loadFindList());
+  }, [dispatch]);
+
   const addFind = () => dispatch(addFindHere());
   const emptyStateProps = isLocationDenied
     ? {

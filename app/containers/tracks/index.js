@@ -4,7 +4,8 @@ import { TrackList } from 'components/tracks/track-list';
 import { SCREENS } from 'config/screens';
 import { useRouter } from 'hooks/use-router';
 import { selectActiveTrack, startRecording } from 'redux-modules/recording';
-import { deleteTrack, loadNextTrackPage, loadTrackList, openTrack, selectTrackList } from 'redux-modules/tracks';
+import { deleteTrack, loadNextTrackPage, loadTrackList, selectTrackList } from 'redux-modules/tracks';
+import { openTrip } from 'redux-modules/trip';
 
 export function TracksContainer() {
   const dispatch = useDispatch();
@@ -25,7 +26,7 @@ export function TracksContainer() {
     <TrackList
       tracks={tracks}
       hasActiveTrack={hasActiveTrack}
-      onOpen={trackId => dispatch(openTrack(trackId))}
+      onOpen={trackId => dispatch(openTrip(trackId))}
       onDelete={trackId => dispatch(deleteTrack(trackId))}
       onEndReached={() => dispatch(loadNextTrackPage())}
       onRecord={recordOnMap}

@@ -21,3 +21,9 @@ export function getLocalTimeFields(timeMs, utcOffsetMinutes = getUtcOffsetMinute
 export function getSeason(timeMs, utcOffsetMinutes) {
   return SEASONS_BY_QUARTER[Math.floor((getLocalTimeFields(timeMs, utcOffsetMinutes).month % 12) / 3)];
 }
+
+/** Returns `100 * month + day`, which orders the dates of any year: 912 is 12 September. */
+export function getMonthDay(timeMs, utcOffsetMinutes) {
+  const { month, day } = getLocalTimeFields(timeMs, utcOffsetMinutes);
+  return 100 * month + day;
+}

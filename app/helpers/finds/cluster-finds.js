@@ -1,51 +1,64 @@
 import { clamp } from 'helpers/numbers/clamp';
-import { GRID_ZOOMS, toGridPoint } from './marker-grid';
+import { getGridScale, GRID_ZOOMS } from './marker-grid';
 
-/** In cells: about 48 px, so markers neither overlap nor share a touch target. */
-const CLUSTER_RADIUS = 1.55;
-
-/**
- * Merges the `cells` of ordinary finds and the `secretFinds` inside `cellRange` into markers
- * `{ lat, lon, findCount, cells, secretFinds }`. A marker lies on its largest member.
- */
-export function clusterFinds({ cellRange, cells, secretFinds }) {
-  const { zoom, minX, maxX, minY, maxY } = cellRange;
-  const markers = [];
-
-  function addToMarker({ lat, lon }, { x, y }, findCount) {
-    let marker = markers.find(other => (other.x - x) ** 2 + (other.y - y) ** 2 <= CLUSTER_RADIUS ** 2);
-    if (!marker) {
-      marker = { lat, lon, x, y, findCount: 0, cells: [], secretFinds: [] };
-      markers.push(marker);
-    }
-    marker.findCount += findCount;
-    return marker;
-  }
-
-  for (const cell of [...cells].sort((first, second) => second.findCount - first.findCount)) {
-    addToMarker(cell, toGridPoint(cell, zoom), cell.findCount).cells.push(cell);
-  }
-  for (const find of secretFinds) {
-    const point = toGridPoint(find, zoom);
-    if (point.x >= minX && point.x < maxX + 1 && point.y >= minY && point.y < maxY + 1) {
-      addToMarker(find, point, 1).secretFinds.push(find);
-    }
-  }
-  return markers;
-}
+/** In cells, at most 1: about 48 px, so markers neither overlap nor share a touch target. */
+const CLUSTER_RADIUS = 0.8;
 
 /** In cells: about 190 px, which fits between the map's controls. */
-const EXPANDED_EXTENT = 6;
+const EXPANDED_EXTENT = 3;
+
+/**
+ * Merges the `cells` of `listFindCells` into markers `{ lat, lon, findCount, hasSecretFind, speciesId,
+ * scannerConfidence, criteria }`. A marker lies on its first cell, has species fields only for a single find, and its
+ * `criteria` select its finds.
+ */
+export function clusterFinds(cells, { zoom, minX, maxX, minY, maxY }) {
+  const scale = getGridScale(zoom);
+  // Markers by the index of their first cell, in a grid with a border of one cell.
+  const width = maxX - minX + 3;
+  const markerGrid = new Array(width * (maxY - minY + 3));
+  const neighbourOffsets = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
+  const markersByCell = new Map();
+  const markers = [];
+
+  function findNearbyMarker(cellIndex, lat, lon) {
+    for (let index = 0; index < neighbourOffsets.length; index += 1) {
+      const marker = markerGrid[cellIndex + neighbourOffsets[index]];
+      if (marker && Math.hypot((marker.lon - lon) * scale.lon, (marker.lat - lat) * scale.lat) <= CLUSTER_RADIUS) {
+        return marker;
+      }
+    }
+    return null;
+  }
+
+  cells.forEach(({ x, y, findCount, latSumE7, lonSumE7, isSecret, find }) => {
+    const cellIndex = (y - minY + 1) * width + x - minX + 1;
+    const lat = latSumE7 / findCount / 1e7;
+    const lon = lonSumE7 / findCount / 1e7;
+    let marker = markersByCell.get(cellIndex) ?? findNearbyMarker(cellIndex, lat, lon);
+    if (!marker) {
+      marker = { lat, lon, findCount: 0, criteria: { cellGroup: { zoom, cells: [] } } };
+      markerGrid[cellIndex] = marker;
+      markers.push(marker);
+    }
+    markersByCell.set(cellIndex, marker);
+    marker.criteria.cellGroup.cells.push({ x, y });
+    marker.findCount += findCount;
+    marker.hasSecretFind ||= Boolean(isSecret);
+    marker.speciesId = marker.findCount === 1 ? find[0] : null;
+    marker.scannerConfidence = marker.findCount === 1 ? find[1] : null;
+  });
+  return markers;
+}
 
 /**
  * Returns the camera target that spreads a cluster with `bounds` shown at `gridZoom`, or null when no zoom separates
  * its finds.
  */
 export function getExpansionTarget([west, south, east, north], gridZoom) {
-  const min = toGridPoint({ lat: south, lon: west }, GRID_ZOOMS.max);
-  const max = toGridPoint({ lat: north, lon: east }, GRID_ZOOMS.max);
-  const extent = Math.max(max.x - min.x, max.y - min.y);
-  if (gridZoom === GRID_ZOOMS.max || extent <= CLUSTER_RADIUS) {
+  const scale = getGridScale(GRID_ZOOMS.max);
+  const extent = Math.max((east - west) * scale.lon, (north - south) * scale.lat);
+  if (gridZoom === GRID_ZOOMS.max || extent <= 1) {
     return null;
   }
   const fittingZoom = Math.floor(GRID_ZOOMS.max - Math.log2(extent / EXPANDED_EXTENT));

@@ -1,18 +1,22 @@
-import { getLocalTimeFields, getSeason } from 'helpers/dates/local-time';
-import { findOblastId } from 'helpers/geo/find-oblast';
-import { isWithinBounds } from 'helpers/geo/is-within-bounds';
+import { millisecondsInDay } from 'date-fns/constants';
+import { getMonthDay, getUtcOffsetMinutes } from 'helpers/dates/local-time';
 
 const CUSTOM_NAME_PREFIX = 'custom:';
+const AROUND_TODAY_RADIUS_MS = 14 * millisecondsInDay;
 
 /**
- * Each filter is null or a string. `species`: a species id, or `CUSTOM_NAME_PREFIX` and a custom name. `region`: an
- * oblast id or `DOWNLOADED_AREA`. `period`: a season or a year. The `find_totals` table stores these strings.
+ * A filter is off when null. `species`: a result of `getSpeciesValue`. `region`: an oblast id or `DOWNLOADED_AREA`.
+ * `period`: a season, a month (1..12) or `AROUND_TODAY`. `year`: a number.
  */
-export const EMPTY_FILTERS = { species: null, region: null, period: null };
+export const EMPTY_FILTERS = { species: null, region: null, period: null, year: null };
 
 export const FILTER_NAMES = Object.keys(EMPTY_FILTERS);
 export const DOWNLOADED_AREA = 'downloaded';
-export const SEASONS = ['spring', 'summer', 'autumn', 'winter'];
+export const AROUND_TODAY = 'aroundToday';
+export const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
+
+/** The first and last `getMonthDay` of each season. */
+export const SEASON_RANGES = { spring: [301, 531], summer: [601, 831], autumn: [901, 1130], winter: [1201, 229] };
 
 /** Returns the `species` filter value of a find. */
 export function getSpeciesValue({ speciesId, customSpeciesName }) {
@@ -22,31 +26,23 @@ export function getSpeciesValue({ speciesId, customSpeciesName }) {
 /** The inverse of `getSpeciesValue`. */
 export function parseSpeciesValue(value) {
   return value.startsWith(CUSTOM_NAME_PREFIX)
-    ? { customSpeciesName: value.slice(CUSTOM_NAME_PREFIX.length) }
-    : { speciesId: value };
+    ? { speciesId: null, customSpeciesName: value.slice(CUSTOM_NAME_PREFIX.length) }
+    : { speciesId: value, customSpeciesName: null };
 }
 
-/** Returns an object that holds `getValue(filterName)` under each filter's name. */
-export function mapFilterNames(getValue) {
-  return Object.fromEntries(FILTER_NAMES.map(name => [name, getValue(name)]));
+function getMonthDayRange(period, nowMs) {
+  if (period === AROUND_TODAY) {
+    return [-1, 1].map(sign => getMonthDay(nowMs + sign * AROUND_TODAY_RADIUS_MS, getUtcOffsetMinutes(nowMs)));
+  }
+  return SEASON_RANGES[period] ?? [100 * period + 1, 100 * period + 31];
 }
 
-/** Returns the values that match a secret find, by filter name. The view `find_filter_values` serves ordinary finds. */
-export function getFilterValues(find, downloadedBounds) {
-  const { foundAt, utcOffsetMinutes } = find;
-  const isInDownloadedArea = downloadedBounds && isWithinBounds(find, downloadedBounds);
+/** Converts `filters` to the criteria of `storage/finds/find-conditions`. */
+export function createFindCriteria({ species, region, period, year }, { downloadedBounds, nowMs }) {
   return {
-    species: [getSpeciesValue(find)],
-    region: [findOblastId(find), isInDownloadedArea && DOWNLOADED_AREA].filter(Boolean),
-    period: [getSeason(foundAt, utcOffsetMinutes), String(getLocalTimeFields(foundAt, utcOffsetMinutes).year)]
+    species,
+    year,
+    monthDayRange: period && getMonthDayRange(period, nowMs),
+    ...(region === DOWNLOADED_AREA ? { bounds: downloadedBounds } : { oblastId: region })
   };
-}
-
-export function matchesFilters(filterValues, filters) {
-  return FILTER_NAMES.every(name => filters[name] === null || filterValues[name].includes(filters[name]));
-}
-
-/** Clears each filter whose value is not among `filterValues`. */
-export function clearUnmatchedFilters(filters, filterValues) {
-  return mapFilterNames(name => (filterValues[name].includes(filters[name]) ? filters[name] : null));
 }

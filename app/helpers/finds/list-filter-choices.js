@@ -1,27 +1,40 @@
 import { OBLASTS } from 'helpers/geo/find-oblast';
-import { DOWNLOADED_AREA, parseSpeciesValue, SEASONS } from './find-filters';
+import { AROUND_TODAY, DOWNLOADED_AREA, MONTHS, parseSpeciesValue, SEASON_RANGES } from './find-filters';
 import { getFindName } from './get-find-name';
 
+/** Returns the text of the `value` of the filter `name`. */
+export function formatFilterValue(name, value, { speciesById, t, language, formatMonth }) {
+  switch (name) {
+    case 'species':
+      return getFindName(parseSpeciesValue(value), speciesById, language);
+    case 'region':
+      return OBLASTS.find(({ id }) => id === value)?.name[language] ?? t('finds.downloadedArea');
+    case 'period':
+      if (value === AROUND_TODAY) {
+        return t('finds.aroundToday');
+      }
+      return MONTHS.includes(value) ? formatMonth(value) : t(`finds.seasons.${value}`);
+    default:
+      return String(value);
+  }
+}
+
 /**
- * Returns each filter's `[{ value, label }]` in display order: the species, oblasts and years of `filterValues`, all
- * four seasons, and the downloaded area when there is one.
+ * Returns the `[{ value, label }]` of the filter `name` in display order: its `filterValues`, the downloaded area when
+ * there is one, or the four seasons. The other options are those of `formatFilterValue`.
  */
-export function listFilterChoices({ filterValues, speciesById, hasDownloadedArea, t, language }) {
-  const years = filterValues.period.filter(value => !SEASONS.includes(value)).sort((first, second) => second - first);
-  return {
-    species: filterValues.species
-      .map(value => ({ value, label: getFindName(parseSpeciesValue(value), speciesById, language) }))
-      .sort((first, second) => first.label.localeCompare(second.label)),
-    region: [
-      ...(hasDownloadedArea ? [{ value: DOWNLOADED_AREA, label: t('finds.downloadedArea') }] : []),
-      ...OBLASTS.filter(({ id }) => filterValues.region.includes(id)).map(({ id, name }) => ({
-        value: id,
-        label: name[language]
-      }))
-    ],
-    period: [
-      ...SEASONS.map(value => ({ value, label: t(`finds.seasons.${value}`) })),
-      ...years.map(value => ({ value, label: value }))
-    ]
-  };
+export function listFilterChoices(name, { filterValues, hasDownloadedArea, ...options }) {
+  const values = {
+    species: filterValues.species,
+    region: [...(hasDownloadedArea ? [DOWNLOADED_AREA] : []), ...filterValues.region],
+    period: Object.keys(SEASON_RANGES),
+    year: [...filterValues.year].reverse()
+  }[name];
+  const choices = values.map(value => ({ value, label: formatFilterValue(name, value, options) }));
+  if (name === 'species') {
+    const { compare } = new Intl.Collator(options.language);
+    const isCustom = ({ value }) => !options.speciesById[value];
+    choices.sort((first, second) => isCustom(first) - isCustom(second) || compare(first.label, second.label));
+  }
+  return choices;
 }

@@ -1,35 +1,26 @@
 import { clamp } from 'helpers/numbers/clamp';
 
-// The map's finds are counted in a grid whose cells are about 31 px wide at every integer zoom, and square at the
+// The map's finds are counted in a grid whose cells are about 61 px wide at every integer zoom, and square at the
 // latitude of Belarus. The `find_cells` table stores this grid, so changing a constant needs a migration.
 
 export const GRID_ZOOMS = { min: 4, max: 18 };
 
-/** At `GRID_ZOOMS.max`; each lower zoom halves them. */
-export const CELLS_PER_DEGREE = { lon: 12000, lat: 20000 };
-
-/** A camera that was sent to an integer zoom can report a value just below it. */
-const ZOOM_TOLERANCE = 0.01;
-
-/** Returns the fractional cell coordinates of a position. */
-export function toGridPoint({ lat, lon }, gridZoom) {
+/** Returns the number of cells per degree. */
+export function getGridScale(gridZoom) {
   const scale = 2 ** (gridZoom - GRID_ZOOMS.max);
-  return { x: (lon + 180) * CELLS_PER_DEGREE.lon * scale, y: (lat + 90) * CELLS_PER_DEGREE.lat * scale };
+  return { lon: 6000 * scale, lat: 10000 * scale };
 }
 
-/** Returns the cells of a viewport, extended on each side by `marginRatio` of its size. */
-export function getCellRange({ zoom, bounds: [west, south, east, north] }, marginRatio) {
-  const gridZoom = clamp(Math.floor(zoom + ZOOM_TOLERANCE), GRID_ZOOMS.min, GRID_ZOOMS.max);
-  const min = toGridPoint({ lat: south, lon: west }, gridZoom);
-  const max = toGridPoint({ lat: north, lon: east }, gridZoom);
-  const marginX = (max.x - min.x) * marginRatio;
-  const marginY = (max.y - min.y) * marginRatio;
+/** Returns the cells of a viewport, extended on each side by `marginCellCount`. */
+export function getCellRange({ zoom, bounds: [west, south, east, north] }, marginCellCount) {
+  const gridZoom = clamp(Math.round(zoom), GRID_ZOOMS.min, GRID_ZOOMS.max);
+  const scale = getGridScale(gridZoom);
   return {
     zoom: gridZoom,
-    minX: Math.floor(min.x - marginX),
-    maxX: Math.floor(max.x + marginX),
-    minY: Math.floor(min.y - marginY),
-    maxY: Math.floor(max.y + marginY)
+    minX: Math.floor((west + 180) * scale.lon) - marginCellCount,
+    maxX: Math.floor((east + 180) * scale.lon) + marginCellCount,
+    minY: Math.floor((south + 90) * scale.lat) - marginCellCount,
+    maxY: Math.floor((north + 90) * scale.lat) + marginCellCount
   };
 }
 

@@ -14,6 +14,12 @@ export function createFormatters(t, language) {
     return language === 'en' ? text : text.replace('.', ',');
   }
 
+  const locale = DATE_LOCALES[language];
+  const createDateFormatter = pattern => (timeMs, utcOffsetMinutes) => {
+    const { year, month, day } = getLocalTimeFields(timeMs, utcOffsetMinutes);
+    return format(new Date(year, month - 1, day, 12), pattern, { locale });
+  };
+
   return {
     formatNumber,
     formatDistance: distanceM =>
@@ -23,17 +29,18 @@ export function createFormatters(t, language) {
     formatWeight: weightGrams =>
       weightGrams < 1000
         ? t('units.grams', { value: weightGrams })
-        : t('units.kilograms', { value: formatNumber(weightGrams / 1000, 2) }),
+        : t('units.kilograms', { value: formatNumber(weightGrams / 1000, 3) }),
     /** Returns `H:MM:SS`. */
     formatDuration(durationSec) {
       const seconds = Math.max(0, Math.floor(durationSec));
       const minutes = Math.floor(seconds / 60);
       return `${Math.floor(minutes / 60)}:${padToTwoDigits(minutes % 60)}:${padToTwoDigits(seconds % 60)}`;
     },
-    formatDate(timeMs, utcOffsetMinutes) {
-      const { year, month, day } = getLocalTimeFields(timeMs, utcOffsetMinutes);
-      return format(new Date(year, month - 1, day, 12), 'd MMMM yyyy', { locale: DATE_LOCALES[language] });
-    },
+    formatDate: createDateFormatter('d MMMM yyyy'),
+    formatDayAndMonth: createDateFormatter('d MMMM'),
+    /** Returns the capitalised name of `month`, 1..12. */
+    formatMonth: month =>
+      format(new Date(2000, month - 1), 'LLLL', { locale }).replace(/^./, letter => letter.toUpperCase()),
     formatTime(timeMs, utcOffsetMinutes) {
       const { hour, minute } = getLocalTimeFields(timeMs, utcOffsetMinutes);
       return `${padToTwoDigits(hour)}:${padToTwoDigits(minute)}`;

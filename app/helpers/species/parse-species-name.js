@@ -1,11 +1,34 @@
 import { normalizeSearchText } from 'helpers/text/normalize-search-text';
+import { parseWords } from 'helpers/text/parse-words';
+import { isUnknownSpeciesName, UNKNOWN_SPECIES } from './find-species';
 
 /** In Unicode code points. */
 export const MAX_CUSTOM_NAME_LENGTH = 80;
 
+const indexesByList = new WeakMap();
+
+/** Returns the exact and the inflection-free key of `name`. A name with a question mark is a doubt, and has only the first. */
+function listNameKeys(name) {
+  const stems = parseWords(name).map(({ stem }) => stem);
+  return [normalizeSearchText(name), ...(name.includes('?') ? [] : [`stems:${stems.sort()}`])];
+}
+
+/** Returns the species id of each key, or null for a key that several species share. */
+function getNameIndex(speciesList) {
+  if (!indexesByList.has(speciesList)) {
+    const index = new Map();
+    for (const { id, names, scientificName, searchAliases } of speciesList) {
+      const keys = new Set([...Object.values(names), scientificName, ...searchAliases].flatMap(listNameKeys));
+      keys.forEach(key => index.set(key, index.has(key) ? null : id));
+    }
+    indexesByList.set(speciesList, index);
+  }
+  return indexesByList.get(speciesList);
+}
+
 /**
- * Converts a typed name to `{ choice: { speciesId, customSpeciesName } }`, or to `{ error: 'empty' | 'tooLong' }`.
- * The full name of a listed species selects that species, so that its warnings apply to the find.
+ * Converts a name to `{ choice: { speciesId, customSpeciesName } }`, or to `{ error: 'empty' | 'tooLong' }`. A whole
+ * name or alias of exactly one listed species, in any inflection, selects that species, so that its warnings apply.
  */
 export function parseSpeciesName(text, speciesList) {
   const name = text.normalize('NFC').replace(/\s+/g, ' ').trim();
@@ -15,9 +38,13 @@ export function parseSpeciesName(text, speciesList) {
   if (Array.from(name).length > MAX_CUSTOM_NAME_LENGTH) {
     return { error: 'tooLong' };
   }
-  const normalizedName = normalizeSearchText(name);
-  const species = speciesList.find(({ names, scientificName }) =>
-    [...Object.values(names), scientificName].map(normalizeSearchText).includes(normalizedName)
-  );
-  return { choice: { speciesId: species?.id ?? null, customSpeciesName: species ? null : name } };
+  if (isUnknownSpeciesName(name)) {
+    return { choice: UNKNOWN_SPECIES };
+  }
+  const index = getNameIndex(speciesList);
+  const speciesId =
+    listNameKeys(name)
+      .map(key => index.get(key))
+      .find(Boolean) ?? null;
+  return { choice: { speciesId, customSpeciesName: speciesId ? null : name } };
 }

@@ -1,43 +1,22 @@
-import { DOWNLOADED_AREA, SEASONS } from 'helpers/finds/find-filters';
-import { PREVIEW_FIELDS } from 'helpers/finds/find-previews';
+import { matchFinds } from './find-conditions';
 
-const SPECIES_VALUE_SQL = "IFNULL(speciesId, 'custom:' || customSpeciesName)";
+const PREVIEW_COLUMNS = `id, speciesId, customSpeciesName, scannerConfidence, weightGrams, foundAt, utcOffsetMinutes,
+  lat, lon, accuracyM, isSecret, seq`;
 
-const PREVIEW_COLUMNS = `rowid AS seq, ${PREVIEW_FIELDS},
-  (SELECT filePath FROM photos WHERE findId = finds.id ORDER BY photos.rowid LIMIT 1) AS photoPath`;
-
-const IS_IN_AREA_SQL =
-  'EXISTS (SELECT 1 FROM find_filter_area WHERE lat BETWEEN south AND north AND lon BETWEEN west AND east)';
+const ORDER_SQL = 'ORDER BY foundAt DESC, seq DESC, isSecret DESC';
 
 /**
- * Returns up to `limit` previews of ordinary finds, newest first, starting after the preview `after`.
- * @param {{ sql: string, parameters: Array, index?: string }[]} conditions The first `index` is the one scanned,
- *   because the query planner has no statistics.
+ * Returns what a row or a card shows of the finds that meet `criteria`, newest first: up to `limit` of them, starting
+ * after the preview `after`.
  */
-export function queryPreviews(database, conditions, { after, limit }) {
-  const index = conditions.find(condition => condition.index)?.index ?? 'finds_by_time';
-  const pageConditions = after
-    ? [...conditions, { sql: '(foundAt, rowid) < (?, ?)', parameters: [after.foundAt, after.seq] }]
-    : conditions;
-  return database.execute(
-    `SELECT ${PREVIEW_COLUMNS} FROM finds INDEXED BY ${index}
-      WHERE ${pageConditions.map(condition => condition.sql).join(' AND ') || 'TRUE'}
-      ORDER BY foundAt DESC, rowid DESC LIMIT ?`,
-    [...pageConditions.flatMap(condition => condition.parameters), limit]
+export function listFindPreviews(database, criteria, { after, limit = -1 } = {}) {
+  const { sql, parameters } = matchFinds(criteria);
+  const cursor = after ? [after.foundAt, after.seq, after.isSecret] : [];
+  const rows = database.execute(
+    `SELECT *, (SELECT filePath FROM visible_photos WHERE findId = page.id LIMIT 1) AS photoPath FROM (
+      SELECT ${PREVIEW_COLUMNS} ${sql} ${after ? 'AND (foundAt, seq, isSecret) < (?, ?, ?)' : ''} ${ORDER_SQL} LIMIT ?
+    ) AS page ${ORDER_SQL}`,
+    [...parameters, ...cursor, limit]
   );
-}
-
-/** Returns a page of the previews that match `filters`; see `queryPreviews`. */
-export function listFilteredPreviews(database, { species, region, period }, page) {
-  const isSeason = SEASONS.includes(period);
-  const isArea = region === DOWNLOADED_AREA;
-  // Ordered from the most selective index to the least.
-  const conditions = [
-    species && { sql: `${SPECIES_VALUE_SQL} = ?`, parameters: [species], index: 'finds_by_species' },
-    period && !isSeason && { sql: 'year = ?', parameters: [Number(period)], index: 'finds_by_year' },
-    region && !isArea && { sql: 'oblastId = ?', parameters: [region], index: 'finds_by_oblast' },
-    isSeason && { sql: 'season = ?', parameters: [period], index: 'finds_by_season' },
-    isArea && { sql: IS_IN_AREA_SQL, parameters: [] }
-  ];
-  return queryPreviews(database, conditions.filter(Boolean), page);
+  return rows.map(row => ({ ...row, isSecret: Boolean(row.isSecret) }));
 }

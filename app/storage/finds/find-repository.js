@@ -1,5 +1,6 @@
-import { getLocalTimeFields, getSeason } from 'helpers/dates/local-time';
+import { getLocalTimeFields, getMonthDay } from 'helpers/dates/local-time';
 import { findOblastId } from 'helpers/geo/find-oblast';
+import { getCustomNameKey, isUnknownSpeciesName, UNKNOWN_SPECIES } from 'helpers/species/find-species';
 import { deleteSecretAttachments, insertAttachments, readAttachments } from 'storage/attachments/attachment-repository';
 import { deleteRows, getTableName } from 'storage/secrets/secret-tables';
 
@@ -26,11 +27,24 @@ export function deleteFindRows(database, { id, isSecret }) {
   }
 }
 
+/** Returns the species columns of a custom `name`, in the spelling that the journal already has. */
+function resolveCustomName(database, name) {
+  if (isUnknownSpeciesName(name)) {
+    return UNKNOWN_SPECIES;
+  }
+  const customNameKey = getCustomNameKey(name);
+  return {
+    customNameKey,
+    ...database.queryRow('SELECT customSpeciesName FROM visible_finds WHERE customNameKey = ? LIMIT 1', [customNameKey])
+  };
+}
+
 export function insertFindRows(database, find) {
   database.upsertRow(getTableName('finds', find.isSecret), {
     ...find,
+    ...(find.customSpeciesName && resolveCustomName(database, find.customSpeciesName)),
     oblastId: findOblastId(find),
-    season: getSeason(find.foundAt, find.utcOffsetMinutes),
+    monthDay: getMonthDay(find.foundAt, find.utcOffsetMinutes),
     year: getLocalTimeFields(find.foundAt, find.utcOffsetMinutes).year
   });
   insertAttachments(database, 'findId', find);

@@ -1,5 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { getSeason } from 'helpers/dates/local-time';
+import { SEASON_RANGES } from 'helpers/finds/find-filters';
+import { readFindTotals } from './find-totals';
 
 /** Longer than a season and shorter than the time until it recurs. */
 const SEASON_WINDOW_MS = 120 * millisecondsInDay;
@@ -11,9 +13,9 @@ export function readLastFind(database) {
 
 /** Counts the ordinary finds of the season that contains `nowMs`; a winter spans two years. Reads no other season. */
 export function countSeasonFinds(database, nowMs) {
-  return database.queryRow('SELECT COUNT(*) AS findCount FROM finds WHERE season = ? AND foundAt BETWEEN ? AND ?', [
-    getSeason(nowMs),
-    nowMs - SEASON_WINDOW_MS,
-    nowMs + SEASON_WINDOW_MS
-  ]).findCount;
+  return readFindTotals(database, {
+    isSecret: false,
+    monthDayRange: SEASON_RANGES[getSeason(nowMs)],
+    timeRange: [nowMs - SEASON_WINDOW_MS, nowMs + SEASON_WINDOW_MS]
+  }).findCount;
 }

@@ -9,7 +9,7 @@ const DEFAULT_ROW = {
   createdAt: 0,
   updatedAt: 0,
   oblastId: 'minsk',
-  season: 'autumn',
+  monthDay: 912,
   year: 2025
 };
 

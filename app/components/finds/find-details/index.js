@@ -5,15 +5,20 @@ import { Text } from 'components/common/text';
 import { useFormatters } from 'hooks/use-formatters';
 import styles from './styles';
 
-/** A find's date and weight, and a lock when it is secret. */
-export function FindDetails({ preview: { foundAt, utcOffsetMinutes, weightGrams, isSecret }, isCompact }) {
+/** A find's date, time and weight, and a lock when it is secret. */
+export function FindDetails({
+  preview: { foundAt, utcOffsetMinutes, weightGrams, isSecret },
+  hasDate = true,
+  isCompact
+}) {
   const { t } = useTranslation();
-  const { formatDate, formatWeight } = useFormatters();
+  const { formatDate, formatTime, formatWeight } = useFormatters();
   return (
     <>
       <View style={isCompact && styles.line}>
         <Text variant={isCompact ? 'caption' : 'body'} color="secondaryText">
-          {formatDate(foundAt, utcOffsetMinutes)}
+          {hasDate && `${formatDate(foundAt, utcOffsetMinutes)}, `}
+          {formatTime(foundAt, utcOffsetMinutes)}
         </Text>
         {weightGrams !== null && <Text variant={isCompact ? 'strong' : 'headline'}>{formatWeight(weightGrams)}</Text>}
       </View>

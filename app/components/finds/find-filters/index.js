@@ -1,45 +1,41 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from 'components/common/chip';
+import { Text } from 'components/common/text';
 import { FILTER_NAMES } from 'helpers/finds/find-filters';
-import { FilterSheet } from './filter-sheet';
 import styles from './styles';
 
-/** One chip for each filter. `choices` is the result of `listFilterChoices`; `onChange` receives the changed filter. */
-export function FindFilters({ filters, choices, onChange }) {
+/** One chip for each filter, and a switch for the period around today. `labels` names the filters that are on. */
+export function FindFilters({ labels, isAroundToday, onOpenFilter, onToggleAroundToday }) {
   const { t } = useTranslation();
-  const [openFilterName, setOpenFilterName] = useState(null);
-
-  function selectValue(value) {
-    setOpenFilterName(null);
-    onChange({ [openFilterName]: value });
-  }
-
   return (
     <View style={styles.chips}>
       {FILTER_NAMES.map(name => {
         const title = t(`finds.filterNames.${name}`);
-        const choice = choices[name].find(({ value }) => value === filters[name]);
+        const label = name === 'period' && isAroundToday ? null : labels[name];
         return (
           <Chip
             key={name}
-            label={choice?.label ?? title}
-            aria-label={choice ? `${title}: ${choice.label}` : title}
+            label={label ?? title}
+            aria-label={label ? `${title}: ${label}` : title}
             icon="menu-down"
-            isSelected={Boolean(choice)}
-            onPress={() => setOpenFilterName(name)}
+            isSelected={Boolean(label)}
+            onPress={() => onOpenFilter(name)}
           />
         );
       })}
-      {openFilterName && (
-        <FilterSheet
-          name={openFilterName}
-          choices={choices[openFilterName]}
-          selectedValue={filters[openFilterName]}
-          onSelect={selectValue}
-          onDismiss={() => setOpenFilterName(null)}
-        />
+      <Chip
+        role="checkbox"
+        aria-checked={isAroundToday}
+        label={t('finds.aroundToday')}
+        icon={isAroundToday ? 'close' : 'calendar-sync-outline'}
+        isSelected={isAroundToday}
+        onPress={onToggleAroundToday}
+      />
+      {isAroundToday && (
+        <Text variant="caption" color="secondaryText" style={styles.hint}>
+          {t('finds.aroundTodayHint')}
+        </Text>
       )}
     </View>
   );

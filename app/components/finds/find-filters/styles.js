@@ -2,12 +2,13 @@ import { StyleSheet } from 'react-native';
 import { spacing } from 'config/theme';
 
 export default StyleSheet.create({
-  // With this gap the three chips share one line at 360 pt in every language.
+  // With this gap three chips share one line at 360 pt in every language.
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md
-  }
+    paddingTop: spacing.md
+  },
+  hint: { width: '100%' }
 });

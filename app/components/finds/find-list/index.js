@@ -1,19 +1,45 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { Button } from 'components/common/button';
 import { EmptyState } from 'components/common/empty-state';
+import { IconButton } from 'components/common/icon-button';
 import { Text } from 'components/common/text';
+import { getLocalTimeFields } from 'helpers/dates/local-time';
 import { useFormatters } from 'hooks/use-formatters';
 import styles from './styles';
 
-/** The filtered finds under `header` and their `totals`. `renderItem` is FlatList's, with a preview as the item. */
-export function FindList({ header, previews, totals, renderItem, onEndReached, onResetFilters }) {
+function getDayKey({ foundAt, utcOffsetMinutes }) {
+  const { year, month, day } = getLocalTimeFields(foundAt, utcOffsetMinutes);
+  return `${year}-${month}-${day}`;
+}
+
+/** The filtered finds by day, under `header` and their `totals`. `renderRow` receives a preview. */
+export function FindList({
+  header,
+  previews,
+  totals,
+  renderRow,
+  onEndReached,
+  onResetFilters,
+  onOpenSummary,
+  onShowOnMap
+}) {
   const { t } = useTranslation();
-  const { formatWeight } = useFormatters();
+  const { formatDate, formatWeight } = useFormatters();
   return (
     <FlatList
       testID="find-list"
       data={previews}
-      renderItem={renderItem}
+      renderItem={({ item, index }) => (
+        <>
+          {(index === 0 || getDayKey(item) !== getDayKey(previews[index - 1])) && (
+            <Text role="heading" variant="strong" color="secondaryText" style={styles.day}>
+              {formatDate(item.foundAt, item.utcOffsetMinutes)}
+            </Text>
+          )}
+          {renderRow(item)}
+        </>
+      )}
       windowSize={7}
       onEndReachedThreshold={1.5}
       onEndReached={onEndReached}
@@ -22,11 +48,21 @@ export function FindList({ header, previews, totals, renderItem, onEndReached, o
         <>
           {header}
           {totals.findCount > 0 && (
-            <View testID="find-totals" role="status" aria-live="polite" style={styles.totals}>
-              <Text variant="strong">{t('finds.count', { count: totals.findCount })}</Text>
-              {totals.weightGrams > 0 && (
-                <Text variant="strong">{t('finds.totalWeight', { weight: formatWeight(totals.weightGrams) })}</Text>
-              )}
+            <View style={styles.totalsRow}>
+              <View testID="find-totals" role="status" aria-live="polite" style={styles.totals}>
+                <Text variant="strong">{t('finds.count', { count: totals.findCount })}</Text>
+                {totals.weightGrams > 0 && (
+                  <Text variant="caption">{t('finds.totalWeight', { weight: formatWeight(totals.weightGrams) })}</Text>
+                )}
+              </View>
+              <Button
+                variant="text"
+                icon="chart-bar"
+                label={t('finds.summary')}
+                style={styles.summary}
+                onPress={onOpenSummary}
+              />
+              <IconButton icon="map-outline" color="accent" label={t('finds.showAllOnMap')} onPress={onShowOnMap} />
             </View>
           )}
         </>

@@ -1,14 +1,18 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from 'config/theme';
+import { colors, spacing } from 'config/theme';
 
 export default StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: spacing.lg },
-  totals: {
+  totalsRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md
-  }
+    alignItems: 'center',
+    marginTop: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.accentSurface
+  },
+  totals: { flex: 1 },
+  summary: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+  day: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs }
 });

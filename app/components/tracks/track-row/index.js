@@ -8,11 +8,11 @@ import { useFormatters } from 'hooks/use-formatters';
 
 export function TrackRow({ track, onOpen, onDelete }) {
   const { t } = useTranslation();
-  const { formatDate, formatDistance, formatDuration } = useFormatters();
+  const { formatDate, formatDistance, formatDuration, formatTime } = useFormatters();
   return (
     <Row
       title={track.name}
-      subtitle={formatDate(track.startedAt)}
+      subtitle={`${formatDate(track.startedAt)}, ${formatTime(track.startedAt)}`}
       leading={<TrackThumbnail path={track.thumbnailPath} />}
       accessory={
         <IconButton
@@ -26,6 +26,9 @@ export function TrackRow({ track, onOpen, onDelete }) {
     >
       <Text variant="caption">
         {formatDistance(track.distanceM)} · {formatDuration(getTrackDurationSec(track))}
+      </Text>
+      <Text variant="caption" color={track.findCount > 0 ? 'find' : 'secondaryText'}>
+        {t('finds.count', { count: track.findCount })}
       </Text>
     </Row>
   );

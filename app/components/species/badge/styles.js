@@ -2,9 +2,10 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from 'config/theme';
 
 export default StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   badge: {
     maxWidth: '100%',
+    marginTop: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -20,5 +21,10 @@ export default StyleSheet.create({
   inedible: { backgroundColor: colors.disabledSurface },
   poisonous: { backgroundColor: colors.dangerSurface },
   deadly: { backgroundColor: colors.danger },
-  redListed: { borderColor: colors.danger }
+  redListed: { borderColor: colors.danger },
+  guess: { borderColor: colors.outline },
+  uptake: { backgroundColor: colors.warningSurface },
+  elevated: { backgroundColor: colors.zones.elevated },
+  high: { backgroundColor: colors.zones.high },
+  prohibited: { backgroundColor: colors.zones.prohibited }
 });
