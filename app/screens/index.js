@@ -14,6 +14,7 @@ import { RecoveryCodeContainer } from 'containers/recovery-code';
 import { ScannerContainer } from 'containers/scanner';
 import { SettingsContainer } from 'containers/settings';
 import { SmsContainer } from 'containers/sms';
+import { SpeciesPageContainer } from 'containers/species-page';
 import { SpeciesPickerContainer } from 'containers/species-picker';
 import { PocketModeContainer } from 'containers/pocket-mode';
 import { DamagedJournalContainer } from 'containers/startup-error';
@@ -31,14 +32,15 @@ const CONTAINERS = {
   [SCREENS.offlineRegion]: OfflineRegionContainer,
   [SCREENS.onboarding]: OnboardingContainer,
   [SCREENS.passcodeChange]: PasscodeChangeContainer,
-  [SCREENS.protection]: ProtectionContainer,
+  [SCREENS.pocketMode]: PocketModeContainer,
   [SCREENS.protectionSetup]: ProtectionSetupContainer,
+  [SCREENS.protection]: ProtectionContainer,
   [SCREENS.recoveryCode]: RecoveryCodeContainer,
   [SCREENS.scanner]: ScannerContainer,
   [SCREENS.settings]: SettingsContainer,
   [SCREENS.sms]: SmsContainer,
+  [SCREENS.speciesPage]: SpeciesPageContainer,
   [SCREENS.speciesPicker]: SpeciesPickerContainer,
-  [SCREENS.pocketMode]: PocketModeContainer,
   [SCREENS.tracks]: TracksContainer,
   [SCREENS.unlock]: UnlockContainer
 };
