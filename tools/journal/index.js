@@ -3,12 +3,22 @@ import { parseArgs } from 'node:util';
 import { RECOVERY_CODE_LENGTH } from 'helpers/secrets/recovery-code';
 import { selectJournalDamageDetails } from 'redux-modules/journal';
 import { unlockWithRecoveryCode } from 'redux-modules/secrets/unlock';
-import { launchCore } from './launch-core';
+import { FILE_COMMANDS } from './commands';
+import { launchCore, runWithWriteAheadLog } from './launch-core';
 import { listJournal } from './list-journal';
 
-const USAGE = 'Usage: npm run -s journal -- DIRECTORY list [--recovery-code CODE]';
+const USAGE = `Usage: npm run -s journal -- DIRECTORY COMMAND [--recovery-code CODE]
+  list           Prints the finds, tracks and waypoints as JSON
+  backup FILE    Saves a backup
+  restore FILE   Merges a backup; --backup-code CODE opens one whose code differs from the journal's
+  import FILE    Adds the points and tracks of a GPX, KML or KMZ file
+  export FILE    Saves the ordinary finds and tracks as GPX`;
 
-const OPTIONS = { 'recovery-code': { type: 'string' }, help: { type: 'boolean', short: 'h' } };
+const OPTIONS = {
+  'recovery-code': { type: 'string' },
+  'backup-code': { type: 'string' },
+  help: { type: 'boolean', short: 'h' }
+};
 
 // npm runs scripts in the project's root, and passes the caller's directory in INIT_CWD.
 const resolvePath = argument => path.resolve(process.env.INIT_CWD ?? '', argument);
@@ -31,11 +41,12 @@ async function unlockJournal({ store }, recoveryCode) {
 
 async function runCommand() {
   const { values: options, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
-  const [directory, commandName] = positionals;
+  const [directory, commandName, filePath] = positionals;
+  const runFileCommand = FILE_COMMANDS.get(commandName);
   if (options.help) {
     return USAGE;
   }
-  if (commandName !== 'list' || positionals.length !== 2) {
+  if (!(runFileCommand || commandName === 'list') || positionals.length !== (runFileCommand ? 3 : 2)) {
     throw new Error(USAGE);
   }
   const core = await launchCore(resolvePath(directory));
@@ -44,7 +55,12 @@ async function runCommand() {
     if (core.journal.isLocked() && options['recovery-code'] !== undefined) {
       await unlockJournal(core, options['recovery-code']);
     }
-    const result = await listJournal(core);
+    if (runFileCommand && core.journal.isLocked()) {
+      throw new Error(`the journal is locked: ${commandName} needs --recovery-code`);
+    }
+    const result = runFileCommand
+      ? await runWithWriteAheadLog(core, () => runFileCommand(core, resolvePath(filePath), options))
+      : await listJournal(core);
     assertJournalIntact(core);
     return JSON.stringify(result);
   } finally {

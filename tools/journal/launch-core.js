@@ -34,5 +34,17 @@ export async function launchCore(directory) {
   const { bavail, bsize } = fs.statfsSync(directory);
   const deviceState = createDeviceState({ wallTimeMs: Date.now(), freeBytes: bavail * bsize });
   const platform = createFakePlatform({ directory, deviceState });
+  // A stopped clock keeps a long command from running into the unlock's timeout.
+  platform.clock.getMonotonicTimeMs = () => 0;
   return { ...(await startCore({ platform, i18n: createI18n('en'), router: createFakeRouter() })), deviceState };
+}
+
+/** After a kill in mid-transaction, node-sqlite3-wasm recovers a write-ahead log, but never a rollback journal. */
+export async function runWithWriteAheadLog({ database }, operation) {
+  database.execute('PRAGMA main.journal_mode = WAL');
+  try {
+    return await operation();
+  } finally {
+    database.execute('PRAGMA main.journal_mode = TRUNCATE');
+  }
 }

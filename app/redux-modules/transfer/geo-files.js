@@ -1,0 +1,49 @@
+import { getFindName } from 'helpers/finds/get-find-name';
+import { selectSpeciesById, selectSpeciesList } from 'redux-modules/species';
+import { createTask, unlockOrCancel, writeAndSaveFile } from 'redux-modules/transfer';
+import { planImport } from 'storage/transfer/plan-import';
+import { readGeoFile } from 'storage/transfer/read-geo-file';
+import { listExportRecords, writeExport } from 'storage/transfer/write-export';
+
+/** Resolves to the plan that `commitImport` takes. It never enters the store, because it may become secret. */
+export function prepareImport(file, options) {
+  return createTask(async (dispatch, getState, { i18n, journal, platform }) => {
+    const content = await readGeoFile(platform, file, options);
+    await dispatch(unlockOrCancel());
+    const nowMs = platform.clock.getWallTimeMs();
+    return planImport(journal, content, { nowMs, i18n, speciesList: selectSpeciesList(getState()) });
+  });
+}
+
+/** Stores a plan, all or nothing. A point at a stored secret find becomes secret whatever `isSecret` says. */
+export function commitImport(plan, { isSecret = false } = {}) {
+  return createTask(async (dispatch, getState, { journal }) => {
+    await dispatch(unlockOrCancel());
+    const { tracks, duplicateCount, invalidPointCount } = plan;
+    const finds = plan.finds.map(find => ({ ...find, isSecret: isSecret || journal.isNearSecretFind([find]) }));
+    await journal.saveRecords({ finds, tracks });
+    const secretFindCount = finds.filter(find => find.isSecret).length;
+    return { findCount: finds.length, secretFindCount, trackCount: tracks.length, duplicateCount, invalidPointCount };
+  });
+}
+
+/** Returns `{ findCount, secretFindCount, trackCount, secretTrackCount }` of the track `trackId`, or of everything. */
+export function countExportRecords(trackId) {
+  return (dispatch, getState, { database }) => {
+    const { finds, tracks } = listExportRecords(database, trackId);
+    const [secretFindCount, secretTrackCount] = [finds, tracks].map(rows => rows.filter(row => row.isSecret).length);
+    return { findCount: finds.length, secretFindCount, trackCount: tracks.length, secretTrackCount };
+  };
+}
+
+/** Saves a GPX file. `options` are `trackId`, `areSecretsIncluded`, `onProgress` and `signal`, all optional. */
+export function saveExport(options) {
+  return (dispatch, getState, { i18n, journal, platform: { files } }) => {
+    const getName = find => getFindName(find, selectSpeciesById(getState()), i18n.language);
+    return dispatch(
+      writeAndSaveFile({ extension: 'gpx', mimeType: 'application/gpx+xml' }, path =>
+        writeExport({ journal, files }, path, { ...options, getName })
+      )
+    );
+  };
+}
