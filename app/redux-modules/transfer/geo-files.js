@@ -3,7 +3,7 @@ import { selectSpeciesById, selectSpeciesList } from 'redux-modules/species';
 import { createTask, unlockOrCancel, writeAndSaveFile } from 'redux-modules/transfer';
 import { planImport } from 'storage/transfer/plan-import';
 import { readGeoFile } from 'storage/transfer/read-geo-file';
-import { listExportRecords, writeExport } from 'storage/transfer/write-export';
+import { filterExportRecords, listExportRecords, writeExport } from 'storage/transfer/write-export';
 
 /** Resolves to the plan that `commitImport` takes. It never enters the store, because it may become secret. */
 export function prepareImport(file, options) {
@@ -19,20 +19,18 @@ export function prepareImport(file, options) {
 export function commitImport(plan, { isSecret = false } = {}) {
   return createTask(async (dispatch, getState, { journal }) => {
     await dispatch(unlockOrCancel());
-    const { tracks, duplicateCount, invalidPointCount } = plan;
+    const { tracks, counts } = plan;
     const finds = plan.finds.map(find => ({ ...find, isSecret: isSecret || journal.isNearSecretFind([find]) }));
     await journal.saveRecords({ finds, tracks });
-    const secretFindCount = finds.filter(find => find.isSecret).length;
-    return { findCount: finds.length, secretFindCount, trackCount: tracks.length, duplicateCount, invalidPointCount };
+    return { ...counts, secretFindCount: finds.filter(find => find.isSecret).length };
   });
 }
 
-/** Returns `{ findCount, secretFindCount, trackCount, secretTrackCount }` of the track `trackId`, or of everything. */
+/** Returns the counts of an export of the track `trackId`, or of everything, with and without secret records. */
 export function countExportRecords(trackId) {
-  return (dispatch, getState, { database }) => {
-    const { finds, tracks } = listExportRecords(database, trackId);
-    const [secretFindCount, secretTrackCount] = [finds, tracks].map(rows => rows.filter(row => row.isSecret).length);
-    return { findCount: finds.length, secretFindCount, trackCount: tracks.length, secretTrackCount };
+  return (dispatch, getState, { journal }) => {
+    const records = listExportRecords(journal, trackId);
+    return { allCounts: filterExportRecords(records, true).counts, ordinaryCounts: filterExportRecords(records, false).counts };
   };
 }
 

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { TransferError } from 'helpers/transfer/transfer-error';
 import { selectIsForeground } from 'redux-modules/app';
 import { requireUnlock } from 'redux-modules/secrets';
-import { runWithStaging } from 'storage/transfer/staging';
+import { convertError, runWithStaging } from 'storage/transfer/staging';
 
 export const transferSlice = createSlice({
   name: 'transfer',
@@ -31,7 +31,9 @@ export function createTask(thunk) {
     dispatch(taskStarted());
     try {
       return await dispatch(thunk);
-    } finally {
+    } catch (error) {
+ throw convertError(error);
+} finally {
       dispatch(taskEnded());
     }
   };

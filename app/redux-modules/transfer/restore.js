@@ -3,7 +3,7 @@ import { openKeySlot } from 'helpers/encryption/key-slot';
 import { normalizeRecoveryCode, RECOVERY_CODE_LENGTH } from 'helpers/secrets/recovery-code';
 import { TransferError } from 'helpers/transfer/transfer-error';
 import { adoptKeyPair } from 'redux-modules/secrets/protection';
-import { createTask, unlockOrCancel } from 'redux-modules/transfer';
+import { createTask, selectIsTransferRunning, unlockOrCancel } from 'redux-modules/transfer';
 import { readEncodedPublicKey } from 'storage/transfer/backup-status';
 import { planRestore } from 'storage/transfer/plan-restore';
 import { stageBackup } from 'storage/transfer/stage-backup';
@@ -14,8 +14,9 @@ export function openBackup(file, options) {
   return createTask((dispatch, getState, { platform }) => stageBackup(platform, file, options));
 }
 
+/** Does nothing while a restore runs, which needs the staged files and discards them itself. */
 export function discardBackup(backup) {
-  return (dispatch, getState, { platform }) => discardStaging(platform.files, backup.stagingDirectory);
+  return (dispatch, getState, { platform }) => selectIsTransferRunning(getState()) || discardStaging(platform.files, backup.stagingDirectory);
 }
 
 /** Returns whether `backup` holds encrypted records that the journal's own key does not open. */
@@ -40,7 +41,7 @@ export async function openBackupKey(backup, text) {
 }
 
 /**
- * Merges `backup` into the journal in one transaction. Unless the unlock is cancelled, it uses the staged files up.
+ * Merges `backup` into the journal in one transaction. Its staged files are used up, even on failure.
  * Resolves to `{ findCount, trackCount, waypointCount, omittedSecretCount, unreadableCount }`.
  * @param {string} [credentials.recoveryCode] Opens a backup with another key, which a journal without one adopts.
  * @param {?string} [credentials.passcode] For the adopted key.
@@ -60,14 +61,14 @@ export function restoreBackup(backup, { recoveryCode, passcode = null } = {}) {
       return { findCount: finds.length, trackCount: tracks.length, waypointCount: waypoints.length, ...omissions };
     }
 
-    await dispatch(unlockOrCancel());
     try {
+    await dispatch(unlockOrCancel());
       if (key && key.publicKey === readEncodedPublicKey(database)) {
         return await journal.runWithPrivateKey(privateKey => mergeBackup({ privateKey }));
       }
       return await mergeBackup(key && recoveryCode !== undefined ? await openBackupKey(backup, recoveryCode) : {});
     } finally {
-      await dispatch(discardBackup(backup));
+      await discardStaging(platform.files, backup.stagingDirectory);
     }
   });
 }

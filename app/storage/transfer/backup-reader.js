@@ -4,6 +4,7 @@ import { createDamageError, parseBackupValue } from 'helpers/transfer/backup-for
 import { TransferError } from 'helpers/transfer/transfer-error';
 import { isEncryptedPath, readAttachmentBytes } from 'storage/attachments/attachment-files';
 import { decodeDocument } from 'storage/documents/document-codec';
+import { listTrackPoints } from 'storage/tracks/track-points';
 import { readSnapshotRows } from './read-snapshot';
 
 const MEDIA_PATH_PATTERN = /^media\/([\w-]+\.(?:jpg|m4a|enc))$/;
@@ -86,10 +87,7 @@ export async function createBackupReader({ files, snapshot }, { directory, key }
       const row = snapshot.queryRow("SELECT * FROM documents WHERE kind = 'track-points' AND id = ?", [track.id]);
       const points = row
         ? (await readDocument(row))?.points
-        : snapshot.execute(
-            'SELECT seq, lat, lon, accuracyM, t, segment, isAfterGap FROM track_points WHERE trackId = ? ORDER BY seq',
-            [track.id]
-          );
+        : listTrackPoints(snapshot, track.id);
       return points ? { ...track, points: parseBackupValue('track-points', points) } : null;
     },
 

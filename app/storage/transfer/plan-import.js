@@ -54,8 +54,8 @@ async function isTrackStored(journal, { points, startedAt }, nowMs) {
 }
 
 /**
- * Resolves to `{ finds, tracks, duplicateCount, invalidPointCount }`: the records of `content` that the unlocked journal
- * lacks. They are compared by value, because a stored fingerprint of a secret position could be brute-forced.
+ * Resolves to `{ finds, tracks, counts }`: the records of `content` that the unlocked journal lacks.
+ * They are compared by value, because a stored fingerprint of a secret position could be brute-forced.
  * @param {import('helpers/transfer/geo-xml').GeoContent} content
  * @param {{ nowMs: number, speciesList: object[], i18n: object }} context
  */
@@ -85,5 +85,6 @@ export async function planImport(journal, { points, lines, invalidPointCount }, 
     }
   }
   const duplicateCount = points.length + fileTracks.length - finds.length - tracks.length;
-  return { finds, tracks, duplicateCount, invalidPointCount };
+  const counts = { findCount: finds.length, trackCount: tracks.length, duplicateCount, invalidPointCount };
+ return { finds, tracks, counts };
 }

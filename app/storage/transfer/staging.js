@@ -23,7 +23,11 @@ export function purgeStaging(files) {
 /** Never rejects; the next launch tries again. */
 export const discardStaging = (files, directory) => Promise.allSettled([files.deleteDirectory(directory)]);
 
-function convertError(cause) {
+/** Returns the TransferError for an error of the archives or a full disk, and any other error as it is. */
+export function convertError(cause) {
+  if (cause instanceof TransferError) {
+ return cause;
+}
   if (cause.code === 'diskFull' || isStorageFullError(cause)) {
     return new TransferError('diskFull', `the disk is full: ${cause.message}`, { cause });
   }
