@@ -24,8 +24,8 @@ export function StartupError({ reason, details, isResetting, onOpenBackup, onRes
   const resetJournal = () => runTask(() => onReset(null), { label: t('startupError.resetting'), isCancellable: false });
 
   if (isResetting) {
- return <TransferScreen title={t('common.appName')} status={{ label: t('startupError.resetting') }} />;
-}
+    return <TransferScreen title={t('common.appName')} status={{ label: t('startupError.resetting') }} />;
+  }
   const tray = isResetAsked ? (
     <>
       <Button variant="danger" label={t('startupError.reset')} onPress={resetJournal} />
@@ -44,7 +44,11 @@ export function StartupError({ reason, details, isResetting, onOpenBackup, onRes
       tray={reason === 'damagedJournal' && tray}
       onBack={onBack}
     >
-      <EmptyState icon="book-alert-outline" title={t(`startupError.titles.${topic}`)} body={t(`startupError.bodies.${topic}`)} />
+      <EmptyState
+        icon="book-alert-outline"
+        title={t(`startupError.titles.${topic}`)}
+        body={t(`startupError.bodies.${topic}`)}
+      />
       <Stack isPadded>
         <Text variant="caption" color="secondaryText" isCentered selectable>
           {unexpectedError?.message ?? details}

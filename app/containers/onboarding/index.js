@@ -9,27 +9,27 @@ import { requestLocationPermission } from 'redux-modules/location';
 import { selectIsProtected } from 'redux-modules/secrets';
 
 /** Onboarding has no stack to push a screen on. */
-function RestoreStep({ onClose }) {
-  useHardwareBack(onClose);
-  return <RestoreContainer onClose={onClose} />;
+function RestoreStep(props) {
+  useHardwareBack(props.onClose);
+  return <RestoreContainer {...props} />;
 }
 
-export function OnboardingContainer() {
+export function OnboardingContainer({ stagedBackup }) {
   const dispatch = useDispatch();
   const isDisclaimerAccepted = useSelector(selectIsDisclaimerAccepted);
   const isProtected = useSelector(selectIsProtected);
-  const [isRestoreShown, setIsRestoreShown] = useState(false);
+  const [restoreProps, setRestoreProps] = useState(stagedBackup && { stagedBackup });
   const finishOnboarding = () => dispatch(showTabs());
 
-  if (isRestoreShown) {
- return <RestoreStep onClose={() => setIsRestoreShown(false)} />;
-}
+  if (restoreProps) {
+    return <RestoreStep {...restoreProps} onClose={() => setRestoreProps(null)} />;
+  }
   return isDisclaimerAccepted ? (
     <LocationPrompt
       onAllow={() => dispatch(requestLocationPermission()).finally(finishOnboarding)}
       onSkip={finishOnboarding}
     />
   ) : (
-    <Welcome onAccept={() => dispatch(acceptDisclaimer())} onRestore={!isProtected && (() => setIsRestoreShown(true))} />
+    <Welcome onAccept={() => dispatch(acceptDisclaimer())} onRestore={!isProtected && (() => setRestoreProps({}))} />
   );
 }

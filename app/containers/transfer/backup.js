@@ -84,15 +84,27 @@ export function BackupContainer({ onClose }) {
       onBack={onClose}
     >
       <Section>
-        <Row icon="folder-zip-outline" title={t('transfer.backup.contentTitle')} subtitle={t('transfer.backup.contentBody')} />
-        <Row icon="eye-outline" title={t('transfer.backup.ordinaryTitle')} subtitle={t('transfer.backup.ordinaryBody')} />
+        <Row
+          icon="folder-zip-outline"
+          title={t('transfer.backup.contentTitle')}
+          subtitle={t('transfer.backup.contentBody')}
+        />
+        <Row
+          icon="eye-outline"
+          title={t('transfer.backup.ordinaryTitle')}
+          subtitle={t('transfer.backup.ordinaryBody')}
+        />
         <Row
           icon={isProtected ? 'lock-outline' : 'lock-open-variant-outline'}
           title={t(`transfer.backup.secretTitles.${secrecy}`)}
           subtitle={t(`transfer.backup.secretBodies.${secrecy}`)}
         />
         {hasActiveTrack && (
-          <Row icon="map-marker-path" title={t('transfer.backup.activeTrackTitle')} subtitle={t('transfer.backup.activeTrackBody')} />
+          <Row
+            icon="map-marker-path"
+            title={t('transfer.backup.activeTrackTitle')}
+            subtitle={t('transfer.backup.activeTrackBody')}
+          />
         )}
       </Section>
     </TransferScreen>

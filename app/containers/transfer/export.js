@@ -38,7 +38,10 @@ export function ExportContainer({ trackId, onClose }) {
   }
   if (isLocked) {
     return (
-      <TransferScreen {...screenProps} tray={<Button label={t('common.continue')} onPress={() => dispatch(requireUnlock())} />}>
+      <TransferScreen
+        {...screenProps}
+        tray={<Button label={t('common.continue')} onPress={() => dispatch(requireUnlock())} />}
+      >
         <EmptyState icon="lock-outline" title={t('transfer.export.lockedTitle')} body={t('transfer.export.body')} />
       </TransferScreen>
     );
@@ -47,7 +50,10 @@ export function ExportContainer({ trackId, onClose }) {
   const isEmpty = counts.findCount + counts.trackCount === 0;
   const hasSecrets = ordinaryCounts.omittedSecretCount > 0;
   return (
-    <TransferScreen {...screenProps} tray={<Button label={t('transfer.export.save')} disabled={isEmpty} onPress={startExport} />}>
+    <TransferScreen
+      {...screenProps}
+      tray={<Button label={t('transfer.export.save')} disabled={isEmpty} onPress={startExport} />}
+    >
       <CountList title={t('transfer.export.previewTitle')} counts={counts} />
       {hasSecrets && (
         <Section>
@@ -61,7 +67,9 @@ export function ExportContainer({ trackId, onClose }) {
         </Section>
       )}
       <Stack isPadded>
-        <Text color="secondaryText">{t(isEmpty && !hasSecrets ? 'transfer.export.empty' : 'transfer.export.body')}</Text>
+        <Text color="secondaryText">
+          {t(isEmpty && !hasSecrets ? 'transfer.export.empty' : 'transfer.export.body')}
+        </Text>
       </Stack>
     </TransferScreen>
   );

@@ -19,7 +19,8 @@ export function ImportContainer({ onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const incomingFile = useSelector(selectIncomingFile);
-  const [{ plan, counts }, setStep] = useState({});
+  const [step, setStep] = useState({});
+  const { plan, counts } = step;
   const [isSecret, setIsSecret] = useState(false);
   const handleError = error => dispatch(reportError(error));
   const [runTask, status] = useTransferTask(handleError);
@@ -46,7 +47,9 @@ export function ImportContainer({ onClose }) {
     });
 
   if (counts) {
-    const body = t(counts.findCount + counts.trackCount > 0 ? 'transfer.import.doneBody' : 'transfer.import.nothingNew');
+    const body = t(
+      counts.findCount + counts.trackCount > 0 ? 'transfer.import.doneBody' : 'transfer.import.nothingNew'
+    );
     return <TransferResult title={t('transfer.import.title')} body={body} counts={counts} onClose={onClose} />;
   }
   const tray = plan ? (
@@ -59,7 +62,11 @@ export function ImportContainer({ onClose }) {
       {plan ? (
         <CountList title={t('transfer.import.previewTitle')} counts={plan.counts} />
       ) : (
-        <EmptyState icon="file-import-outline" title={t('transfer.import.introTitle')} body={t('transfer.import.introBody')} />
+        <EmptyState
+          icon="file-import-outline"
+          title={t('transfer.import.introTitle')}
+          body={t('transfer.import.introBody')}
+        />
       )}
       {plan?.finds.length > 0 && (
         <Section>

@@ -28,10 +28,25 @@ export function TransferSectionContainer() {
   const { t } = useTranslation();
   const router = useRouter();
   const rows = [
-    { name: 'backup', icon: 'content-save-outline', title: t('transfer.backup.title'), subtitle: useBackupStatusText() },
+    {
+      name: 'backup',
+      icon: 'content-save-outline',
+      title: t('transfer.backup.title'),
+      subtitle: useBackupStatusText()
+    },
     { name: 'restore', icon: 'backup-restore', title: t('transfer.restore.action') },
-    { name: 'import', icon: 'file-import-outline', title: t('transfer.import.title'), subtitle: t('transfer.import.hint') },
-    { name: 'export', icon: 'file-export-outline', title: t('transfer.export.title'), subtitle: t('transfer.export.hint') }
+    {
+      name: 'import',
+      icon: 'file-import-outline',
+      title: t('transfer.import.title'),
+      subtitle: t('transfer.import.hint')
+    },
+    {
+      name: 'export',
+      icon: 'file-export-outline',
+      title: t('transfer.export.title'),
+      subtitle: t('transfer.export.hint')
+    }
   ];
   return (
     <Section title={t('transfer.section')}>

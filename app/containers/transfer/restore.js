@@ -28,7 +28,8 @@ export function RestoreContainer({ stagedBackup = null, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { formatDate } = useFormatters();
-  const [{ backup, isCodeAsked, counts }, setStep] = useState({ backup: stagedBackup });
+  const [step, setStep] = useState({ backup: stagedBackup });
+  const { backup, isCodeAsked, counts } = step;
   const handleError = error => dispatch(reportError(error));
   const [runTask, status] = useTransferTask(handleError);
   useEffect(() => () => void (backup && dispatch(discardBackup(backup))), [backup, dispatch]);
@@ -76,13 +77,20 @@ export function RestoreContainer({ stagedBackup = null, onClose }) {
     <TransferScreen title={t('transfer.restore.title')} status={status} tray={tray} onBack={onClose}>
       {backup ? (
         <>
-          <CountList title={t('transfer.restore.madeOn', { date: formatDate(backup.createdAt) })} counts={backup.counts} />
+          <CountList
+            title={t('transfer.restore.madeOn', { date: formatDate(backup.createdAt) })}
+            counts={backup.counts}
+          />
           <Stack isPadded>
             <Text color="secondaryText">{t('transfer.restore.mergeRule')}</Text>
           </Stack>
         </>
       ) : (
-        <EmptyState icon="backup-restore" title={t('transfer.restore.introTitle')} body={t('transfer.restore.introBody')} />
+        <EmptyState
+          icon="backup-restore"
+          title={t('transfer.restore.introTitle')}
+          body={t('transfer.restore.introBody')}
+        />
       )}
     </TransferScreen>
   );

@@ -30,7 +30,10 @@ export function commitImport(plan, { isSecret = false } = {}) {
 export function countExportRecords(trackId) {
   return (dispatch, getState, { journal }) => {
     const records = listExportRecords(journal, trackId);
-    return { allCounts: filterExportRecords(records, true).counts, ordinaryCounts: filterExportRecords(records, false).counts };
+    return {
+      allCounts: filterExportRecords(records, true).counts,
+      ordinaryCounts: filterExportRecords(records, false).counts
+    };
   };
 }
 

@@ -32,8 +32,8 @@ export function createTask(thunk) {
     try {
       return await dispatch(thunk);
     } catch (error) {
- throw convertError(error);
-} finally {
+      throw convertError(error);
+    } finally {
       dispatch(taskEnded());
     }
   };

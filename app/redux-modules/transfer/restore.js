@@ -16,7 +16,8 @@ export function openBackup(file, options) {
 
 /** Does nothing while a restore runs, which needs the staged files and discards them itself. */
 export function discardBackup(backup) {
-  return (dispatch, getState, { platform }) => selectIsTransferRunning(getState()) || discardStaging(platform.files, backup.stagingDirectory);
+  return (dispatch, getState, { platform }) =>
+    selectIsTransferRunning(getState()) || discardStaging(platform.files, backup.stagingDirectory);
 }
 
 /** Returns whether `backup` holds encrypted records that the journal's own key does not open. */
@@ -62,7 +63,7 @@ export function restoreBackup(backup, { recoveryCode, passcode = null } = {}) {
     }
 
     try {
-    await dispatch(unlockOrCancel());
+      await dispatch(unlockOrCancel());
       if (key && key.publicKey === readEncodedPublicKey(database)) {
         return await journal.runWithPrivateKey(privateKey => mergeBackup({ privateKey }));
       }

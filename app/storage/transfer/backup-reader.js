@@ -85,9 +85,7 @@ export async function createBackupReader({ files, snapshot }, { directory, key }
     /** Resolves to `track` with its `points`, or to null when they are left out. */
     async loadPoints(track) {
       const row = snapshot.queryRow("SELECT * FROM documents WHERE kind = 'track-points' AND id = ?", [track.id]);
-      const points = row
-        ? (await readDocument(row))?.points
-        : listTrackPoints(snapshot, track.id);
+      const points = row ? (await readDocument(row))?.points : listTrackPoints(snapshot, track.id);
       return points ? { ...track, points: parseBackupValue('track-points', points) } : null;
     },
 

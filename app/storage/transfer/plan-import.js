@@ -86,5 +86,5 @@ export async function planImport(journal, { points, lines, invalidPointCount }, 
   }
   const duplicateCount = points.length + fileTracks.length - finds.length - tracks.length;
   const counts = { findCount: finds.length, trackCount: tracks.length, duplicateCount, invalidPointCount };
- return { finds, tracks, counts };
+  return { finds, tracks, counts };
 }

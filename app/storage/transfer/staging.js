@@ -26,8 +26,8 @@ export const discardStaging = (files, directory) => Promise.allSettled([files.de
 /** Returns the TransferError for an error of the archives or a full disk, and any other error as it is. */
 export function convertError(cause) {
   if (cause instanceof TransferError) {
- return cause;
-}
+    return cause;
+  }
   if (cause.code === 'diskFull' || isStorageFullError(cause)) {
     return new TransferError('diskFull', `the disk is full: ${cause.message}`, { cause });
   }

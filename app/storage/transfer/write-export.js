@@ -33,7 +33,9 @@ export function listExportRecords(journal, trackId) {
 
 /** Returns the `finds` and `tracks` that an export holds, with their `counts`. */
 export function filterExportRecords(records, areSecretsIncluded) {
-  const [finds, tracks] = [records.finds, records.tracks].map(rows => rows.filter(row => areSecretsIncluded || !row.isSecret));
+  const [finds, tracks] = [records.finds, records.tracks].map(rows =>
+    rows.filter(row => areSecretsIncluded || !row.isSecret)
+  );
   const omittedSecretCount = records.finds.length + records.tracks.length - finds.length - tracks.length;
   return { finds, tracks, counts: { findCount: finds.length, trackCount: tracks.length, omittedSecretCount } };
 }
