@@ -51,7 +51,7 @@ describe('import', () => {
 
   it('takes a species only from a whole name or alias', async () => {
     const longName = 'ы'.repeat(90);
-    const names = ['porcini', 'лисички', 'Опята у просеки', '', longName, 'Tom & &xxe;'];
+    const names = ['porcini', 'Chanterelles', 'Опята у просеки', '', longName, 'Tom & &xxe;'];
     await importContent(app, createGpx(names.map(name => createWaypoint(`<name>${name}</name>`)).join('')));
     expect(listFinds()).toMatchObject([
       { speciesId: 'boletus_edulis' },

@@ -2,7 +2,6 @@ import { getUtcOffsetMinutes } from 'helpers/dates/local-time';
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { UNKNOWN_SPECIES } from 'helpers/species/find-species';
 import { MAX_CUSTOM_NAME_LENGTH, parseSpeciesName } from 'helpers/species/parse-species-name';
-import { getDefaultTrackName } from 'helpers/tracks/get-default-track-name';
 import { isSignalGap } from 'helpers/tracks/signal-gap';
 
 /** The `updatedAt` of an imported record, so that an edited one can be told from it. */
@@ -68,7 +67,7 @@ export function createImportedTrack({ name, timeMs, segments }, { nowMs, i18n })
   }
   return {
     id: crypto.randomUUID(),
-    name: name.replace(/\s+/g, ' ') || getDefaultTrackName({ startedAt }, i18n),
+    name: name.replace(/\s+/g, ' ') || i18n.t('transfer.import.trackName'),
     ...{ startedAt, endedAt: points.at(-1).t, updatedAt: NEVER_EDITED, points },
     ...{ ...totals, movingSec: Math.round(totals.movingSec) }
   };
