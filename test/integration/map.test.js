@@ -49,7 +49,7 @@ it('reaches each of two voice marks and the find above them', async () => {
   expect(waypointIds.size).toBe(2);
 
   await pressSource('finds', POSITION);
-  await pressText(/^Cep|^1 find/);
+  await pressText(/^Cep/);
   expect(screen.getByText('Open')).toBeTruthy();
 });
 

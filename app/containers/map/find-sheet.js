@@ -4,10 +4,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from 'components/common/button';
 import { Sheet } from 'components/common/sheet';
 import { FindCard } from 'components/finds/find-card';
+import { FindAdviceContainer } from 'containers/finds/find-advice';
 import { FindRowContainer } from 'containers/finds/find-row';
 import { FindThumbnailContainer } from 'containers/finds/find-thumbnail';
 import { getFindName } from 'helpers/finds/get-find-name';
 import { editFind } from 'redux-modules/find-editor/open-editor';
+import { selectCameraTarget } from 'redux-modules/map';
 import { openSmsScreen } from 'redux-modules/sms';
 import { selectSpeciesById } from 'redux-modules/species';
 
@@ -22,6 +24,7 @@ export function FindSheetContainer({ previews, onDismiss }) {
   const [chosenPreview, setChosenPreview] = useState(null);
   const [rowCount, setRowCount] = useState(ROW_BATCH_SIZE);
   const preview = previews.length === 1 ? previews[0] : chosenPreview;
+  const isCameraOnFind = useSelector(state => selectCameraTarget(state)?.center?.[0] === previews[0].lon);
 
   function openEditor() {
     onDismiss();
@@ -34,11 +37,15 @@ export function FindSheetContainer({ previews, onDismiss }) {
   }
 
   return preview ? (
-    <Sheet title={getFindName(preview, speciesById, i18n.language)} onDismiss={onDismiss}>
+    <Sheet
+      title={getFindName(preview, speciesById, i18n.language)}
+      previewRatio={isCameraOnFind ? 0.22 : undefined}
+      onDismiss={onDismiss}
+    >
       <FindCard
         preview={preview}
-        species={speciesById[preview.speciesId]}
-        thumbnail={<FindThumbnailContainer preview={preview} size={112} />}
+        thumbnail={<FindThumbnailContainer preview={preview} size={72} />}
+        advice={<FindAdviceContainer find={preview} />}
         onOpen={openEditor}
         onSendSms={openSms}
       />

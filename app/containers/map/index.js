@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from 'components/common/icon-button';
 import { MapLayout } from 'components/map/map-layout';
+import { PIN_HEAD_OFFSET } from 'config/map';
 import { SCREENS } from 'config/screens';
+import { FilterChipContainer } from 'containers/finds/filter-chip';
 import { LockButtonContainer } from 'containers/lock-button';
 import { MessageContainer } from 'containers/message';
 import { useScreen } from 'hooks/use-screen';
@@ -35,10 +38,12 @@ function SheetButtonContainer({ type, ...props }) {
 export function MapContainer() {
   const { t } = useTranslation();
   const { isVisible, hasSheet, previewSheetHeight } = useScreen();
+  const insets = useSafeAreaInsets();
   const [controlHeights, setControlHeights] = useState({ top: 0, bottom: 0 });
   const viewKey = useSelector(selectMapViewKey);
   const isPocketModeActive = useSelector(state => selectActiveScreenName(state) === SCREENS.pocketMode);
-  const cameraPadding = previewSheetHeight > 0 ? { top: 0, bottom: previewSheetHeight } : controlHeights;
+  const cameraPadding =
+    previewSheetHeight > 0 ? { top: insets.top + PIN_HEAD_OFFSET, bottom: previewSheetHeight } : controlHeights;
 
   const slots = {
     status: <ZoneChipContainer />,
@@ -57,7 +62,12 @@ export function MapContainer() {
       </>
     ),
     message: isVisible && !hasSheet && <MessageContainer placement="inline" />,
-    topLeft: <NorthButtonContainer />,
+    topLeft: (
+      <>
+        <FilterChipContainer />
+        <NorthButtonContainer />
+      </>
+    ),
     bottomLeft: (
       <>
         <ScaleBarContainer />

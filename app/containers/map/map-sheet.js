@@ -1,4 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { TripSheetContainer } from 'containers/trip';
 import { closeMapSheet, selectMapSheet } from 'redux-modules/map';
 import { CoordinatesSheetContainer } from './coordinates-sheet';
 import { FindSheetContainer } from './find-sheet';
@@ -18,6 +19,7 @@ const CONTAINERS_BY_TYPE = {
   menu: MenuSheetContainer,
   point: PointSheetContainer,
   promising: PromisingMarkSheetContainer,
+  trip: TripSheetContainer,
   voice: VoiceWaypointSheetContainer,
   zone: ZoneSheetContainer
 };

@@ -1,24 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from 'components/common/button';
-import { FindBadges } from 'components/finds/find-badges';
+import { Stack } from 'components/common/stack';
 import { FindDetails } from 'components/finds/find-details';
 import styles from './styles';
 
-/** The content of a find's sheet on the map. `species` is undefined for a custom name. */
-export function FindCard({ preview, species, thumbnail, onOpen, onSendSms }) {
+/** The content of a find's sheet on the map. */
+export function FindCard({ preview, thumbnail, advice, onOpen, onSendSms }) {
   const { t } = useTranslation();
   return (
     <>
       <View style={styles.summary}>
         {thumbnail}
         <View style={styles.details}>
-          <FindDetails preview={preview} />
-          <FindBadges species={species} scannerConfidence={preview.scannerConfidence} />
+          <FindDetails preview={preview} isCompact />
         </View>
       </View>
-      <Button label={t('finds.open')} onPress={onOpen} />
-      <Button variant="secondary" icon="message-text-outline" label={t('finds.sendSms')} onPress={onSendSms} />
+      {advice}
+      <Stack isRow>
+        <Button variant="secondary" label={t('finds.open')} style={styles.action} onPress={onOpen} />
+        <Button
+          variant="secondary"
+          icon="message-text-outline"
+          label="SMS"
+          aria-label={t('finds.sendSms')}
+          style={styles.action}
+          onPress={onSendSms}
+        />
+      </Stack>
     </>
   );
 }
