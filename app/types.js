@@ -25,7 +25,7 @@
 /**
  * @typedef {object} Find
  * @property {string} id
- * @property {?string} speciesId Null when `customSpeciesName` is set.
+ * @property {?string} speciesId A listed species, 'unknown', or null when `customSpeciesName` is set.
  * @property {?string} customSpeciesName
  * @property {?number} scannerConfidence 0..1 while the species is the scanner's guess.
  * @property {?number} weightGrams

@@ -45,9 +45,7 @@ test('acceptance 9: a find inside a high zone warns and can still be saved', asy
   expect(await app.querySql('SELECT id FROM finds')).toEqual([]);
   await app.getButton('Save anyway').click();
   await expect(app.getButton('Add find')).toBeVisible();
-  expect(await app.querySql('SELECT customSpeciesName FROM finds')).toEqual([
-    { customSpeciesName: 'Unknown mushroom' }
-  ]);
+  expect(await app.querySql('SELECT speciesId FROM finds')).toEqual([{ speciesId: 'unknown' }]);
 });
 
 test('keeps typed text through errors, a denied camera and a kill, and asks before discarding it', async ({
@@ -56,6 +54,7 @@ test('keeps typed text through errors, a denied camera and a kill, and asks befo
 }) => {
   await openNewFind(app, { 'permission.camera': 'blocked' });
   await app.screen.getByLabel('Weight, g').fill('60 kg');
+  await app.screen.getByText('When and where').click();
   await app.screen.getByLabel('Latitude').fill('53,9 27,5');
   await app.getButton('Save').click();
   await expect(app.screen.getByRole('alert')).toHaveText([/Choose a species/, /from 0 to 50,000/]);
@@ -72,5 +71,21 @@ test('keeps typed text through errors, a denied camera and a kill, and asks befo
   await page.evaluate(() => window.device.pressHardwareBack());
   await app.getButton('Discard').click();
   await expect(app.getButton('Add find')).toBeVisible();
-  expect(await app.querySql('SELECT findId FROM documents')).toEqual([]);
+  expect(await app.querySql('SELECT id FROM documents')).toEqual([]);
+});
+
+test('picks an earlier date, and offers to swap coordinates that lie in Belarus only when swapped', async ({ app }) => {
+  await openNewFind(app);
+  await app.screen.getByRole('radio').first().click();
+  await app.screen.getByText('When and where').click();
+  await app.screen.getByText(/^Date:/).click();
+  await app.screen.getByLabel('System date picker').fill('2025-09-08');
+  await app.getButton('Done').click();
+  await app.screen.getByLabel('Latitude').fill('27.556780,53.901230');
+  await app.getButton('Save').click();
+  await app.getButton('Swap them').click();
+  await expect(app.getButton('Add find')).toBeVisible();
+  expect(
+    await app.querySql("SELECT lat, lon, date(foundAt / 1000 + utcOffsetMinutes * 60, 'unixepoch') AS date FROM finds")
+  ).toEqual([{ lat: 53.90123, lon: 27.55678, date: '2025-09-08' }]);
 });

@@ -1,7 +1,9 @@
 import { useDispatch } from 'react-redux';
 import { DetailsFields } from 'components/find-editor/details-fields';
+import { OriginFields } from 'components/find-editor/origin-fields';
 import { VoiceNotesFieldContainer } from 'containers/voice-notes-field';
 import { listAttachments } from 'helpers/find-editor/draft';
+import { usePlatform } from 'hooks/use-platform';
 import { addVoiceNote, removeAttachment } from 'redux-modules/find-editor/attachments';
 import { editDraft } from 'redux-modules/find-editor/draft';
 import { normalizeCoordinates } from 'redux-modules/find-editor/save';
@@ -13,6 +15,8 @@ import { SpeciesFieldContainer } from './species-field';
 /** `errors` holds translated messages by field name. */
 export function EditorFieldsContainer({ draft, errors, onDetailsLayout, onRecordingChange }) {
   const dispatch = useDispatch();
+  const { clock } = usePlatform();
+  const changeText = (field, text) => dispatch(editDraft({ texts: { [field]: text } }));
   return (
     <>
       <SpeciesFieldContainer draft={draft} error={errors.species} />
@@ -21,9 +25,8 @@ export function EditorFieldsContainer({ draft, errors, onDetailsLayout, onRecord
       <DetailsFields
         draft={draft}
         errors={errors}
-        onChangeText={(field, text) => dispatch(editDraft({ texts: { [field]: text } }))}
+        onChangeWeight={text => changeText('weight', text)}
         onChangeNotes={notes => dispatch(editDraft({ notes }))}
-        onCoordinateBlur={() => dispatch(normalizeCoordinates())}
         onLayout={onDetailsLayout}
       />
       <VoiceNotesFieldContainer
@@ -32,6 +35,13 @@ export function EditorFieldsContainer({ draft, errors, onDetailsLayout, onRecord
         onAdd={recording => dispatch(addVoiceNote(recording))}
         onRemove={voiceNote => dispatch(removeAttachment(voiceNote.id))}
         onRecordingChange={onRecordingChange}
+      />
+      <OriginFields
+        texts={draft.texts}
+        errors={errors}
+        nowMs={clock.getWallTimeMs()}
+        onChangeText={changeText}
+        onCoordinateBlur={() => dispatch(normalizeCoordinates())}
       />
     </>
   );

@@ -1,14 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { ConfirmationSheet } from 'components/common/confirmation-sheet';
 import { IconButton } from 'components/common/icon-button';
-import { openSmsScreen } from 'redux-modules/sms';
 
 /** The top bar's SMS and Delete buttons. `onDelete` is called after the confirmation. */
-export function SavedFindActionsContainer({ findId, onDelete }) {
+export function SavedFindActionsContainer({ onSendSms, onDelete }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   function confirmDeletion() {
@@ -18,11 +15,7 @@ export function SavedFindActionsContainer({ findId, onDelete }) {
 
   return (
     <>
-      <IconButton
-        icon="message-arrow-right-outline"
-        label={t('editor.sendSms')}
-        onPress={() => dispatch(openSmsScreen({ findId }))}
-      />
+      <IconButton icon="message-arrow-right-outline" label={t('editor.sendSms')} onPress={onSendSms} />
       <IconButton
         icon="trash-can-outline"
         color="danger"

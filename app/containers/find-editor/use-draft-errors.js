@@ -11,7 +11,7 @@ export function useDraftErrors(draft) {
   const errors = (areErrorsShown && validateDraft(draft, clock.getWallTimeMs()).errors) || {};
   const messages = Object.entries(errors).map(([field, code]) => [
     field,
-    t(`editor.errors.${['lat', 'lon'].includes(field) ? 'coordinates' : field}.${code}`)
+    t(['lat', 'lon'].includes(field) ? `coordinates.errors.${code}` : `editor.errors.${field}.${code}`)
   ]);
   return [Object.fromEntries(messages), () => setAreErrorsShown(true)];
 }

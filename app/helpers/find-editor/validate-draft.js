@@ -1,9 +1,23 @@
+import { getLocalTimeFields } from 'helpers/dates/local-time';
 import { formatFieldTexts, MAX_NOTES_LENGTH } from 'helpers/find-editor/draft';
-import { parseCoordinates } from 'helpers/find-editor/parse-coordinates';
 import { parseDate, parseTime } from 'helpers/find-editor/parse-date-time';
 import { parseWeight } from 'helpers/find-editor/parse-weight';
+import { parseCoordinateField } from 'helpers/geo/parse-location-text';
 
-const MAX_FUTURE_MS = 24 * 3600000;
+const toDayStartMs = ({ year, month, day }) => Date.UTC(year, month - 1, day);
+
+/** Returns the position that the draft's fields show, and an error code for each of `lat` and `lon` that is invalid. */
+export function parseDraftPosition({ texts, ...find }) {
+  const initialTexts = formatFieldTexts(find);
+  const position = { lat: find.lat, lon: find.lon, accuracyM: find.accuracyM };
+  const errors = {};
+  for (const axis of ['lat', 'lon'].filter(field => texts[field] !== initialTexts[field])) {
+    const { value, error } = parseCoordinateField(texts[axis], axis);
+    // Typed coordinates have no measured accuracy.
+    error ? (errors[axis] = error) : Object.assign(position, { accuracyM: null }, value);
+  }
+  return { position, errors };
+}
 
 /**
  * Converts a draft to the find that it describes. A field whose text is unchanged keeps its exact stored value.
@@ -11,11 +25,10 @@ const MAX_FUTURE_MS = 24 * 3600000;
  */
 export function validateDraft({ texts, isNew, isAtSecretPosition, isModified, ...find }, nowMs) {
   const initialTexts = formatFieldTexts(find);
-  const isEdited = field => texts[field] !== initialTexts[field];
-  const errors = {};
+  const { position, errors } = parseDraftPosition({ ...find, texts });
 
   function parseField(field, parseText) {
-    const { value, error } = parseText(texts[field], field);
+    const { value, error } = parseText(texts[field]);
     if (error) {
       errors[field] = error;
     }
@@ -30,27 +43,26 @@ export function validateDraft({ texts, isNew, isAtSecretPosition, isModified, ..
   }
   const changes = { weightGrams: parseField('weight', parseWeight), notes: find.notes.trim(), updatedAt: nowMs };
 
-  if (isEdited('date') || isEdited('time')) {
-    const { year, month, day, hour, minute } = { ...parseField('date', parseDate), ...parseField('time', parseTime) };
-    changes.foundAt = Date.UTC(year, month - 1, day, hour, minute) - find.utcOffsetMinutes * 60000;
-    if (changes.foundAt > nowMs + MAX_FUTURE_MS) {
+  if (texts.date !== initialTexts.date || texts.time !== initialTexts.time) {
+    const { hour, minute, ...date } = { ...parseField('date', parseDate), ...parseField('time', parseTime) };
+    changes.foundAt = toDayStartMs(date) + (hour * 60 + minute - find.utcOffsetMinutes) * 60000;
+    if (toDayStartMs(date) > toDayStartMs(getLocalTimeFields(nowMs))) {
       errors.date = 'future';
     }
   }
 
-  for (const axis of ['lat', 'lon'].filter(isEdited)) {
-    // Typed coordinates have no measured accuracy.
-    Object.assign(changes, { accuracyM: null }, parseField(axis, parseCoordinates));
-  }
-
-  return Object.keys(errors).length > 0 ? { errors } : { find: { ...find, ...changes } };
+  return Object.keys(errors).length > 0 ? { errors } : { find: { ...find, ...position, ...changes } };
 }
 
-/** Returns `texts` with a pair typed into either coordinate field spread over both, or null when there is none. */
+/** Returns the `lat` and `lon` texts of a position. */
+export function formatPositionTexts({ lat, lon }) {
+  return { lat: String(Number(lat.toFixed(6))), lon: String(Number(lon.toFixed(6))) };
+}
+
+/** Returns the texts of a whole position that was typed or pasted into either coordinate field, or undefined. */
 export function splitCoordinatePair(texts) {
   const pair = ['lat', 'lon']
-    .map(axis => parseCoordinates(texts[axis], axis).value ?? {})
+    .map(axis => parseCoordinateField(texts[axis], axis).value ?? {})
     .find(value => 'lat' in value && 'lon' in value);
-  const formatDegrees = degrees => String(Number(degrees.toFixed(6)));
-  return pair ? { ...texts, lat: formatDegrees(pair.lat), lon: formatDegrees(pair.lon) } : null;
+  return pair && formatPositionTexts(pair);
 }

@@ -1,18 +1,16 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { appBackgrounded, appStarted, journalChanged, secretsLocked, secretsUnlocked } from 'redux-modules/events';
+import { appBackgrounded, appStarted, secretsLocked, secretsUnlocked } from 'redux-modules/events';
 import { showMessage } from 'redux-modules/messages';
 import {
   loadProtection,
   lockoutEnded,
   requireUnlock,
-  secretFindsLoaded,
   selectIsPasscodeMissing,
   selectIsProtected,
   selectLockoutEndMs
 } from 'redux-modules/secrets';
 import { lockSecrets } from 'redux-modules/secrets/session';
 import { checkPasscodeSlot, startLockout } from 'redux-modules/secrets/unlock';
-import { readFind } from 'storage/finds/find-repository';
 import { updateProtection } from 'storage/secrets/protection-repository';
 import { registerStalePositionListener } from './stale-position';
 
@@ -49,14 +47,6 @@ async function initializeProtection(action, { dispatch, getState, extra: { journ
 
 export function registerSecretListeners(startListening) {
   startListening({ actionCreator: appStarted, effect: initializeProtection });
-
-  startListening({
-    matcher: isAnyOf(appStarted, journalChanged),
-    effect(action, { dispatch, extra: { database } }) {
-      const rows = database.execute('SELECT id FROM secret_finds ORDER BY foundAt DESC');
-      dispatch(secretFindsLoaded(rows.map(({ id }) => readFind(database, id))));
-    }
-  });
 
   registerStalePositionListener(startListening);
 

@@ -52,10 +52,16 @@ export function pickPhotos(source) {
       };
     }
 
+    /** The picker returns null in place of a photo that it cannot decode. */
+    async function addPickedPhotos({ photos }) {
+      await Promise.all(photos.filter(Boolean).map(photo => dispatch(addPhoto(photo))));
+      if (photos.includes(null)) {
+        dispatch(showMessage({ key: photos.some(Boolean) ? 'editor.somePhotosFailed' : 'editor.photoFailed' }));
+      }
+    }
+
     try {
-      return await dispatch(
-        runPicker(requestPhotos, ({ photos }) => Promise.all(photos.map(photo => dispatch(addPhoto(photo)))))
-      );
+      return await dispatch(runPicker(requestPhotos, addPickedPhotos));
     } catch {
       dispatch(showMessage({ key: 'editor.photoFailed' }));
       return null;

@@ -1,8 +1,4 @@
-import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
-import { getSpeciesValue } from 'helpers/finds/find-filters';
-import { selectSecretFinds } from 'redux-modules/secrets';
-
-const RECENT_SPECIES_COUNT = 3;
+import { createAction, createSlice } from '@reduxjs/toolkit';
 
 const CLOSED_STATE = {
   findId: null,
@@ -10,8 +6,7 @@ const CLOSED_STATE = {
   isDraftLocked: false,
   // `[monotonic, wall]` while the camera, the gallery or the scanner is open.
   pickerStartTimesMs: null,
-  isSaving: false,
-  recentFinds: []
+  isSaving: false
 };
 
 /** `draft` mirrors `journal.drafts` for the screen. While `isDraftLocked`, the editor is open but `draft` is null. */
@@ -19,7 +14,7 @@ export const findEditorSlice = createSlice({
   name: 'findEditor',
   initialState: CLOSED_STATE,
   reducers: {
-    editorOpened: (state, { payload: { findId, recentFinds } }) => ({ ...CLOSED_STATE, findId, recentFinds }),
+    editorOpened: (state, { payload: findId }) => ({ ...CLOSED_STATE, findId }),
     draftPublished: (state, { payload: draft }) => ({ ...state, draft }),
     draftLocked: state => ({ ...state, draft: null, isDraftLocked: true }),
     draftUnlocked: state => ({ ...state, isDraftLocked: false }),
@@ -52,17 +47,3 @@ export const selectIsDraftLocked = state => state.findEditor.isDraftLocked;
 export const selectIsEditorOpen = state => state.findEditor.findId !== null;
 export const selectIsEditing = (state, findId) => state.findEditor.findId === findId;
 export const selectIsPickerOpen = state => state.findEditor.pickerStartTimesMs !== null;
-
-/** Returns `{ speciesId, customSpeciesName }` of the most recently saved visible finds, without repeats. */
-export const selectRecentSpecies = createSelector(
-  [state => state.findEditor.recentFinds, selectSecretFinds],
-  (ordinaryFinds, secretFinds) => {
-    const entries = [...ordinaryFinds, ...secretFinds]
-      .sort((first, second) => second.updatedAt - first.updatedAt)
-      .map(({ speciesId, customSpeciesName }) => [
-        getSpeciesValue({ speciesId, customSpeciesName }),
-        { speciesId, customSpeciesName }
-      ]);
-    return [...new Map(entries).values()].slice(0, RECENT_SPECIES_COUNT);
-  }
-);

@@ -1,23 +1,21 @@
 import { SCREENS } from 'config/screens';
-import { createDraft, createEmptyFind } from 'helpers/find-editor/draft';
+import { getUtcOffsetMinutes } from 'helpers/dates/local-time';
+import { createDraft } from 'helpers/find-editor/draft';
 import { editorOpened, selectIsEditing, selectIsEditorOpen } from 'redux-modules/find-editor';
 import { closeEditor, persistDraft } from 'redux-modules/find-editor/draft';
+import { createNewFind } from 'redux-modules/find-editor/new-find';
 import { restoreDraft } from 'redux-modules/find-editor/restore-draft';
 import { selectCurrentPosition } from 'redux-modules/location';
 import { reportError, showMessage } from 'redux-modules/messages';
-import { selectActiveTrack } from 'redux-modules/recording';
 import { checkSecrecy } from 'redux-modules/secrets';
-import { listRecentlySavedFinds } from 'storage/finds/find-repository';
-
-const RECENT_FIND_COUNT = 40;
 
 /** Shows the editor until it closes. A modified draft that was neither saved nor discarded stays on disk. */
 function runEditor(findId, newDraft = null) {
-  return async (dispatch, getState, { database, journal, router }) => {
+  return async (dispatch, getState, { journal, router }) => {
     if (selectIsEditorOpen(getState())) {
       return false;
     }
-    dispatch(editorOpened({ findId, recentFinds: listRecentlySavedFinds(database, RECENT_FIND_COUNT) }));
+    dispatch(editorOpened(findId));
     let isSaved = false;
     try {
       if (newDraft) {
@@ -38,17 +36,18 @@ function runEditor(findId, newDraft = null) {
   };
 }
 
-/** Opens the editor on a new find at `{ lat, lon, accuracyM?, trackId? }`. Resolves to whether it was saved. */
-export function addFind(position) {
-  return (dispatch, getState, { journal, platform }) => {
-    const trackId = position.trackId ?? selectActiveTrack(getState())?.id;
+/** Opens the editor on a new find at `{ lat, lon, accuracyM? }`. Resolves to whether it was saved. */
+export function addFind(position, fields) {
+  return dispatch => {
+    const find = { ...dispatch(createNewFind(position)), ...fields };
     const isAtSecretPosition = dispatch(checkSecrecy(position));
-    const find = {
-      ...createEmptyFind({ ...position, trackId }, platform.clock.getWallTimeMs()),
-      isSecret: isAtSecretPosition && journal.areSecretPositionsKnown()
-    };
     return dispatch(runEditor(find.id, createDraft(find, { isNew: true, isAtSecretPosition })));
   };
+}
+
+/** Opens the editor on a new find with the position, time and track of a promising mark, which saving dismisses. */
+export function addFindFromMark({ id: markId, lat, lon, trackId, createdAt: foundAt }) {
+  return addFind({ lat, lon }, { markId, trackId, foundAt, utcOffsetMinutes: getUtcOffsetMinutes(foundAt) });
 }
 
 /** Opens the editor on a new find at the current position, or says that there is none. */

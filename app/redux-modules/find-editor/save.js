@@ -2,6 +2,7 @@ import { splitCoordinatePair, validateDraft } from 'helpers/find-editor/validate
 import { secretViewCleared } from 'redux-modules/events';
 import { editorClosed, saveFailed, saveStarted, selectDraft, selectEditor } from 'redux-modules/find-editor';
 import { editDraft, getCurrentDraft } from 'redux-modules/find-editor/draft';
+import { findOwningTrackId } from 'redux-modules/find-editor/new-find';
 import { reportError, showMessage } from 'redux-modules/messages';
 import { selectIsLocked } from 'redux-modules/secrets';
 
@@ -56,9 +57,10 @@ function getSavedMessageKey({ isHidden, isMediaLost }) {
 export function saveDraft() {
   return (dispatch, getState, { journal }) =>
     dispatch(
-      finishEditing(async () => {
+      finishEditing(async ({ isNew }) => {
         const { find } = dispatch(checkDraft());
-        const storedFind = await journal.saveFind(find);
+        const trackId = isNew ? await dispatch(findOwningTrackId(find)) : find.trackId;
+        const storedFind = await journal.saveFind({ ...find, trackId });
         const isHidden = storedFind.isSecret && selectIsLocked(getState());
         if (isHidden) {
           dispatch(secretViewCleared());

@@ -1,7 +1,28 @@
 import { SCREENS } from 'config/screens';
+import { getSpeciesValue } from 'helpers/finds/find-filters';
+import { COMMON_SPECIES_IDS } from 'helpers/species/common-species';
+import { UNKNOWN_SPECIES } from 'helpers/species/find-species';
 import { addPhoto } from 'redux-modules/find-editor/attachments';
 import { editDraft } from 'redux-modules/find-editor/draft';
+import { getWalkStartMs } from 'redux-modules/find-editor/new-find';
 import { runPicker } from 'redux-modules/find-editor/run-picker';
+import { listFrequentSpecies } from 'storage/quick-find';
+
+const SPECIES_CHOICE_COUNT = 6;
+
+/** Returns the editor's one-tap species. Neither this walk's finds nor a lock changes them, so they keep their order. */
+export function listSpeciesChoices() {
+  return (dispatch, getState, { database }) => {
+    const choices = [
+      ...listFrequentSpecies(database, dispatch(getWalkStartMs())),
+      ...COMMON_SPECIES_IDS.map(speciesId => ({ speciesId, customSpeciesName: null }))
+    ].filter(choice => choice.speciesId !== UNKNOWN_SPECIES.speciesId);
+    return [...new Map(choices.map(choice => [getSpeciesValue(choice), choice])).values()].slice(
+      0,
+      SPECIES_CHOICE_COUNT
+    );
+  };
+}
 
 /** Sets either `speciesId` or `customSpeciesName`. Only the scanner passes `scannerConfidence`. */
 export function setSpecies({ speciesId, customSpeciesName = null, scannerConfidence = null }) {

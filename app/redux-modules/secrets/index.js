@@ -15,19 +15,13 @@ export const secretsSlice = createSlice({
     isRecoveryCodePending: false,
     isRecoveryCodeShown: false,
     // In monotonic time.
-    lockoutEndMs: null,
-    finds: []
+    lockoutEndMs: null
   },
   reducers: {
     protectionLoaded(state, { payload: { isLocked, isBiometricsEnabled, isRecoveryCodePending } }) {
       Object.assign(state, { isProtected: true, isLocked, isBiometricsEnabled, isRecoveryCodePending });
     },
-    protectionRemoved: ({ finds }) => ({
-      ...secretsSlice.getInitialState(),
-      finds,
-      isProtected: false,
-      isLocked: false
-    }),
+    protectionRemoved: () => ({ ...secretsSlice.getInitialState(), isProtected: false, isLocked: false }),
     passcodeSlotChecked(state, { payload: hasSlot }) {
       state.isPasscodeMissing = !hasSlot;
     },
@@ -38,26 +32,17 @@ export const secretsSlice = createSlice({
     },
     lockoutEnded(state) {
       state.lockoutEndMs = null;
-    },
-    secretFindsLoaded(state, { payload: finds }) {
-      state.finds = finds;
     }
   },
   extraReducers: builder =>
     builder
-      .addCase(secretsLocked, state => ({ ...state, isLocked: true, finds: [] }))
+      .addCase(secretsLocked, state => ({ ...state, isLocked: true }))
       .addCase(secretsUnlocked, state => ({ ...state, isLocked: false }))
 });
 
 const { protectionLoaded, protectionRemoved } = secretsSlice.actions;
-export const {
-  passcodeSlotChecked,
-  recoveryCodeShown,
-  recoveryCodeHidden,
-  lockoutStarted,
-  lockoutEnded,
-  secretFindsLoaded
-} = secretsSlice.actions;
+export const { passcodeSlotChecked, recoveryCodeShown, recoveryCodeHidden, lockoutStarted, lockoutEnded } =
+  secretsSlice.actions;
 
 export const selectIsProtected = state => state.secrets.isProtected;
 export const selectIsLocked = state => state.secrets.isLocked;
@@ -66,9 +51,6 @@ export const selectIsPasscodeMissing = state => state.secrets.isPasscodeMissing;
 export const selectIsRecoveryCodePending = state => state.secrets.isRecoveryCodePending;
 export const selectIsRecoveryCodeShown = state => state.secrets.isRecoveryCodeShown;
 export const selectLockoutEndMs = state => state.secrets.lockoutEndMs;
-
-/** Returns every secret find, newest first; none while locked. */
-export const selectSecretFinds = state => state.secrets.finds;
 
 /** Copies the `protection` row's flags into the store, and returns the row. */
 export function loadProtection() {

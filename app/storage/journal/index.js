@@ -79,6 +79,12 @@ export async function openJournal(platform) {
       return session.isProtected && (!positions || Boolean(findNearbyPosition(points, positions)));
     },
 
+    /** While locked, returns the species fields and `foundAt` of each secret find since `sinceMs`. */
+    listHiddenFinds: sinceMs =>
+      ((session.isLocked && secretPositions.getPositions()) || [])
+        .filter(find => find.foundAt >= sinceMs)
+        .map(({ id, lat, lon, ...fields }) => fields),
+
     /** Resolves to the value of a document, or to null. Rejects with VaultClosedError for a secret one while locked. */
     loadDocument: (kind, id) => loadDocument(context, kind, id),
 

@@ -4,7 +4,11 @@ import { loadDocument } from 'storage/documents/document-repository';
 import { listTrackPoints } from 'storage/tracks/track-points';
 import { queryWaypoints } from 'storage/waypoints';
 
-const toSecretPosition = ({ id, lat, lon }) => ({ id, lat, lon });
+/** Also keeps what another find of the same species needs in order to become secret while locked. */
+function toSecretPosition({ id, lat, lon, foundAt, speciesId, customSpeciesName, scannerConfidence }) {
+  return { id, lat, lon, foundAt, speciesId, customSpeciesName, scannerConfidence };
+}
+
 const getPositionKey = ({ lat, lon }) => `${lat},${lon}`;
 
 /** Keeps the last record of each `id`. */
@@ -15,7 +19,7 @@ function computePositions({ database, secretPositions }, { finds, deletedFindIds
   const storedPositions = secretPositions.getPositions();
   const previousPositions = isFullSort
     ? [
-        ...database.execute('SELECT id, lat, lon FROM secret_finds'),
+        ...database.execute('SELECT * FROM secret_finds').map(toSecretPosition),
         ...(storedPositions ?? []).filter(({ id }) => unreadableFindIds.includes(id))
       ]
     : storedPositions;
@@ -24,8 +28,11 @@ function computePositions({ database, secretPositions }, { finds, deletedFindIds
     ...(previousPositions ?? []).filter(({ id }) => !changedIds.has(id)),
     ...finds.filter(find => find.isSecret).map(toSecretPosition)
   ];
-  const storedKeys = new Map(storedPositions?.map(position => [position.id, getPositionKey(position)]));
-  const newPositions = positions.filter(position => storedKeys.get(position.id) !== getPositionKey(position));
+  const storedById = new Map(storedPositions?.map(position => [position.id, position]));
+  const newPositions = positions.filter(position => {
+    const storedPosition = storedById.get(position.id);
+    return position !== storedPosition && JSON.stringify(position) !== JSON.stringify(storedPosition);
+  });
   return {
     positions,
     newPositions,

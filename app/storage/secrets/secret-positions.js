@@ -7,8 +7,8 @@ export const DEVICE_KEY_SERVICE = 'baravik.device-key';
 const RECORD_ID = 'positions';
 
 /**
- * The `{ id, lat, lon }` of every secret find, readable while locked. They are stored under a key pair that only this
- * phone's keychain holds, and `getPositions` returns null when that key or its ciphertext is unavailable.
+ * The id, position, time and species of every secret find, readable while locked. They are stored under a key pair that
+ * only this phone's keychain holds; `getPositions` returns null when that key or its ciphertext is unavailable.
  */
 export function createSecretPositions(keychain) {
   let keyPair = null;

@@ -4,7 +4,7 @@ const TABLES = ['finds', 'photos', 'voice_notes', 'tracks', 'waypoints'];
 
 export const getTableName = (table, isSecret) => (isSecret ? `temp.secret_${table}` : table);
 
-/** Each view also has `isSecret`, and `seq`, the rowid within either table. */
+/** A twin has its table's columns and indexes. Each view also has `isSecret`, and `seq`, the rowid within either table. */
 export function createSecretTables(database) {
   for (const table of TABLES) {
     const columns = database.execute('SELECT name, type, dflt_value FROM pragma_table_info(?)', [table]);
@@ -18,11 +18,12 @@ export function createSecretTables(database) {
       SELECT ${names}, 0 AS isSecret, rowid AS seq FROM main.${table} ${ordinaryCondition}
       UNION ALL SELECT ${names}, 1, rowid FROM secret_${table}`
     );
+    database
+      .execute("SELECT sql FROM sqlite_schema WHERE tbl_name = ? AND sql LIKE 'CREATE INDEX %'", [table])
+      .forEach(({ sql }) =>
+        database.execute(sql.replace(/INDEX (\w+)\s+ON "?(\w+)"?/, 'INDEX temp.secret_$1 ON secret_$2'))
+      );
   }
-  database.execute('CREATE INDEX temp.secret_finds_by_time ON secret_finds (foundAt)');
-  database.execute('CREATE INDEX temp.secret_finds_by_track ON secret_finds (trackId)');
-  database.execute('CREATE INDEX temp.secret_photos_by_find ON secret_photos (findId)');
-  database.execute('CREATE INDEX temp.secret_voice_notes_by_find ON secret_voice_notes (findId)');
   database.execute('PRAGMA temp.secure_delete = ON');
 }
 

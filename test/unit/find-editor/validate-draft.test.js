@@ -18,6 +18,12 @@ describe('validateDraft', () => {
   it('reads an edited date at the stored utcOffsetMinutes', () =>
     expect(validateEdits({ date: '1.9.26', time: '0:30' }).find.foundAt).toBe(Date.UTC(2026, 7, 31, 21, 30)));
 
+  it('refuses tomorrow, and accepts any time of today', () => {
+    const today = new Date(find.updatedAt).getDate();
+    expect(validateEdits({ date: `${today + 1}.09.2026`, time: '00:01' })).toEqual({ errors: { date: 'future' } });
+    expect(validateEdits({ date: `${today}.09.2026`, time: '23:59' }).errors).toBeUndefined();
+  });
+
   it('reports every invalid field at once', () =>
     expect(
       validateEdits({ weight: '60000', date: '01.01.2030', lat: '95' }, { speciesId: null, notes: 'x'.repeat(5001) })

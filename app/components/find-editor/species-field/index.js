@@ -4,36 +4,25 @@ import { Row } from 'components/common/row';
 import { Section } from 'components/common/section';
 import { Stack } from 'components/common/stack';
 import { Text } from 'components/common/text';
-import { FindBadges } from 'components/finds/find-badges';
-import { SpeciesDrawing } from 'components/species/species-drawing';
+import { SpeciesChoice } from 'components/find-editor/species-choice';
+import { getSpeciesValue } from 'helpers/finds/find-filters';
 import { getFindName } from 'helpers/finds/get-find-name';
-import { formatConfidence } from 'helpers/scanner/format-confidence';
+import { UNKNOWN_SPECIES } from 'helpers/species/find-species';
 
-/** The chosen species, with one-tap chips for recent ones. `onScan` is absent where the scanner is unsupported. */
-export function SpeciesField({ draft, speciesById, recentSpecies, error, onSelect, onOpenPicker, onScan }) {
+/** One-tap `choices`, then the chosen species with `advice`. `onScan` is absent where the scanner is unsupported. */
+export function SpeciesField({ draft, speciesById, choices, advice, error, onSelect, onOpenPicker, onScan }) {
   const { t, i18n } = useTranslation();
-  const species = speciesById[draft.speciesId];
   const getName = choice => getFindName(choice, speciesById, i18n.language);
-  const selectedName = (draft.speciesId || draft.customSpeciesName) && getName(draft);
-  const unknownSpecies = { speciesId: null, customSpeciesName: t('editor.unknownSpecies') };
-  const choicesByName = new Map([...recentSpecies, unknownSpecies].map(choice => [getName(choice), choice]));
+  const hasSpecies = Boolean(draft.speciesId || draft.customSpeciesName);
+
+  function getChoiceProps(choice) {
+    const isSelected = hasSpecies && getSpeciesValue(choice) === getSpeciesValue(draft);
+    // Pressing the selected choice must not turn the scanner's guess into the user's own identification.
+    return { isSelected, onPress: () => isSelected || onSelect(choice) };
+  }
 
   return (
     <Section>
-      <Row
-        testID="species-row"
-        leading={<SpeciesDrawing species={species} size={56} />}
-        title={selectedName || t('editor.chooseSpecies')}
-        subtitle={
-          draft.scannerConfidence === null
-            ? species?.scientificName
-            : t('editor.scannerConfidence', { value: formatConfidence(draft.scannerConfidence) })
-        }
-        trailingIcon="chevron-right"
-        onPress={onOpenPicker}
-      >
-        <FindBadges species={species} scannerConfidence={draft.scannerConfidence} />
-      </Row>
       <Stack isPadded>
         {error && (
           <Text role="alert" variant="caption" color="danger">
@@ -41,12 +30,29 @@ export function SpeciesField({ draft, speciesById, recentSpecies, error, onSelec
           </Text>
         )}
         <Stack isRow>
-          {[...choicesByName].map(([name, choice]) => (
-            <Chip key={name} label={name} isSelected={name === selectedName} onPress={() => onSelect(choice)} />
+          {choices.map(choice => (
+            <SpeciesChoice
+              key={getSpeciesValue(choice)}
+              name={getName(choice)}
+              species={speciesById[choice.speciesId]}
+              {...getChoiceProps(choice)}
+            />
           ))}
+        </Stack>
+        <Stack isRow>
+          <Chip label={getName(UNKNOWN_SPECIES)} {...getChoiceProps(UNKNOWN_SPECIES)} />
           {onScan && <Chip icon="line-scan" label={t('editor.scan')} onPress={onScan} />}
         </Stack>
       </Stack>
+      <Row
+        testID="species-row"
+        icon="magnify"
+        title={hasSpecies ? getName(draft) : t('editor.chooseSpecies')}
+        subtitle={hasSpecies && t('editor.changeSpecies')}
+        trailingIcon="chevron-right"
+        onPress={onOpenPicker}
+      />
+      {advice}
     </Section>
   );
 }
