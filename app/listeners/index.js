@@ -12,6 +12,7 @@ import { registerSecretListeners } from 'listeners/secrets';
 import { registerShortcutListeners } from 'listeners/shortcuts';
 import { registerSpeciesListeners } from 'listeners/species';
 import { registerTrackListeners } from 'listeners/tracks';
+import { registerTransferListeners } from 'listeners/transfer';
 import { registerVoiceNoteListeners } from 'listeners/voice-notes';
 import { registerWaypointListeners } from 'listeners/waypoints';
 import { registerWidgetListeners } from 'listeners/widgets';
@@ -37,4 +38,5 @@ export function registerListeners(startListening) {
   registerWidgetListeners(startListening);
   registerShortcutListeners(startListening);
   registerCoordinatesListeners(startListening);
+  registerTransferListeners(startListening);
 }

@@ -15,6 +15,7 @@ import { secretsSlice } from 'redux-modules/secrets';
 import { settingsSlice } from 'redux-modules/settings';
 import { speciesSlice } from 'redux-modules/species';
 import { tracksSlice } from 'redux-modules/tracks';
+import { transferSlice } from 'redux-modules/transfer';
 import { voiceNotesSlice } from 'redux-modules/voice-notes';
 import { walkWarningsSlice } from 'redux-modules/walk-warnings';
 import { waypointsSlice } from 'redux-modules/waypoints';
@@ -37,6 +38,7 @@ export const rootReducer = combineSlices(
   settingsSlice,
   speciesSlice,
   tracksSlice,
+  transferSlice,
   voiceNotesSlice,
   walkWarningsSlice,
   waypointsSlice,

@@ -19,15 +19,22 @@ import { SpeciesPickerContainer } from 'containers/species-picker';
 import { PocketModeContainer } from 'containers/pocket-mode';
 import { DamagedJournalContainer } from 'containers/startup-error';
 import { TracksContainer } from 'containers/tracks';
+import { BackupContainer } from 'containers/transfer/backup';
+import { ExportContainer } from 'containers/transfer/export';
+import { ImportContainer } from 'containers/transfer/import';
+import { RestoreContainer } from 'containers/transfer/restore';
 import { UnlockContainer } from 'containers/unlock';
 import { ScreenHost } from 'screens/screen-host';
 import { ScreenProviders } from 'screens/screen-providers';
 
 const CONTAINERS = {
   [SCREENS.about]: AboutContainer,
+  [SCREENS.backup]: BackupContainer,
   [SCREENS.damagedJournal]: DamagedJournalContainer,
+  [SCREENS.export]: ExportContainer,
   [SCREENS.findEditor]: FindEditorContainer,
   [SCREENS.finds]: FindsContainer,
+  [SCREENS.import]: ImportContainer,
   [SCREENS.map]: MapContainer,
   [SCREENS.offlineRegion]: OfflineRegionContainer,
   [SCREENS.onboarding]: OnboardingContainer,
@@ -36,6 +43,7 @@ const CONTAINERS = {
   [SCREENS.protectionSetup]: ProtectionSetupContainer,
   [SCREENS.protection]: ProtectionContainer,
   [SCREENS.recoveryCode]: RecoveryCodeContainer,
+  [SCREENS.restore]: RestoreContainer,
   [SCREENS.scanner]: ScannerContainer,
   [SCREENS.settings]: SettingsContainer,
   [SCREENS.sms]: SmsContainer,
