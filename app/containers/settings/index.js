@@ -9,6 +9,7 @@ import { StopDurationRow } from 'components/settings/stop-duration-row';
 import { SCREENS } from 'config/screens';
 import { DailyMushroomContainer } from 'containers/daily-mushroom';
 import { ProtectionRowContainer } from 'containers/protection-row';
+import { TransferSectionContainer } from 'containers/transfer';
 import { useRouter } from 'hooks/use-router';
 import { selectReadyRegion } from 'redux-modules/region';
 import { selectAreZonesVisible, selectLanguage, selectStopMinutes, updateSetting } from 'redux-modules/settings';
@@ -44,6 +45,7 @@ export function SettingsContainer() {
         />
         <StopDurationRow stopMinutes={stopMinutes} onChange={value => dispatch(updateSetting('stopMinutes', value))} />
       </Section>
+      <TransferSectionContainer />
       <DailyMushroomContainer />
       <Section>
         <Row

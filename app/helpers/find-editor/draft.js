@@ -43,7 +43,9 @@ export function formatFieldTexts(find) {
  * `isAtSecretPosition` keeps the draft protected whatever its secret switch says.
  */
 export function createDraft(find, { isNew, isAtSecretPosition }) {
-  return { ...find, texts: formatFieldTexts(find), isNew, isAtSecretPosition, isModified: false };
+  // Imported notes may be longer than typed ones.
+  const maxNotesLength = Math.max(MAX_NOTES_LENGTH, find.notes.length);
+  return { ...find, texts: formatFieldTexts(find), maxNotesLength, isNew, isAtSecretPosition, isModified: false };
 }
 
 export function isDraftSecret(draft) {

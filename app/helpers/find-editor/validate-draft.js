@@ -23,7 +23,10 @@ export function parseDraftPosition({ texts, ...find }) {
  * Converts a draft to the find that it describes. A field whose text is unchanged keeps its exact stored value.
  * @returns {{ find: object } | { errors: Object<string, string> }} Error codes by field name.
  */
-export function validateDraft({ texts, isNew, isAtSecretPosition, isModified, ...find }, nowMs) {
+export function validateDraft(
+  { texts, isNew, isAtSecretPosition, isModified, maxNotesLength = MAX_NOTES_LENGTH, ...find },
+  nowMs
+) {
   const initialTexts = formatFieldTexts(find);
   const { position, errors } = parseDraftPosition({ ...find, texts });
 
@@ -38,7 +41,7 @@ export function validateDraft({ texts, isNew, isAtSecretPosition, isModified, ..
   if (!find.speciesId && !find.customSpeciesName) {
     errors.species = 'required';
   }
-  if (find.notes.length > MAX_NOTES_LENGTH) {
+  if (find.notes.length > maxNotesLength) {
     errors.notes = 'tooLong';
   }
   const changes = { weightGrams: parseField('weight', parseWeight), notes: find.notes.trim(), updatedAt: nowMs };

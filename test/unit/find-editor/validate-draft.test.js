@@ -5,8 +5,8 @@ import { createFind } from '../../support/finds';
 const find = createFind({ lat: 53.9812345678, foundAt: Date.UTC(2026, 8, 12, 6, 0, 41) });
 
 function validateEdits(texts, fields) {
-  const draft = createDraft({ ...find, ...fields }, { isNew: false, isAtSecretPosition: false });
-  return validateDraft({ ...draft, texts: { ...draft.texts, ...texts } }, find.updatedAt);
+  const draft = createDraft(find, { isNew: false, isAtSecretPosition: false });
+  return validateDraft({ ...draft, ...fields, texts: { ...draft.texts, ...texts } }, find.updatedAt);
 }
 
 describe('validateDraft', () => {
