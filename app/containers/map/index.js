@@ -26,6 +26,7 @@ import { RecordingNoticeContainer } from './recording-notice';
 import { RegionNoticeContainer } from './region-notice';
 import { ReturnButtonContainer } from './return-button';
 import { ReturnPanelContainer } from './return-panel';
+import { SameAgainContainer } from './same-again';
 import { TrackPanelContainer } from './track-panel';
 import { VoiceButtonContainer } from './voice-button';
 import { ZoneChipContainer, ZoneEntryNoticeContainer } from './zone-status';
@@ -70,6 +71,7 @@ export function MapContainer() {
     ),
     bottomLeft: (
       <>
+        <SameAgainContainer />
         <ScaleBarContainer />
         <AttributionContainer />
       </>
