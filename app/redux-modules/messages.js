@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { DamagedCiphertextError, NewerFormatError } from 'helpers/encryption/errors';
 import { secretsLocked } from 'redux-modules/events';
-import { journalDamageDetected } from 'redux-modules/journal';
+import { journalDamageDetected, selectJournalDamageDetails } from 'redux-modules/journal';
 import { isStorageFullError, JournalDamagedError } from 'storage/errors';
 import { VaultClosedError } from 'storage/secrets/vault';
 
@@ -25,7 +25,7 @@ export const selectMessage = state => state.messages.current;
 
 /** Tells the user that an operation failed. */
 export function reportError(error) {
-  return dispatch => {
+  return (dispatch, getState) => {
     if (isStorageFullError(error)) {
       dispatch(showMessage({ key: 'errors.storageFull' }));
     } else if (error instanceof VaultClosedError) {
@@ -35,7 +35,8 @@ export function reportError(error) {
     } else if (error instanceof NewerFormatError) {
       dispatch(showMessage({ key: 'errors.newerFormat' }));
     } else if (error instanceof JournalDamagedError) {
-      dispatch(journalDamageDetected(error.message));
+      const isReported = selectJournalDamageDetails(getState()) !== null;
+      dispatch(isReported ? showMessage({ key: 'errors.damaged' }) : journalDamageDetected(error.message));
     } else {
       console.error(error);
       dispatch(showMessage({ key: 'errors.unexpected' }));

@@ -30,39 +30,47 @@ const SEED = Number(process.env.FAULT_SEED ?? 1);
 
 const getMessageKey = ({ store }) => selectMessage(store.getState())?.key;
 
-function noteTrackProgress({ store }, saved) {
+function recordTrackProgress({ store }, expected) {
   const track = selectActiveTrack(store.getState());
   if (track && !selectHasUnsavedChanges(store.getState())) {
-    saved.track = track;
+    expected.track = track;
   }
 }
 
-const createWalkStep = section => (app, saved) => {
-  saved.position = feedSections(app, saved.position, section);
-  noteTrackProgress(app, saved);
+const createWalkStep = section => (app, expected) => {
+  expected.position = feedSections(app, expected.position, section);
+  recordTrackProgress(app, expected);
 };
 
-const createFindStep = (notes, isSecret) => async (app, saved) => {
-  const id = await saveNewFind(app, { notes, isSecret, position: saved.position, photo: 'photo', voiceNote: 'voice' });
+const createFindStep = (notes, isSecret) => async (app, expected) => {
+  const id = await saveNewFind(app, {
+    notes,
+    isSecret,
+    position: expected.position,
+    photo: 'photo',
+    voiceNote: 'voice'
+  });
   if (id) {
-    saved.finds[notes] = {
+    expected.finds[notes] = {
       id,
       notes,
       isSecret,
       ...(!getMessageKey(app).includes('WithoutMedia') && { contents: ['photo', 'voice'] })
     };
   }
+  return Boolean(expected.finds[notes]?.contents);
 };
 
 const createDownloadStep =
   bbox =>
-  async ({ store }, saved) => {
+  async ({ store }, expected) => {
     store.dispatch(discardDownload());
     await runRegionDownload(store, bbox);
-    saved.bbox = selectReadyRegion(store.getState())?.bbox;
+    expected.bbox = selectReadyRegion(store.getState())?.bbox;
+    return String(expected.bbox) === String(bbox);
   };
 
-/** Each step records in `saved` only what the app has reported as saved. */
+/** Each step records in `expected` what the app has reported as saved, and returns false if that was not everything. */
 const DAY_STEPS = [
   ({ store }) => store.dispatch(updateSetting('stopMinutes', 5)),
   createDownloadStep(BBOX_A),
@@ -70,81 +78,87 @@ const DAY_STEPS = [
   createWalkStep({ northM: 60 }),
   createFindStep('first', false),
   createWalkStep({ durationSec: 330 }),
-  async (app, saved) => {
-    await saveVoiceWaypoint(app, saved.position, 'waypoint audio');
-    saved.hasVoiceWaypoint = getMessageKey(app) === 'voiceNotes.savedOnMap';
+  async (app, expected) => {
+    await saveVoiceWaypoint(app, expected.position, 'waypoint audio');
+    expected.hasVoiceWaypoint = getMessageKey(app) === 'voiceNotes.savedOnMap';
+    return expected.hasVoiceWaypoint;
   },
   ({ store }) => [pauseRecording(), resumeRecording()].forEach(store.dispatch),
   createFindStep('second', false),
   createDownloadStep(BBOX_B),
-  async (app, saved) => {
-    if (saved.finds.second) {
-      await openSavedFind(app, saved.finds.second.id);
-      saved.finds.second.isDeleted = await app.store.dispatch(deleteEditedFind());
+  async (app, expected) => {
+    if (expected.finds.second) {
+      await openSavedFind(app, expected.finds.second.id);
+      expected.finds.second.isDeleted = await app.store.dispatch(deleteEditedFind());
     }
+    return expected.finds.second?.isDeleted;
   },
-  async ({ journal, store }, saved) => {
-    await store.dispatch(finishRecording('Day'));
-    await journal.runExclusive(flushPromises);
-    saved.isTrackFinished = getMessageKey({ store }) === 'recording.saved';
+  async ({ store }, expected) => {
+    expected.isTrackFinished = Boolean(await store.dispatch(finishRecording('Day')));
+    return expected.isTrackFinished;
   },
   app => protectSecrets(app),
   createFindStep('third', true),
-  async (app, saved) => {
-    if (saved.finds.first) {
-      await openSavedFind(app, saved.finds.first.id);
+  async (app, expected) => {
+    if (expected.finds.first) {
+      await openSavedFind(app, expected.finds.first.id);
       app.store.dispatch(editDraft({ isSecret: true }));
-      saved.finds.first.isSecret = await app.store.dispatch(saveDraft());
+      expected.finds.first.isSecret = await app.store.dispatch(saveDraft());
     }
+    return expected.finds.first?.isSecret;
   },
-  async (app, saved) => {
-    if (saved.isTrackFinished) {
-      const deletion = app.store.dispatch(deleteTrack(saved.track.id));
-      saved.isTrackDeleted = !getMessageKey(app);
-      await deletion;
+  async (app, expected) => {
+    if (expected.isTrackFinished) {
+      await app.store.dispatch(deleteTrack(expected.track.id));
+      expected.isTrackDeleted = !getMessageKey(app);
     }
   }
 ];
 
-async function expectSavedData(app, saved) {
+async function expectSavedData(app, expected) {
   await expectJournalIntegrity(app);
   expect(await app.platform.files.listFiles('audio-cache')).toEqual([]);
-  await (saved.bbox ? expectOnlyRegion(app, saved.bbox) : expect(listArchivePaths(app)).resolves.toEqual([]));
+  await (expected.bbox ? expectOnlyRegion(app, expected.bbox) : expect(listArchivePaths(app)).resolves.toEqual([]));
   if (selectIsProtected(app.store.getState())) {
     expect(await app.store.dispatch(unlockWithRecoveryCode(RECOVERY_CODE))).toBe('unlocked');
   }
-  for (const { isDeleted, ...find } of Object.values(saved.finds)) {
+  for (const { isDeleted, ...find } of Object.values(expected.finds)) {
     expect(await readStoredFind(app, find.id)).toEqual(isDeleted ? null : expect.objectContaining(find));
   }
-  if (saved.track && !saved.isTrackDeleted) {
+  if (expected.track && !expected.isTrackDeleted) {
     const track = app.database.queryRow('SELECT * FROM tracks');
-    expect(track.distanceM).toBeGreaterThanOrEqual(saved.track.distanceM);
-    expect(track.state === 'finished').toBe(Boolean(saved.isTrackFinished));
+    expect(track.distanceM).toBeGreaterThanOrEqual(expected.track.distanceM);
+    expect(track.state === 'finished').toBe(Boolean(expected.isTrackFinished));
   }
-  if (saved.hasVoiceWaypoint && !saved.isTrackDeleted) {
+  if (expected.hasVoiceWaypoint && !expected.isTrackDeleted) {
     expect(app.database.execute('SELECT 1 FROM voice_notes WHERE waypointId IS NOT NULL')).toHaveLength(1);
   }
 }
 
 /** Runs the day with `fault` at one write, restarts and checks the journal. Resolves to the write count of each kind. */
-async function runDay(fault) {
+async function runScenario(fault) {
   const device = createTestDevice();
   const { platformOverrides } = createFakeTileSource();
   const app = await device.launchApp({ platformOverrides });
   const { faults } = app.platform;
-  const saved = { finds: {}, position: TRACK_START };
+  const expected = { finds: {}, position: TRACK_START };
   const writeCounts = {};
+  let hasFaultOccurred = false;
   const killSignal = new Promise(faults.addExitHandler);
   faults.setFaultSelector(kind => {
     writeCounts[kind] = (writeCounts[kind] ?? 0) + 1;
-    return kind === fault?.kind && writeCounts[kind] === fault.writeNumber ? fault.type : null;
+    const isFaultDue = kind === fault?.kind && writeCounts[kind] === fault.writeNumber;
+    hasFaultOccurred ||= isFaultDue;
+    return isFaultDue ? fault.type : null;
   });
 
-  async function runStep(step) {
+  async function runStep(step, stepIndex) {
     app.store.dispatch(dismissMessage());
-    try {
-      await step(app, saved);
-    } catch (error) {
+    const [{ value, reason: error }] = await Promise.allSettled([(async () => step(app, expected))()]);
+    if (!hasFaultOccurred) {
+      const hasFailed = value === false || /^errors\./.test(getMessageKey(app));
+      expect({ stepIndex, error, hasFailed }).toEqual({ stepIndex, hasFailed: false });
+    } else if (error) {
       expect(error.message).toMatch(/disk is full|killed|cannot write/);
     }
     if (selectIsEditorOpen(app.store.getState())) {
@@ -152,13 +166,13 @@ async function runDay(fault) {
     }
   }
 
-  for (const step of DAY_STEPS) {
+  for (const [stepIndex, step] of DAY_STEPS.entries()) {
     if (!faults.isProcessKilled()) {
-      await Promise.race([runStep(step), killSignal]);
+      await Promise.race([runStep(step, stepIndex), killSignal]);
       await flushPromises();
     }
   }
-  await expectSavedData(await device.launchApp({ platformOverrides }), saved).catch(error => {
+  await expectSavedData(await device.launchApp({ platformOverrides }), expected).catch(error => {
     error.message = `after ${JSON.stringify(fault)}: ${error.message}`;
     throw error;
   });
@@ -170,7 +184,7 @@ it.each(['kill', 'diskFull'])(
   'keeps a whole day intact after a %s fault at each kind of write',
   async type => {
     const { nextUniform } = createRandom(SEED);
-    const writeCounts = await runDay(null);
+    const writeCounts = await runScenario(null);
     expect(Object.keys(writeCounts)).toEqual(
       expect.arrayContaining([
         'COMMIT',
@@ -183,7 +197,7 @@ it.each(['kill', 'diskFull'])(
       ])
     );
     for (const [kind, writeCount] of Object.entries(writeCounts)) {
-      await runDay({ type, kind, writeNumber: Math.ceil(nextUniform() * writeCount) });
+      await runScenario({ type, kind, writeNumber: Math.ceil(nextUniform() * writeCount) });
     }
   },
   300000

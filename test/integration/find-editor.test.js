@@ -40,6 +40,7 @@ describe('find editor', () => {
   it('saves once on a double tap, linked to the track being recorded', async () => {
     const app = await createTestDevice().launchApp();
     await app.store.dispatch(startRecording());
+    app.platform.location.jumpTo({ lat: 53.9, lon: 27.5 });
     openNewFind(app);
     app.store.dispatch(
       editDraft({ customSpeciesName: "'); DROP TABLE finds; --", texts: { weight: '1,2 кг', lat: '53.9, 27.5' } })

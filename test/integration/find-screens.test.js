@@ -105,7 +105,7 @@ it('closes the species picker on a lock, and says that a find with an unsaved se
   insertFindRows(app.database, find);
   await runStep(() => openSavedFind(app, find.id));
   await pressText('Secret find');
-  await pressText('Boletus edulis');
+  await pressText('Choose another species');
   expect(getScreenName()).toBe(SCREENS.speciesPicker);
   await runStep(() => backgroundAndReturn(app));
   await waitForWrites();
