@@ -60,7 +60,7 @@ export function loadFindList(rowCount = 0) {
     const totals = readFindTotals(database, criteria);
     // The known total lets the index scan stop at the last match.
     const limit = Math.min(Math.max(rowCount, PAGE_SIZE), totals.findCount);
-    dispatch(findListLoaded({ totals, previews: listFindPreviews(database, criteria, { limit }) }));
+    dispatch(findListLoaded({ totals, previews: listFindPreviews(database, criteria, limit) }));
   };
 }
 
@@ -68,10 +68,7 @@ export function loadMoreFinds() {
   return (dispatch, getState, { database }) => {
     const { totals, previews } = getState().findList;
     if (previews.length < totals.findCount) {
-      const page = listFindPreviews(database, dispatch(getFilterCriteria()), {
-        after: previews.at(-1),
-        limit: PAGE_SIZE
-      });
+      const page = listFindPreviews(database, { ...dispatch(getFilterCriteria()), after: previews.at(-1) }, PAGE_SIZE);
       dispatch(findListLoaded({ totals, previews: [...previews, ...page] }));
     }
   };

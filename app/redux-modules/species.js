@@ -38,7 +38,7 @@ export function loadOwnSpecies() {
 export function loadSpeciesFinds({ speciesId, limit }) {
   return (dispatch, getState, { database }) => ({
     totals: readFindTotals(database, { species: speciesId }),
-    previews: listFindPreviews(database, { species: speciesId }, { limit })
+    previews: listFindPreviews(database, { species: speciesId }, limit)
   });
 }
 

@@ -1,3 +1,5 @@
+import { SCREENS } from 'config/screens';
+import { screenAppeared } from 'redux-modules/app';
 import { journalChanged } from 'redux-modules/events';
 import { changeFindFilters } from 'redux-modules/find-list';
 import { frameFilteredFinds, openFindMarker, selectFindMarkers, showFindOnMap } from 'redux-modules/find-markers';
@@ -112,7 +114,11 @@ describe('find markers', () => {
     for (const zoom of [5, 10, 13, 15, 18]) {
       dispatch(changeFindFilters({ year: null }));
       showPosition(firstFind, zoom);
-      const expectedMarkers = getMarkers();
+      const expectedMarkers = getMarkers().map(marker => ({
+        ...marker,
+        lat: expect.closeTo(marker.lat, 6),
+        lon: expect.closeTo(marker.lon, 6)
+      }));
       dispatch(changeFindFilters({ year: 2025 }));
       expect(expectedMarkers).not.toEqual([]);
       expect(getMarkers()).toEqual(expectedMarkers);
@@ -126,7 +132,9 @@ describe('find markers', () => {
       createFind(POSITION),
       createFind({ lat: 52.4 })
     ]);
+    dispatch(screenAppeared(SCREENS.finds));
     dispatch(changeFindFilters({ species: morel.speciesId }));
+    dispatch(screenAppeared(SCREENS.map));
     expect(getMarkers()).toMatchObject([{ findCount: 1, speciesId: morel.speciesId }]);
 
     dispatch(frameFilteredFinds());

@@ -68,7 +68,7 @@ function BasketRow({ totals, speciesById, text, error, onChangeText }) {
  * The result of `loadTrip`. `onSave` receives the changes of `saveTrip`. Closing the sheet saves what was typed, unless
  * that has just been refused.
  */
-export function TripSheet({ trip, speciesById, isSaving, onSave, onClose }) {
+export function TripSheet({ trip, speciesById, isSaving, onSave, onExport, onClose }) {
   const { track, zoneStatus, totals, speciesTotals } = trip;
   const { t } = useTranslation();
   const { formatDate, formatTime, formatDistance, formatDuration } = useFormatters();
@@ -136,6 +136,7 @@ export function TripSheet({ trip, speciesById, isSaving, onSave, onClose }) {
         isBusy={isSaving}
         onPress={isModified ? saveChanges : onClose}
       />
+      {!isModified && <Button variant="text" label={t('transfer.export.trackAction')} onPress={onExport} />}
     </Sheet>
   );
 }

@@ -31,7 +31,7 @@ export const FindRowContainer = memo(function FindRowContainer({ preview, hasDat
       }
       onPress={onPress && (() => onPress(preview))}
     >
-      <FindDetails preview={preview} hasDate={hasDate} isCompact />
+      <FindDetails preview={preview} hasDate={hasDate} />
       <FindAdvice find={preview} speciesById={speciesById} isCompact />
     </Row>
   );

@@ -31,10 +31,10 @@ export function clusterFinds(cells, { zoom, minX, maxX, minY, maxY }) {
     return null;
   }
 
-  cells.forEach(({ x, y, findCount, latSumE7, lonSumE7, isSecret, find }) => {
+  cells.forEach(({ x, y, findCount, latE7, lonE7, isSecret, find }) => {
     const cellIndex = (y - minY + 1) * width + x - minX + 1;
-    const lat = latSumE7 / findCount / 1e7;
-    const lon = lonSumE7 / findCount / 1e7;
+    const lat = latE7 / 1e7;
+    const lon = lonE7 / 1e7;
     let marker = markersByCell.get(cellIndex) ?? findNearbyMarker(cellIndex, lat, lon);
     if (!marker) {
       marker = { lat, lon, findCount: 0, criteria: { cellGroup: { zoom, cells: [] } } };

@@ -8,6 +8,7 @@ import {
   selectFindFilters,
   selectIsFilterOn
 } from 'redux-modules/find-list';
+import { readLastWrittenFind } from 'storage/finds/find-repository';
 import { readFilterValues, readFindTotals } from 'storage/finds/find-totals';
 
 /** Returns the changes that clear each filter whose value no visible find has. Such a value may name a secret find. */
@@ -19,21 +20,34 @@ function getUnmatchedFilters(database, filters) {
 }
 
 export function registerFindFilterListeners(startListening) {
-  let excludedCount = 0;
+  let lastWrittenFinds = [];
 
-  // A write that raises `excludedCount` clears the filters, or its find would seem lost. An unlock only recounts.
+  // Saving a find that the filters exclude clears them, or it would seem lost. An unlock writes rows but saves nothing.
   startListening({
     matcher: isAnyOf(changeFindFilters, secretsUnlocked, journalChanged),
     effect(action, { dispatch, getState, extra: { database } }) {
       if (!selectIsFilterOn(getState())) {
         return;
       }
-      const previousCount = excludedCount;
-      const countFinds = criteria => readFindTotals(database, criteria).findCount;
-      excludedCount = countFinds({}) - countFinds(dispatch(getFilterCriteria()));
-      const changes =
-        journalChanged.match(action) &&
-        (excludedCount > previousCount ? EMPTY_FILTERS : getUnmatchedFilters(database, selectFindFilters(getState())));
+      const previousFinds = lastWrittenFinds;
+      lastWrittenFinds = [false, true].map(isSecret => readLastWrittenFind(database, isSecret));
+      if (!journalChanged.match(action)) {
+        return;
+      }
+      const hasFind = criteria => readFindTotals(database, criteria).findCount > 0;
+      const isSavedFindExcluded = lastWrittenFinds.some((find, index) => {
+        const previous = previousFinds[index];
+        // Deleting the last row also makes another row the last.
+        const isSaved =
+          find &&
+          (find.id === previous?.id
+            ? find.updatedAt !== previous.updatedAt
+            : !previous || hasFind({ id: previous.id }));
+        return isSaved && !hasFind({ ...dispatch(getFilterCriteria()), id: find.id });
+      });
+      const changes = isSavedFindExcluded
+        ? EMPTY_FILTERS
+        : getUnmatchedFilters(database, selectFindFilters(getState()));
       if (changes) {
         dispatch(changeFindFilters(changes));
       }

@@ -21,16 +21,17 @@ function matchCellGroup({ zoom, cells }) {
   ];
 }
 
-/** Converts each criterion to `[sql, ...parameters]`. */
+/** Converts each criterion to `[sql, ...parameters]`. `likelihood` stands in for the planner's missing statistics. */
 const CONDITIONS = {
   id: id => ['id = ?', id],
   isSecret: isSecret => ['isSecret = ?', isSecret],
   trackId: trackId => ['trackId = ?', trackId],
   excludedTrackId: trackId => ['trackId IS NOT ?', trackId],
   species: value => [`${SPECIES_VALUE_SQL} = ?`, value],
-  oblastId: oblastId => ['oblastId = ?', oblastId],
-  year: year => ['year = ?', year],
+  oblastId: oblastId => ['likelihood(oblastId = ?, 0.5)', oblastId],
+  year: year => ['likelihood(year = ?, 0.2)', year],
   monthDayRange: ([first, last]) => [`(monthDay >= ? ${first <= last ? 'AND' : 'OR'} monthDay <= ?)`, first, last],
+  after: ({ foundAt, seq, isSecret }) => ['(foundAt, seq, isSecret) < (?, ?, ?)', foundAt, seq, isSecret],
   timeRange: range => ['foundAt BETWEEN ? AND ?', ...range],
   bounds: bounds => ['lon >= ? AND lat >= ? AND lon <= ? AND lat <= ?', ...bounds],
   cellRange: matchCellRange,
@@ -42,13 +43,15 @@ const listCriterionNames = criteria => Object.keys(CONDITIONS).filter(name => (c
 export const hasCriteria = criteria => listCriterionNames(criteria).length > 0;
 
 /**
- * Returns `{ sql, parameters }`: the FROM and WHERE clauses of the visible finds that meet all `criteria`, which are
- * named in `CONDITIONS`. A null criterion is ignored.
+ * Returns `{ sql, parameters }` of a subquery: the `columns` of the visible finds that meet all `criteria`, which are
+ * named in `CONDITIONS`. A null criterion is ignored. The LIMIT keeps SQLite from merging the subquery into an
+ * aggregate, which would then receive every column of the view.
  */
-export function matchFinds(criteria) {
+export function createFindSubquery(columns, criteria, { order, limit = -1 } = {}) {
   const conditions = listCriterionNames(criteria).map(name => CONDITIONS[name](criteria[name]));
   return {
-    sql: `FROM visible_finds WHERE ${conditions.map(([sql]) => sql).join(' AND ') || 'TRUE'}`,
+    sql: `(SELECT ${columns} FROM visible_finds WHERE ${conditions.map(([sql]) => sql).join(' AND ') || 'TRUE'}
+      ${order ? `ORDER BY ${order}` : ''} LIMIT ${Number(limit)})`,
     parameters: conditions.flatMap(([, ...parameters]) => parameters)
   };
 }

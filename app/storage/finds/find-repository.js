@@ -13,11 +13,12 @@ export function readFind(database, id) {
   return row && { ...row, isSecret: Boolean(row.isSecret), attachments: readAttachments(database, 'findId', id) };
 }
 
-/** Returns the species fields and `updatedAt` of the `limit` most recently saved ordinary finds. */
-export function listRecentlySavedFinds(database, limit) {
-  return database.execute('SELECT speciesId, customSpeciesName, updatedAt FROM finds ORDER BY rowid DESC LIMIT ?', [
-    limit
-  ]);
+/** Returns the `id` and `updatedAt` of the ordinary or secret find whose row was written last, or null. */
+export function readLastWrittenFind(database, isSecret) {
+  return database.queryRow(
+    'SELECT id, updatedAt, seq FROM visible_finds WHERE isSecret = ? ORDER BY seq DESC LIMIT 1',
+    [isSecret]
+  );
 }
 
 export function deleteFindRows(database, { id, isSecret }) {

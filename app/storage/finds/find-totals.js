@@ -1,31 +1,32 @@
 import { parseSpeciesValue } from 'helpers/finds/find-filters';
 import { createPlaceholders } from 'storage/database';
-import { matchFinds, SPECIES_VALUE_SQL } from './find-conditions';
+import { createFindSubquery, SPECIES_VALUE_SQL } from './find-conditions';
 
 const TOTALS_SQL = 'COUNT(*) AS findCount, IFNULL(SUM(weightGrams), 0) AS weightGrams';
 const RECENT_FIND_COUNT = 300;
 
 /** Returns `{ findCount, weightGrams }` of the finds that meet `criteria`. */
 export function readFindTotals(database, criteria) {
-  const { sql, parameters } = matchFinds(criteria);
-  return database.queryRow(`SELECT ${TOTALS_SQL} ${sql}`, parameters);
+  const { sql, parameters } = createFindSubquery('weightGrams', criteria);
+  return database.queryRow(`SELECT ${TOTALS_SQL} FROM ${sql}`, parameters);
 }
 
 /** Returns the species fields, totals, `unweighedCount` and `guessCount` of each species, most finds first. */
 export function listSpeciesTotals(database, criteria) {
-  const { sql, parameters } = matchFinds(criteria);
+  const columns = `${SPECIES_VALUE_SQL} AS species, weightGrams, scannerConfidence`;
+  const { sql, parameters } = createFindSubquery(columns, criteria, { order: 'species' });
   const rows = database.execute(
-    `SELECT ${SPECIES_VALUE_SQL} AS species, ${TOTALS_SQL}, COUNT(*) - COUNT(weightGrams) AS unweighedCount,
-      COUNT(scannerConfidence) AS guessCount ${sql} GROUP BY species ORDER BY findCount DESC, species`,
+    `SELECT species, ${TOTALS_SQL}, COUNT(*) - COUNT(weightGrams) AS unweighedCount,
+      COUNT(scannerConfidence) AS guessCount FROM ${sql} GROUP BY species ORDER BY findCount DESC, species`,
     parameters
   );
   return rows.map(row => ({ ...row, ...parseSpeciesValue(row.species) }));
 }
 
-/** Returns the `month` (1..12) and totals of each month that has finds. */
+/** Returns the `month` (1..12) and `findCount` of each month that has finds. */
 export function listMonthTotals(database, criteria) {
-  const { sql, parameters } = matchFinds(criteria);
-  return database.execute(`SELECT monthDay / 100 AS month, ${TOTALS_SQL} ${sql} GROUP BY month`, parameters);
+  const { sql, parameters } = createFindSubquery('monthDay / 100 AS month', criteria, { order: 'month' });
+  return database.execute(`SELECT month, COUNT(*) AS findCount FROM ${sql} GROUP BY month`, parameters);
 }
 
 /** Returns the number of visible finds of each of `trackIds` that has any, by track id. */
@@ -61,10 +62,10 @@ export function readFilterValues(database) {
 
 /** Returns the species fields that the user chose for the latest finds, most frequent first. */
 export function listOwnSpecies(database) {
+  const columns = 'speciesId, customSpeciesName, scannerConfidence, foundAt';
+  const { sql } = createFindSubquery(columns, {}, { order: 'foundAt DESC', limit: RECENT_FIND_COUNT });
   return database.execute(
-    `SELECT speciesId, customSpeciesName FROM (
-      SELECT speciesId, customSpeciesName, scannerConfidence, foundAt FROM visible_finds ORDER BY foundAt DESC LIMIT ?
-    ) WHERE scannerConfidence IS NULL GROUP BY 1, 2 ORDER BY COUNT(*) DESC, MAX(foundAt) DESC`,
-    [RECENT_FIND_COUNT]
+    `SELECT speciesId, customSpeciesName FROM ${sql} WHERE scannerConfidence IS NULL
+      GROUP BY 1, 2 ORDER BY COUNT(*) DESC, MAX(foundAt) DESC`
   );
 }

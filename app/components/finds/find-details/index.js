@@ -6,21 +6,17 @@ import { useFormatters } from 'hooks/use-formatters';
 import styles from './styles';
 
 /** A find's date, time and weight, and a lock when it is secret. */
-export function FindDetails({
-  preview: { foundAt, utcOffsetMinutes, weightGrams, isSecret },
-  hasDate = true,
-  isCompact
-}) {
+export function FindDetails({ preview: { foundAt, utcOffsetMinutes, weightGrams, isSecret }, hasDate = true }) {
   const { t } = useTranslation();
   const { formatDate, formatTime, formatWeight } = useFormatters();
   return (
     <>
-      <View style={isCompact && styles.line}>
-        <Text variant={isCompact ? 'caption' : 'body'} color="secondaryText">
+      <View style={styles.line}>
+        <Text variant="caption" color="secondaryText">
           {hasDate && `${formatDate(foundAt, utcOffsetMinutes)}, `}
           {formatTime(foundAt, utcOffsetMinutes)}
         </Text>
-        {weightGrams !== null && <Text variant={isCompact ? 'strong' : 'headline'}>{formatWeight(weightGrams)}</Text>}
+        {weightGrams !== null && <Text variant="strong">{formatWeight(weightGrams)}</Text>}
       </View>
       {isSecret && (
         <View style={styles.secret}>
