@@ -5,6 +5,7 @@ export default StyleSheet.create({
   tile: {
     flexBasis: '45%',
     flexGrow: 1,
+    alignSelf: 'stretch',
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.xs,
