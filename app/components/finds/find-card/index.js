@@ -13,7 +13,7 @@ export function FindCard({ preview, thumbnail, advice, onOpen, onSendSms }) {
       <View style={styles.summary}>
         {thumbnail}
         <View style={styles.details}>
-          <FindDetails preview={preview} isCompact />
+          <FindDetails preview={preview} />
         </View>
       </View>
       {advice}
