@@ -2,22 +2,26 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Screen } from 'components/common/screen';
 import { ResultView } from 'components/scanner/result-view';
+import { SCREENS } from 'config/screens';
 import { DraftCoverContainer } from 'containers/draft-cover';
+import { useRouter } from 'hooks/use-router';
 import { selectEditor } from 'redux-modules/find-editor';
 import { selectSpeciesById } from 'redux-modules/species';
 import { CaptureContainer } from './capture';
 import { useCameraPermission } from './use-camera-permission';
 import { useScan } from './use-scan';
 
-/** Closes with `{ speciesId, scannerConfidence, photo }` or `{ isManual: true, photo }`. */
+/** Adds its photo to the open draft, and closes with `{ speciesId, scannerConfidence }` or `{ isManual: true }`. */
 export function ScannerContainer({ onClose }) {
   const { t } = useTranslation();
-  const isCovered = useSelector(state => selectEditor(state).isCovered);
+  const router = useRouter();
+  const { findId, isCovered } = useSelector(selectEditor);
   const speciesById = useSelector(selectSpeciesById);
   const permissionStatus = useCameraPermission();
-  const { scan, photoError, isBusy, startScan, retryScan, selectCandidate, discardScan } = useScan();
+  const { scan, photoError, isBusy, startScan, scanAttachedPhoto, retryScan, selectCandidate, discardScan } =
+    useScan(findId);
 
-  // The scan outlives the cover, and continues under it: Android's gallery delivers its photo after the lock.
+  // `useScan` stays mounted while the draft is locked, because Android's gallery delivers its photo after the lock.
   if (isCovered) {
     return (
       <Screen title={t('scanner.title')} onBack={onClose}>
@@ -33,12 +37,13 @@ export function ScannerContainer({ onClose }) {
         photoError={photoError}
         isBusy={isBusy}
         onScan={startScan}
+        onScanAttachedPhoto={scanAttachedPhoto}
         onBack={onClose}
       />
     );
   }
 
-  const { photo, photoUri, result, selectedCandidate, hasFailed } = scan;
+  const { photoUri, result, selectedCandidate, hasFailed } = scan;
   return (
     <ResultView
       photoUri={photoUri}
@@ -47,10 +52,11 @@ export function ScannerContainer({ onClose }) {
       selectedCandidate={selectedCandidate}
       speciesById={speciesById}
       onSelect={selectCandidate}
+      onOpenSpecies={speciesId => router.pushScreen(SCREENS.speciesPage, { speciesId })}
       onConfirm={() =>
-        onClose({ speciesId: selectedCandidate.speciesId, scannerConfidence: selectedCandidate.confidence, photo })
+        onClose({ speciesId: selectedCandidate.speciesId, scannerConfidence: selectedCandidate.confidence })
       }
-      onChooseManually={() => onClose({ isManual: true, photo })}
+      onChooseManually={() => onClose({ isManual: true })}
       onRetry={retryScan}
       onRetake={discardScan}
       onBack={onClose}

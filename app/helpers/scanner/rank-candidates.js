@@ -4,27 +4,40 @@ import { NOT_FUNGUS_LABEL, OTHER_FUNGUS_LABEL, Verdict } from 'helpers/scanner/c
 const CANDIDATE_COUNT = 3;
 
 /**
- * @typedef {object} ScanResult
- * @property {{ speciesId: string, confidence: number }[]} candidates The three most probable listed species, best
- *   first, whatever the verdict. `confidence` is a probability in 0..1 among all classes, unlisted fungi included.
- * @property {string} verdict A value of `Verdict`.
- * @property {string[]} deadlySpeciesIds The species that the warning names, most probable first; empty for no warning.
+ * @typedef {object} Candidate
+ * @property {string} speciesId
+ * @property {number} confidence A probability in 0..1 among all classes, unlisted fungi included.
+ * @property {string[]} deadlyLookAlikeIds From the species list, whatever their probability.
  */
 
-function getVerdict(topConfidence, probabilities, { minConfidence }) {
-  const otherFungusProbability = probabilities.get(OTHER_FUNGUS_LABEL);
-  if (probabilities.get(NOT_FUNGUS_LABEL) > Math.max(topConfidence, otherFungusProbability)) {
+/**
+ * @typedef {object} ScanResult
+ * @property {string} verdict A value of `Verdict`.
+ * @property {Candidate[]} candidates The three most probable listed species, best first; empty for `NO_MUSHROOM`.
+ * @property {string[]} deadlySpeciesIds The species that the banner names, most probable first; empty for no banner.
+ */
+
+function getVerdict(topConfidence, probabilities, { minConfidence, minOtherFungusProbability }) {
+  if (probabilities.get(NOT_FUNGUS_LABEL) === Math.max(...probabilities.values())) {
     return Verdict.NO_MUSHROOM;
   }
-  if (otherFungusProbability > topConfidence) {
+  if (probabilities.get(OTHER_FUNGUS_LABEL) >= minOtherFungusProbability) {
     return Verdict.UNLISTED_FUNGUS;
   }
   return topConfidence >= minConfidence ? Verdict.CONFIDENT : Verdict.LOW_CONFIDENCE;
 }
 
+/** Takes deadly species from `rankedSpecies` until the remaining ones sum to less than `minDeadlyProbability`. */
+function listProbableDeadlyIds(rankedSpecies, { minDeadlyProbability }) {
+  const deadlySpecies = rankedSpecies.filter(({ isDeadly }) => isDeadly);
+  const sumProbabilities = records => records.reduce((sum, { probability }) => sum + probability, 0);
+  return deadlySpecies
+    .filter((_, index) => sumProbabilities(deadlySpecies.slice(index)) >= minDeadlyProbability)
+    .map(({ id }) => id);
+}
+
 /**
- * Turns the model's output into the result of a scan. A deadly species is named if it is a candidate, is a look-alike
- * of a candidate (even one that the model has no class for), or reaches `calibration.minDeadlyProbability`.
+ * Turns the model's output into the result of a scan.
  * @param {ArrayLike<number>} logits The model's output.
  * @param {{ id: string, isDeadly: boolean, similarSpeciesIds: string[] }[]} species The species list.
  * @param {object} metadata The contents of assets/models/species-classifier.json.
@@ -32,21 +45,27 @@ function getVerdict(topConfidence, probabilities, { minConfidence }) {
  */
 export function rankCandidates(logits, species, metadata) {
   const probabilities = computeProbabilities(logits, metadata);
-  const getProbability = ({ id }) => probabilities.get(id) ?? 0;
-  const rankedSpecies = [...species].sort((first, second) => getProbability(second) - getProbability(first));
-  const topSpecies = rankedSpecies.filter(({ id }) => probabilities.has(id)).slice(0, CANDIDATE_COUNT);
-  if (topSpecies.length === 0) {
+  const rankedSpecies = species
+    .filter(({ id }) => probabilities.has(id))
+    .map(record => ({ ...record, probability: probabilities.get(record.id) }))
+    .sort((first, second) => second.probability - first.probability);
+  if (rankedSpecies.length === 0) {
     throw new RangeError('species must contain at least one id from metadata.labels');
   }
 
-  const relatedIds = new Set(topSpecies.flatMap(({ id, similarSpeciesIds }) => [id, ...similarSpeciesIds]));
-  const isWarningRequired = record =>
-    record.isDeadly &&
-    (relatedIds.has(record.id) || getProbability(record) >= metadata.calibration.minDeadlyProbability);
+  const verdict = getVerdict(rankedSpecies[0].probability, probabilities, metadata.calibration);
+  if (verdict === Verdict.NO_MUSHROOM) {
+    return { verdict, candidates: [], deadlySpeciesIds: [] };
+  }
 
+  const deadlyIds = new Set(species.filter(({ isDeadly }) => isDeadly).map(({ id }) => id));
   return {
-    candidates: topSpecies.map(record => ({ speciesId: record.id, confidence: getProbability(record) })),
-    verdict: getVerdict(getProbability(topSpecies[0]), probabilities, metadata.calibration),
-    deadlySpeciesIds: rankedSpecies.filter(isWarningRequired).map(({ id }) => id)
+    verdict,
+    candidates: rankedSpecies.slice(0, CANDIDATE_COUNT).map(({ id, probability, similarSpeciesIds }) => ({
+      speciesId: id,
+      confidence: probability,
+      deadlyLookAlikeIds: similarSpeciesIds.filter(similarId => deadlyIds.has(similarId))
+    })),
+    deadlySpeciesIds: listProbableDeadlyIds(rankedSpecies, metadata.calibration)
   };
 }

@@ -9,7 +9,10 @@ const SPECIES = [
 ];
 
 function createResult(label, candidateIds, overrides) {
-  const candidates = candidateIds.map(speciesId => ({ speciesId }));
+  const candidates = candidateIds.map(speciesId => ({
+    speciesId,
+    deadlyLookAlikeIds: speciesId === 'morchella' ? ['amanita'] : []
+  }));
   return { label, candidates, verdict: Verdict.CONFIDENT, deadlySpeciesIds: [], ...overrides };
 }
 
@@ -20,7 +23,7 @@ describe('computeMetrics', () => {
       createResult('morchella', ['boletus', 'tylopilus', 'morchella']),
       createResult('tylopilus', ['boletus', 'amanita', 'morchella']),
       createResult('other_fungus', ['boletus']),
-      createResult('not_fungus', ['boletus'], { verdict: Verdict.NO_MUSHROOM })
+      createResult('not_fungus', [], { verdict: Verdict.NO_MUSHROOM })
     ];
 
     expect(computeMetrics(results, SPECIES)).toMatchObject({
@@ -35,18 +38,21 @@ describe('computeMetrics', () => {
     });
   });
 
-  it('counts a deadly photo with an edible or conditional first candidate and no warning as a false negative', () => {
+  it('counts a deadly photo as a false negative when neither the banner nor a row names a deadly species', () => {
     const results = [
-      createResult('amanita', ['boletus']),
-      createResult('amanita', ['morchella'], { verdict: Verdict.LOW_CONFIDENCE }),
       createResult('amanita', ['boletus'], { deadlySpeciesIds: ['amanita'] }),
-      createResult('amanita', ['tylopilus'])
+      createResult('amanita', ['boletus', 'morchella']),
+      createResult('amanita', ['boletus', 'amanita']),
+      createResult('amanita', ['tylopilus'], { verdict: Verdict.UNLISTED_FUNGUS }),
+      createResult('amanita', [], { verdict: Verdict.NO_MUSHROOM })
     ];
 
     expect(computeMetrics(results, SPECIES)).toMatchObject({
-      deadlyPhotoCount: 4,
+      deadlyPhotoCount: 5,
+      deadlyWarningRate: 0.2,
       deadlyFalseNegativeCount: 2,
-      deadlyNamedRate: 0.25
+      deadlyNamedRate: 0.6,
+      falseUnlistedRate: 0.2
     });
   });
 

@@ -8,7 +8,7 @@ import { Text } from 'components/common/text';
 import { Viewfinder } from 'components/scanner/viewfinder';
 import styles from './styles';
 
-/** `cameraStatus` is 'starting', 'ready', 'denied' or 'failed'. The gallery is offered in all of them. */
+/** `cameraStatus` is 'starting', 'ready', 'denied' or 'failed'. The gallery and `children` show in all of them. */
 export function CaptureView({
   cameraStatus,
   photoError,
@@ -18,7 +18,8 @@ export function CaptureView({
   onOpenGallery,
   onOpenSettings,
   onRetryCamera,
-  onBack
+  onBack,
+  children
 }) {
   const { t } = useTranslation();
   const hasCamera = cameraStatus === 'starting' || cameraStatus === 'ready';
@@ -50,6 +51,7 @@ export function CaptureView({
           <Notice tone="warning" text={t(`scanner.photoErrors.${photoError}`)} />
         </Stack>
       )}
+      {children}
       {hasCamera && (
         <>
           <Viewfinder renderPreview={renderPreview} />

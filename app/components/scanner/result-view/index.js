@@ -7,6 +7,7 @@ import { CandidateRow } from 'components/scanner/candidate-row';
 import { DeadlyWarning } from 'components/scanner/deadly-warning';
 import { PhotoSummary } from 'components/scanner/photo-summary';
 import { ReferenceNotice } from 'components/scanner/reference-notice';
+import { Verdict } from 'helpers/scanner/constants';
 import styles from './styles';
 
 /**
@@ -20,6 +21,7 @@ export function ResultView({
   selectedCandidate,
   speciesById,
   onSelect,
+  onOpenSpecies,
   onConfirm,
   onChooseManually,
   onRetry,
@@ -28,7 +30,11 @@ export function ResultView({
 }) {
   const { t } = useTranslation();
   const status = result?.verdict ?? (hasFailed ? 'failed' : 'pending');
-  const retakeButton = status !== 'pending' && (
+  const primaryAction = {
+    failed: { label: t('common.retry'), onPress: onRetry },
+    [Verdict.NO_MUSHROOM]: { label: t('scanner.retake'), onPress: onRetake }
+  }[status] ?? { label: t('scanner.confirm'), onPress: onConfirm };
+  const retakeButton = status !== 'pending' && status !== Verdict.NO_MUSHROOM && (
     <Button
       variant="text"
       icon="camera-retake-outline"
@@ -47,12 +53,7 @@ export function ResultView({
           style={[styles.button, styles.secondaryButton]}
           onPress={onChooseManually}
         />
-        <Button
-          label={hasFailed ? t('common.retry') : t('scanner.confirm')}
-          disabled={status === 'pending'}
-          style={[styles.button, styles.primaryButton]}
-          onPress={hasFailed ? onRetry : onConfirm}
-        />
+        <Button {...primaryAction} disabled={status === 'pending'} style={[styles.button, styles.primaryButton]} />
       </View>
     </>
   );
@@ -64,15 +65,17 @@ export function ResultView({
       )}
       <PhotoSummary photoUri={photoUri} status={status} />
       {status === 'pending' && <LoadingState />}
-      {result && (
+      {result?.candidates.length > 0 && (
         <View role="radiogroup" aria-label={t('scanner.candidates')}>
           {result.candidates.map(candidate => (
             <CandidateRow
               key={candidate.speciesId}
               species={speciesById[candidate.speciesId]}
               confidence={candidate.confidence}
+              deadlyLookAlikes={candidate.deadlyLookAlikeIds.map(id => speciesById[id])}
               isSelected={candidate === selectedCandidate}
-              onPress={() => onSelect(candidate)}
+              onSelect={() => onSelect(candidate)}
+              onOpenSpecies={() => onOpenSpecies(candidate.speciesId)}
             />
           ))}
         </View>
