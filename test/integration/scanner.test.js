@@ -166,6 +166,8 @@ describe('scanner', () => {
 
     await scanGalleryPhotos(app, [createPhoto('4x3 pixels')]);
     expect(screen.getByText(/too small to scan/)).toBeOnTheScreen();
+    await scanGalleryPhotos(app, [null]);
+    expect(screen.getByText(/^Could not read/)).toBeOnTheScreen();
     await scanGalleryPhotos(app, []);
     expect(screen.queryByText(/too small to scan|Could not read/)).toBeNull();
 

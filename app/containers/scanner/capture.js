@@ -22,6 +22,9 @@ export function CaptureContainer({ permissionStatus, onScan, onScanAttachedPhoto
 
   async function pickGalleryPhoto() {
     const [photo] = await imagePicker.pickPhotos({ source: 'gallery', maxCount: 1 });
+    if (photo === null) {
+      throw new Error('imagePicker could not decode the photo');
+    }
     return photo;
   }
 

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { Screen } from 'components/common/screen';
 import { ResultView } from 'components/scanner/result-view';
 import { SCREENS } from 'config/screens';
-import { DraftCoverContainer } from 'containers/draft-cover';
+import { LockedDraftContainer } from 'containers/locked-draft';
 import { useRouter } from 'hooks/use-router';
 import { selectEditor } from 'redux-modules/find-editor';
 import { selectSpeciesById } from 'redux-modules/species';
@@ -15,17 +15,17 @@ import { useScan } from './use-scan';
 export function ScannerContainer({ onClose }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { findId, isCovered } = useSelector(selectEditor);
+  const { findId, isDraftLocked } = useSelector(selectEditor);
   const speciesById = useSelector(selectSpeciesById);
   const permissionStatus = useCameraPermission();
   const { scan, photoError, isBusy, startScan, scanAttachedPhoto, retryScan, selectCandidate, discardScan } =
     useScan(findId);
 
   // `useScan` stays mounted while the draft is locked, because Android's gallery delivers its photo after the lock.
-  if (isCovered) {
+  if (isDraftLocked) {
     return (
       <Screen title={t('scanner.title')} onBack={onClose}>
-        <DraftCoverContainer />
+        <LockedDraftContainer />
       </Screen>
     );
   }
