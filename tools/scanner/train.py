@@ -15,6 +15,7 @@ from PIL import Image, ImageOps
 from safetensors.numpy import load_file
 from scipy.optimize import minimize
 from scipy.special import log_softmax, softmax
+from sklearn.linear_model import LogisticRegression
 from sklearn.model_selection import StratifiedGroupKFold
 from sklearn.preprocessing import normalize
 
@@ -26,17 +27,20 @@ INPUT_SIZE = 320
 MAX_MODEL_BYTES = 30_000_000
 REJECTION_LABELS = ["other_fungus", "not_fungus"]
 FOLD_COUNT = 10
-SHRINKAGE = 2  # Added to each eigenvalue of the within-class covariance, in mean eigenvalues.
-CONFIDENT_PRECISION = 0.9
-DEADLY_RECALL = 0.98
+SHRINKAGE = 4  # Added to each eigenvalue of the within-class covariance, in mean eigenvalues.
+INVERSE_REGULARIZATION = 10
+# Out-of-fold rates that set the thresholds. They exceed the targets, because photos from some sources are harder.
+CONFIDENT_PRECISION = 0.97
+OTHER_FUNGUS_RECALL = 0.8
+DEADLY_RECALL = 0.985
 
 
 class Head(NamedTuple):
-    """Nearest-centroid classifier by cosine similarity in a whitened feature space."""
+    """Multinomial logistic regression on whitened, normalised features."""
 
     mean: np.ndarray
     whitening: np.ndarray
-    centroids: np.ndarray
+    regression: LogisticRegression
 
 
 def apply_silu(tensor):
@@ -85,9 +89,9 @@ def apply_backbone(image, weights):
             block_weights = {key.removeprefix(prefix): weights[key] for key in weights if key.startswith(prefix)}
             tensor = apply_block(tensor, block_weights, first_stride if block_index == 0 else 1)
     activations = tf.nn.relu(apply_silu(apply_convolution(tensor, weights, "conv_head", "bn2")))
-    # Weighting each position by its energy suppresses the background.
-    energy = tf.reduce_sum(activations * activations, 3, keepdims=True)
-    return tf.nn.l2_normalize(tf.sqrt(tf.reduce_mean(activations * energy, [1, 2])), 1)
+    # Weighting each position by its norm suppresses the background.
+    norms = tf.sqrt(tf.reduce_sum(activations * activations, 3, keepdims=True))
+    return tf.nn.l2_normalize(tf.sqrt(tf.reduce_mean(activations * norms, [1, 2])), 1)
 
 
 def convert_to_tflite(forward):
@@ -101,10 +105,11 @@ def convert_to_tflite(forward):
 
 
 def read_input_tensor(photo_path):
-    """Matches app/helpers/scanner/create-input-tensor.js."""
+    """Matches app/helpers/scanner/create-input-tensor.js. Mode F keeps Pillow from rounding the result to 8 bits."""
     with Image.open(photo_path) as photo:
-        image = ImageOps.exif_transpose(photo).convert("RGB")
-    return np.asarray(ImageOps.fit(image, (INPUT_SIZE, INPUT_SIZE), Image.Resampling.BILINEAR), np.float32)[None]
+        channels = [channel.convert("F") for channel in ImageOps.exif_transpose(photo).convert("RGB").split()]
+    size = (INPUT_SIZE, INPUT_SIZE)
+    return np.dstack([ImageOps.fit(channel, size, Image.Resampling.BILINEAR) for channel in channels])[None]
 
 
 def run_model(model, photo_paths):
@@ -138,22 +143,29 @@ def fit_head(features, targets, species_count):
     whitening = eigenvectors / np.sqrt(eigenvalues + SHRINKAGE * eigenvalues.mean())
     is_fungus = targets != species_count + REJECTION_LABELS.index("not_fungus")
     mean = features[is_fungus].mean(0)
-    return Head(mean, whitening, normalize(one_hot.T @ embed_features(features, mean, whitening)))
+    regression = LogisticRegression(C=INVERSE_REGULARIZATION, class_weight="balanced")
+    return Head(mean, whitening, regression.fit(embed_features(features, mean, whitening), targets))
 
 
-def cross_validate_head(features, targets, groups, species_count):
-    """Returns each photo's similarity to each class, from a head fitted without the photo's group."""
-    similarities = np.zeros((len(targets), species_count + len(REJECTION_LABELS)))
-    splitter = StratifiedGroupKFold(FOLD_COUNT, shuffle=True, random_state=0)
-    for train_indices, validation_indices in splitter.split(features, targets, groups):
-        head = fit_head(features[train_indices], targets[train_indices], species_count)
-        embeddings = embed_features(features[validation_indices], head.mean, head.whitening)
-        similarities[validation_indices] = embeddings @ head.centroids.T
-    return similarities
+def cross_validate_head(features, targets, splits, species_count):
+    """Returns each photo's class scores from the split that holds it out. A class that the split lacks scores -inf."""
+    scores = np.full((len(targets), species_count + len(REJECTION_LABELS)), -np.inf)
+    for train_indices, validation_indices in splits:
+        mean, whitening, regression = fit_head(features[train_indices], targets[train_indices], species_count)
+        embeddings = embed_features(features[validation_indices], mean, whitening)
+        scores[np.ix_(validation_indices, regression.classes_)] = regression.decision_function(embeddings)
+    return scores
 
 
-def fit_scaling(similarities, targets, species_count):
-    """Returns the per-class scales and biases that minimise the log loss of out-of-fold `similarities`.
+def split_by_species(targets, species_count):
+    """Yields training and validation masks that hold out whole species, which then simulate unlisted ones."""
+    for fold_index in range(FOLD_COUNT):
+        is_held_out = (targets < species_count) & (targets % FOLD_COUNT == fold_index)
+        yield ~is_held_out, is_held_out
+
+
+def fit_scaling(scores, targets, species_count):
+    """Returns the per-class scales and biases that minimise the log loss of out-of-fold `scores`.
 
     Species share one scale, with a bias proportional to the log of their photo count.
     Each rejection class is a mixture, so it has its own scale and bias.
@@ -166,9 +178,9 @@ def fit_scaling(similarities, targets, species_count):
 
     def compute_log_loss(parameters):
         scales, biases = expand_parameters(parameters)
-        return -log_softmax(similarities * scales + biases, 1)[np.arange(len(targets)), targets].mean()
+        return -log_softmax(scores * scales + biases, 1)[np.arange(len(targets)), targets].mean()
 
-    return expand_parameters(minimize(compute_log_loss, np.repeat([10.0, 0.0], 1 + len(REJECTION_LABELS))).x)
+    return expand_parameters(minimize(compute_log_loss, np.repeat([1.0, 0.0], 1 + len(REJECTION_LABELS))).x)
 
 
 def select_min_confidence(probabilities, targets, species_count):
@@ -181,10 +193,20 @@ def select_min_confidence(probabilities, targets, species_count):
     return 1.0
 
 
-def select_min_deadly_probability(probabilities, targets, deadly_indices):
-    """Returns the probability that the true class reaches in DEADLY_RECALL of the deadly photos."""
-    true_probabilities = probabilities[np.arange(len(targets)), targets]
-    return float(f"{np.quantile(true_probabilities[np.isin(targets, deadly_indices)], 1 - DEADLY_RECALL):.2g}")
+def select_recall_threshold(probabilities, recall):
+    """Returns, to two significant digits, the value that the fraction `recall` of `probabilities` reaches."""
+    return float(f"{np.quantile(probabilities, 1 - recall):.2g}")
+
+
+def select_thresholds(probabilities, targets, species_count, deadly_indices):
+    other_index = species_count + REJECTION_LABELS.index("other_fungus")
+    other_probabilities = probabilities[targets == other_index, other_index]
+    deadly_probabilities = probabilities[np.ix_(np.isin(targets, deadly_indices), deadly_indices)].sum(1)
+    return {
+        "minConfidence": select_min_confidence(probabilities, targets, species_count),
+        "minOtherFungusProbability": select_recall_threshold(other_probabilities, OTHER_FUNGUS_RECALL),
+        "minDeadlyProbability": select_recall_threshold(deadly_probabilities, DEADLY_RECALL),
+    }
 
 
 def compute_metrics(probabilities, targets, species_count):
@@ -199,10 +221,22 @@ def compute_metrics(probabilities, targets, species_count):
     }
 
 
+def compute_held_out_species_metrics(probabilities, species_count, calibration):
+    other_probabilities = probabilities[:, species_count + REJECTION_LABELS.index("other_fungus")]
+    confidences = probabilities[:, :species_count].max(1)
+    return {
+        "heldOutSpeciesRecall": round((other_probabilities >= calibration["minOtherFungusProbability"]).mean(), 4),
+        "heldOutSpeciesConfidentRate": round((confidences >= calibration["minConfidence"]).mean(), 4),
+    }
+
+
 def export_model(weights, head, scales, biases):
+    kernel = (head.regression.coef_.T * scales).astype(np.float32)
+    bias = (head.regression.intercept_ * scales + biases).astype(np.float32)
+
     def compute_logits(image):
         embedding = tf.nn.l2_normalize((apply_backbone(image, weights) - head.mean) @ head.whitening, 1)
-        return embedding @ (head.centroids.T * scales).astype(np.float32) + biases.astype(np.float32)
+        return embedding @ kernel + bias
 
     model = convert_to_tflite(compute_logits)
     if len(model) > MAX_MODEL_BYTES:
@@ -245,16 +279,20 @@ def main():
     backbone = convert_to_tflite(lambda image: apply_backbone(image, weights))
     features = run_model(backbone, [arguments.photos_directory / row["file"] for row in rows])
 
-    similarities = cross_validate_head(features, targets, [row["split_group"] for row in rows], species_count)
-    scales, biases = fit_scaling(similarities, targets, species_count)
-    probabilities = softmax(similarities * scales + biases, 1)
+    splitter = StratifiedGroupKFold(FOLD_COUNT, shuffle=True, random_state=0)
+    splits = splitter.split(features, targets, [row["split_group"] for row in rows])
+    scores = cross_validate_head(features, targets, splits, species_count)
+    scales, biases = fit_scaling(scores, targets, species_count)
+    probabilities = softmax(scores * scales + biases, 1)
+    thresholds = select_thresholds(probabilities, targets, species_count, deadly_indices)
     temperature = round(1 / scales[0], 5)
-    calibration = {
-        "temperature": temperature,
-        "minConfidence": select_min_confidence(probabilities, targets, species_count),
-        "minDeadlyProbability": select_min_deadly_probability(probabilities, targets, deadly_indices),
-    }
-    print(json.dumps({**compute_metrics(probabilities, targets, species_count), **calibration}, indent=2), flush=True)
+    calibration = {"temperature": temperature} | thresholds
+
+    held_out_scores = cross_validate_head(features, targets, split_by_species(targets, species_count), species_count)
+    held_out_probabilities = softmax(held_out_scores[targets < species_count] * scales + biases, 1)
+    metrics = compute_metrics(probabilities, targets, species_count)
+    metrics |= compute_held_out_species_metrics(held_out_probabilities, species_count, calibration)
+    print(json.dumps(metrics | calibration, indent=2), flush=True)
 
     head = fit_head(features, targets, species_count)
     model = export_model(weights, head, scales * temperature, biases * temperature)
