@@ -2,7 +2,6 @@ import { SCREENS } from 'config/screens';
 import { getSpeciesValue } from 'helpers/finds/find-filters';
 import { COMMON_SPECIES_IDS } from 'helpers/species/common-species';
 import { UNKNOWN_SPECIES } from 'helpers/species/find-species';
-import { addPhoto } from 'redux-modules/find-editor/attachments';
 import { editDraft } from 'redux-modules/find-editor/draft';
 import { getWalkStartMs } from 'redux-modules/find-editor/new-find';
 import { runPicker } from 'redux-modules/find-editor/run-picker';
@@ -38,16 +37,10 @@ export function pickSpecies() {
   };
 }
 
-/** Opens the scanner and applies its result: the photo, and the species with its confidence or a manual choice. */
+/** Opens the scanner and applies its result: the species with its confidence or a manual choice. */
 export function scanSpecies() {
   return async (dispatch, getState, { router }) => {
-    function applyScan(scan) {
-      if (scan.speciesId) {
-        dispatch(setSpecies(scan));
-      }
-      return scan.photo && dispatch(addPhoto(scan.photo));
-    }
-
+    const applyScan = scan => scan.speciesId && dispatch(setSpecies(scan));
     const scan = await dispatch(runPicker(() => router.pushScreen(SCREENS.scanner), applyScan));
     if (scan?.isManual) {
       await dispatch(pickSpecies());

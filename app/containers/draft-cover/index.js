@@ -1,1 +1,0 @@
-export { LockedDraftContainer as DraftCoverContainer } from 'containers/locked-draft';
