@@ -58,7 +58,7 @@ test('names the zone at the position, explains a tapped zone, hides the layer an
   expect([...requestOrigins]).toEqual([baseURL]);
 });
 
-test('labels the overview map in the selected language', async ({ app }) => {
+test('labels the overview map in the selected language, and adds villages when zoomed in', async ({ app }) => {
   const getLabelTexts = () =>
     app.screen
       .getByTestId('map')
@@ -69,7 +69,10 @@ test('labels the overview map in the selected language', async ({ app }) => {
   await app.launch({ position: { lat: 53.9, lon: 30.34 } });
   await expect.poll(getLabelTexts).toContain('Mogilev');
   await app.openTab('Settings');
-  await app.screen.getByText('Беларуская').click();
+  await app.screen.getByRole('button', { name: 'Language' }).click();
+  await app.screen.getByRole('radio', { name: 'Беларуская' }).click();
   await app.openTab('Карта');
   await expect.poll(getLabelTexts).toContain('Магілёў');
+  await app.getButton('Наблізіць').click();
+  await expect.poll(() => app.getRenderedFeatures('overview-villages')).toContainEqual({ name: 'Вейно' });
 });

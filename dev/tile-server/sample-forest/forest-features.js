@@ -18,8 +18,8 @@ function isWalkable({ x, y }) {
 function createCompartmentFeatures(column, row) {
   const getPoint = (u, v) => rotatePoint({ x: (column + u) * COMPARTMENT_SIZE_M, y: (row + v) * COMPARTMENT_SIZE_M });
   const lines = [
-    { layer: 'streets', kind: 'track', points: sampleCurve(50, fraction => getPoint(0, fraction)) },
-    { layer: 'cutlines', points: sampleCurve(50, fraction => getPoint(fraction, 0)) }
+    { layer: 'streets', kind: 'track', points: sampleCurve(50, fraction => getPoint(fraction, 0)) },
+    { layer: 'cutlines', points: sampleCurve(50, fraction => getPoint(0, fraction)) }
   ].flatMap(line => splitLine({ ...line, widthM: 4 }, isWalkable));
   const attributes = { ref: String(1 + (column & 7) + 8 * (row & 15)) };
   const label = { layer: 'forest_compartment_labels', attributes, point: getPoint(0.5, 0.5) };
