@@ -6,11 +6,13 @@ import { IconButton } from 'components/common/icon-button';
 import { MapLayout } from 'components/map/map-layout';
 import { PIN_HEAD_OFFSET } from 'config/map';
 import { SCREENS } from 'config/screens';
+import { sizes } from 'config/theme';
 import { FilterChipContainer } from 'containers/finds/filter-chip';
 import { LockButtonContainer } from 'containers/lock-button';
 import { MessageContainer } from 'containers/message';
 import { useScreen } from 'hooks/use-screen';
 import { selectActiveScreenName } from 'redux-modules/app';
+import { selectIsFilterOn } from 'redux-modules/find-list';
 import { openMapSheet, selectMapViewKey } from 'redux-modules/map';
 import { AddFindButtonContainer } from './add-find-button';
 import { AttributionContainer } from './attribution';
@@ -43,8 +45,11 @@ export function MapContainer() {
   const [controlHeights, setControlHeights] = useState({ top: 0, bottom: 0 });
   const viewKey = useSelector(selectMapViewKey);
   const isPocketModeActive = useSelector(state => selectActiveScreenName(state) === SCREENS.pocketMode);
+  const filterChipHeight = useSelector(selectIsFilterOn) ? sizes.touchTarget : 0;
   const cameraPadding =
-    previewSheetHeight > 0 ? { top: insets.top + PIN_HEAD_OFFSET, bottom: previewSheetHeight } : controlHeights;
+    previewSheetHeight > 0
+      ? { top: insets.top + PIN_HEAD_OFFSET, bottom: previewSheetHeight }
+      : { ...controlHeights, top: controlHeights.top + filterChipHeight };
 
   const slots = {
     status: <ZoneChipContainer />,
