@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { DOWNLOADED_AREA, EMPTY_FILTERS } from 'helpers/finds/find-filters';
+import { createFindCriteria, DOWNLOADED_AREA, EMPTY_FILTERS } from 'helpers/finds/find-filters';
 import { journalChanged, secretsUnlocked } from 'redux-modules/events';
 import {
   changeFindFilters,
@@ -9,14 +9,24 @@ import {
   selectIsFilterOn
 } from 'redux-modules/find-list';
 import { readLastWrittenFind } from 'storage/finds/find-repository';
-import { readFilterValues, readFindTotals } from 'storage/finds/find-totals';
+import { hasFinds } from 'storage/finds/find-totals';
 
-/** Returns the changes that clear each filter whose value no visible find has. Such a value may name a secret find. */
+/** Returns the changes that clear each filter whose value no visible find has, or null. It may name a secret find. */
 function getUnmatchedFilters(database, filters) {
-  const entries = Object.entries(readFilterValues(database))
-    .filter(([name, values]) => ![null, DOWNLOADED_AREA, ...values].includes(filters[name]))
-    .map(([name]) => [name, null]);
-  return entries.length > 0 ? Object.fromEntries(entries) : null;
+  const names = ['species', 'region', 'year'].filter(
+    name => filters[name] !== null && !hasFinds(database, createFindCriteria({ [name]: filters[name] }, {}))
+  );
+  return names.length > 0 ? Object.fromEntries(names.map(name => [name, null])) : null;
+}
+
+/** Compares two results of `readLastWrittenFind`. Deleting `previousFind` also makes another row the last. */
+function isNewlySaved(database, find, previousFind) {
+  if (!find || !previousFind) {
+    return find !== null;
+  }
+  return find.id === previousFind.id
+    ? find.updatedAt !== previousFind.updatedAt
+    : hasFinds(database, { id: previousFind.id });
 }
 
 export function registerFindFilterListeners(startListening) {
@@ -34,17 +44,9 @@ export function registerFindFilterListeners(startListening) {
       if (!journalChanged.match(action)) {
         return;
       }
-      const hasFind = criteria => readFindTotals(database, criteria).findCount > 0;
-      const isSavedFindExcluded = lastWrittenFinds.some((find, index) => {
-        const previous = previousFinds[index];
-        // Deleting the last row also makes another row the last.
-        const isSaved =
-          find &&
-          (find.id === previous?.id
-            ? find.updatedAt !== previous.updatedAt
-            : !previous || hasFind({ id: previous.id }));
-        return isSaved && !hasFind({ ...dispatch(getFilterCriteria()), id: find.id });
-      });
+      const isSavedFindExcluded = lastWrittenFinds
+        .filter((find, index) => isNewlySaved(database, find, previousFinds[index]))
+        .some(({ id }) => !hasFinds(database, { ...dispatch(getFilterCriteria()), id }));
       const changes = isSavedFindExcluded
         ? EMPTY_FILTERS
         : getUnmatchedFilters(database, selectFindFilters(getState()));

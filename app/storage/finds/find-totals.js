@@ -5,6 +5,11 @@ import { createFindSubquery, SPECIES_VALUE_SQL } from './find-conditions';
 const TOTALS_SQL = 'COUNT(*) AS findCount, IFNULL(SUM(weightGrams), 0) AS weightGrams';
 const RECENT_FIND_COUNT = 300;
 
+export function hasFinds(database, criteria) {
+  const { sql, parameters } = createFindSubquery('1', criteria, { limit: 1 });
+  return database.queryRow(`SELECT 1 FROM ${sql}`, parameters) !== null;
+}
+
 /** Returns `{ findCount, weightGrams }` of the finds that meet `criteria`. */
 export function readFindTotals(database, criteria) {
   const { sql, parameters } = createFindSubquery('weightGrams', criteria);

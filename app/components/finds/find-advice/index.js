@@ -47,22 +47,19 @@ export function FindAdvice({ find, speciesById, isCompact, onOpenSpecies }) {
       </>
     );
   }
+  const speciesBadges = <SpeciesBadges statuses={statuses}>{guessBadge}</SpeciesBadges>;
   return (
     <View testID="find-advice">
-      {zoneLevel && (
-        <View style={styles.zone}>
-          <BadgeRow>{zoneBadge}</BadgeRow>
-          <Text variant="strong" style={styles.text}>
-            {t(`zones.findWarnings.${zoneLevel}`)}
-          </Text>
-        </View>
-      )}
-      <View style={styles.species}>
-        <View style={styles.badges}>
-          <SpeciesBadges statuses={statuses}>{guessBadge}</SpeciesBadges>
-        </View>
+      <View style={styles.heading}>
+        <View style={styles.badges}>{zoneLevel ? <BadgeRow>{zoneBadge}</BadgeRow> : speciesBadges}</View>
         {species && <Button variant="text" label={t('species.about')} style={styles.link} onPress={onOpenSpecies} />}
       </View>
+      {zoneLevel && (
+        <>
+          <Text variant="strong">{t(`zones.findWarnings.${zoneLevel}`)}</Text>
+          {speciesBadges}
+        </>
+      )}
       <LookAlikeWarning lookAlikes={deadlyLookAlikes} />
       {hasHighestUptake && (
         <Text variant="caption" color="warning" style={styles.text}>

@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing } from 'config/theme';
 
 export default StyleSheet.create({
-  zone: { marginBottom: spacing.xs },
-  species: {
+  heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -20,7 +20,13 @@ export function SpeciesTotals({ totals, speciesById, accessory }) {
       <View style={styles.row}>
         <SpeciesDrawing species={species} size={44} />
         <View style={styles.texts}>
-          <Text>{getFindName(totals, speciesById, i18n.language)}</Text>
+          <Text>
+            {getFindName(
+              { ...totals, scannerConfidence: guessCount === findCount ? 0 : null },
+              speciesById,
+              i18n.language
+            )}
+          </Text>
           <FindTotals totals={totals} variant="caption" color="secondaryText" />
         </View>
         {accessory}
