@@ -64,7 +64,9 @@ function listMatches(speciesList, queryWords, language) {
       const matchRank = rankWords(queryWords, nameWords);
       const isWholeName = matchRank === MATCH_RANKS.stem && nameWords.length === queryWords.length;
       const isAtStart = queryWords.some(query => rankWord(query, nameWords[0]) <= matchRank);
-      return [matchRank, !isWholeName, !isAtStart, getListRank(TYPICAL_SPECIES_IDS, species), name !== names[language]];
+      const isAlias = searchAliases.includes(name);
+      const speciesRank = getListRank(TYPICAL_SPECIES_IDS, species);
+      return [matchRank, !isWholeName, !isAtStart, isAlias, speciesRank, name !== names[language]];
     });
     return { species, ranks: nameRanks.sort(compareRanks)[0] };
   });

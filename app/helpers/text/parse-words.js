@@ -3,7 +3,7 @@ import { stemmer as stemRussianWord } from '@orama/stemmers/russian';
 import { normalizeSearchText } from './normalize-search-text';
 
 /** «опёнок», «опята» and «опят» have different suffixes. */
-const ALTERNATING_SUFFIX_PATTERN = /(енок|ят(а|ам|ами|ах)?)$/;
+const ALTERNATING_SUFFIX_PATTERN = /(енок|еночек|яток|ятк?(а|и|ам|ами|ах)?)$/;
 
 /** The endings that Russian lacks, with і and ў folded. */
 const BELARUSIAN_ENDING_PATTERN = /^(.{3,}?)([аеоя]у|[иы]я|[аоя]га|[ая]му|[ая]й)$/;

@@ -29,9 +29,10 @@ describe('searchSpecies', () => {
       'опят, опятами, опёнок, опенки, апенек, апенькамі, осенних опят, honey fungi, honey mushrooms'
     ],
     ['kuehneromyces_mutabilis', 'летние опята, летнія апенькі'],
-    ['suillus_luteus', 'маслят, маслёнка, маслякі, масляты, маслюкоў, slippery jacks'],
+    ['suillus_luteus', 'маслят, маслятки, маслёнка, маслякі, масляты, маслюкоў, slippery jacks'],
     ['leccinum_scabrum', 'подберёзовиков, обабки, абабкаў, падбярозавікі, birch boletes'],
     ['leccinum_aurantiacum', 'подосиновиков, красноголовики, падасінавікаў, падосиновик'],
+    ['xerocomus_subtomentosus', 'моховики, махавікоў'],
     ['imleria_badia', 'польские, польскія грыбы, bay boletes'],
     ['lactarius_deliciosus', 'рыжиков, рыжыкі, saffron milk caps'],
     ['lactarius_torminosus', 'волнушек, ваўнянкі, ваўнянак'],
