@@ -2,8 +2,6 @@ import { decodeBase64, encodeBase64 } from 'helpers/encryption/base64';
 
 const CHECKPOINT_DELAY_MS = 1000;
 
-/** Pragmas that belong to the connection. sql.js reopens the database on export, which resets them. */
-const CONNECTION_PRAGMA_PATTERN = /^PRAGMA (?!user_version)\w+ =/;
 const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|DROP|ALTER|PRAGMA user_version =)/i;
 
 const getLogKey = sequence => `redo-log:${sequence}`;
@@ -15,35 +13,17 @@ const decodeValue = value => (value?.base64 === undefined ? value : decodeBase64
  * synchronous redo log in localStorage, and a snapshot records the last sequence number in `application_id`.
  */
 export function createDurableConnection({ execute, writeSnapshot }) {
-  const connectionPragmas = [];
   let sequence = execute('PRAGMA application_id')[0].application_id;
   let snapshotSequence = sequence;
   let transactionWrites = null;
   let checkpointTimeoutId = null;
-
-  /** Returns the statements that recreate the temporary schema with its rows, which an export also discards. */
-  function dumpTemporarySchema() {
-    return execute('SELECT type, name, sql FROM temp.sqlite_schema WHERE sql IS NOT NULL').flatMap(
-      ({ type, name, sql }) => [
-        [sql.replace(/^CREATE (TABLE|VIEW|INDEX) /, '$&temp.')],
-        ...(type === 'table' ? execute(`SELECT rowid AS rowid, * FROM temp.${name}`) : []).map(row => [
-          `INSERT INTO temp.${name} (${Object.keys(row)}) VALUES (${Object.keys(row).map(() => '?')})`,
-          Object.values(row)
-        ])
-      ]
-    );
-  }
 
   async function writeCheckpoint() {
     clearTimeout(checkpointTimeoutId);
     checkpointTimeoutId = null;
     const checkpointSequence = sequence;
     execute(`PRAGMA application_id = ${sequence}`);
-    const temporaryStatements = dumpTemporarySchema();
-    const snapshotPromise = writeSnapshot();
-    connectionPragmas.forEach(sql => execute(sql));
-    temporaryStatements.forEach(statement => execute(...statement));
-    await snapshotPromise;
+    await writeSnapshot();
     while (snapshotSequence < checkpointSequence) {
       snapshotSequence += 1;
       localStorage.removeItem(getLogKey(snapshotSequence));
@@ -86,8 +66,6 @@ export function createDurableConnection({ execute, writeSnapshot }) {
       } else if (sql === 'COMMIT') {
         appendToLog(transactionWrites);
         transactionWrites = null;
-      } else if (CONNECTION_PRAGMA_PATTERN.test(sql)) {
-        connectionPragmas.push(sql);
       } else if (WRITE_PATTERN.test(sql) && !/ temp\./.test(sql)) {
         const write = [sql, parameters.map(encodeValue)];
         transactionWrites ? transactionWrites.push(write) : appendToLog([write]);
