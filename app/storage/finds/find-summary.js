@@ -8,7 +8,9 @@ const SEASON_WINDOW_MS = 120 * millisecondsInDay;
 
 /** Returns the `finds` row with the latest `foundAt`, or null. */
 export function readLastFind(database) {
-  return database.queryRow('SELECT * FROM finds ORDER BY foundAt DESC, rowid DESC LIMIT 1');
+  return database.queryRow(
+    'SELECT * FROM finds WHERE foundAt = (SELECT MAX(foundAt) FROM finds) ORDER BY rowid DESC LIMIT 1'
+  );
 }
 
 /** Counts the ordinary finds of the season that contains `nowMs`; a winter spans two years. Reads no other season. */
