@@ -42,7 +42,8 @@ export const selectTrackList = state => state.tracks.list;
 /** Returns the finished track that is open on the map, or null. */
 export const selectSelectedTrack = state => state.tracks.selection?.track ?? null;
 export const selectSelectedTrackLine = state => state.tracks.selection?.line ?? null;
-export const selectSelectedTrackZoneStatus = state => state.tracks.selection?.zoneStatus ?? 'unknown';
+export const selectTrackZoneStatus = ({ tracks: { selection } }, trackId) =>
+  selection?.track.id === trackId ? selection.zoneStatus : 'unknown';
 
 /** Sets the list to `precedingTracks` and up to `count` tracks that follow them. */
 export function loadTrackList({ precedingTracks = [], count = TRACK_PAGE_SIZE } = {}) {

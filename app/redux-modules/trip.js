@@ -2,7 +2,7 @@ import { findZone } from 'helpers/zones/find-zone';
 import { getLevelRank } from 'helpers/zones/zone-levels';
 import { openMapSheet } from 'redux-modules/map';
 import { reportError, showMessage } from 'redux-modules/messages';
-import { openTrack, selectSelectedTrackZoneStatus } from 'redux-modules/tracks';
+import { openTrack, selectTrackZoneStatus } from 'redux-modules/tracks';
 import { listFindPreviews } from 'storage/finds/find-previews';
 import { readFind } from 'storage/finds/find-repository';
 import { listSpeciesTotals, readFindTotals } from 'storage/finds/find-totals';
@@ -31,7 +31,7 @@ export function loadTrip(trackId) {
       .map(preview => findZone(preview)?.level)
       .reduce(
         (status, level) => (getLevelRank(level) > getLevelRank(status) ? level : status),
-        selectSelectedTrackZoneStatus(getState())
+        selectTrackZoneStatus(getState(), trackId)
       );
     const totals = readFindTotals(database, { trackId });
     return track && { track, zoneStatus, totals, speciesTotals: listSpeciesTotals(database, { trackId }) };

@@ -7,7 +7,7 @@ export const MAX_CUSTOM_NAME_LENGTH = 80;
 
 const indexesByList = new WeakMap();
 
-/** Returns the exact and the inflection-free key of `name`. A name with a question mark is a doubt, and has only the first. */
+/** Returns the exact key of `name` and, unless a question mark makes it uncertain, the key of its stems. */
 function listNameKeys(name) {
   const stems = parseWords(name).map(({ stem }) => stem);
   return [normalizeSearchText(name), ...(name.includes('?') ? [] : [`stems:${stems.sort()}`])];

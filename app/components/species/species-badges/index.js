@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, BadgeRow } from 'components/species/badge';
 import { listSpeciesStatuses } from 'helpers/species/list-species-statuses';
 
-/** A species' edibility and Red Book status, or only its given `statuses`, and its caesium uptake if that is highest. */
+/** Edibility and Red Book status, or only the given `statuses`, and the caesium uptake if that is highest. */
 export function SpeciesBadges({ species, statuses = listSpeciesStatuses(species), children }) {
   const { t } = useTranslation();
   return (
