@@ -80,7 +80,7 @@ async function runLocationWatch(filter, listenerApi) {
 
 /** Keeps exactly one location watch while the tabs are in the foreground and permission is granted. */
 export function registerLocationListeners(startListening) {
-  const filter = createPositionFilter();
+  let filter = null;
 
   startListening({
     matcher: isAnyOf(tabsShown, appForegrounded, appBackgrounded, locationPermissionRequested),
@@ -91,6 +91,7 @@ export function registerLocationListeners(startListening) {
         return;
       }
       dispatch(locationPermissionChecked(await pause(extra.platform.permissions.checkPermission('location'))));
+      filter ??= createPositionFilter(extra.trackRecorder.readHistory());
       while (!selectIsLocationDenied(getState())) {
         await runLocationWatch(filter, listenerApi);
       }

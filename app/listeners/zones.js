@@ -3,7 +3,7 @@ import { findNearbyLevel } from 'helpers/zones/find-nearby-level';
 import { getLevelRank, isWarningLevel } from 'helpers/zones/zone-levels';
 import { appStarted } from 'redux-modules/events';
 import { positionAccepted } from 'redux-modules/location';
-import { selectActiveTrack, startRecording } from 'redux-modules/recording';
+import { recordingStarted } from 'redux-modules/recording';
 import {
   entryWarningReset,
   entryWarningShown,
@@ -67,7 +67,7 @@ function registerEntryWarning(startListening) {
   });
 
   startListening({
-    predicate: (action, state, previousState) => startRecording.match(action) && !selectActiveTrack(previousState),
+    actionCreator: recordingStarted,
     effect(action, listenerApi) {
       if (!selectEntryWarningLevel(listenerApi.getState())) {
         isWalkWarningDue = true;

@@ -87,10 +87,12 @@ export function requestLocationPermission() {
   };
 }
 
-/** Prompts for precise location, and opens the system settings when a prompt cannot grant it. */
+/** Prompts for precise location, and opens the system settings when location is off or a prompt cannot grant it. */
 export function enableLocation() {
   return async (dispatch, getState, { platform }) => {
-    if (['blocked', 'approximate'].includes(await dispatch(requestLocationPermission()))) {
+    if (selectLocationStatus(getState()) === 'disabled') {
+      await platform.permissions.openLocationSettings();
+    } else if (['blocked', 'approximate'].includes(await dispatch(requestLocationPermission()))) {
       await platform.permissions.openSettings();
     }
   };

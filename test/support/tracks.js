@@ -1,4 +1,4 @@
-import { finishRecording, selectActiveTrack, startRecording } from 'redux-modules/recording';
+import { finishRecording, startRecording } from 'redux-modules/recording';
 import { createStraightRoute } from './routes';
 
 export const TRACK_START = { lat: 54.3, lon: 26.9 };
@@ -12,12 +12,10 @@ export function feedSections({ platform }, origin, ...sections) {
   }, origin);
 }
 
-/** Records and saves a track of `sections` from `TRACK_START`, and returns its id. */
+/** Records and saves a track of `sections` from `TRACK_START`, and resolves to its id. */
 export function recordTrack(app, ...sections) {
   app.platform.location.jumpTo(TRACK_START);
   app.store.dispatch(startRecording());
-  const { id } = selectActiveTrack(app.store.getState());
   feedSections(app, TRACK_START, ...sections);
-  app.store.dispatch(finishRecording());
-  return id;
+  return app.store.dispatch(finishRecording());
 }

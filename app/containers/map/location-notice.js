@@ -1,23 +1,29 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Notice } from 'components/common/notice';
-import { enableLocation, selectLocationStatus } from 'redux-modules/location';
+import { LocationNotice } from 'components/location-notice';
+import {
+  enableLocation,
+  selectCurrentPosition,
+  selectLastPosition,
+  selectLocationStatus
+} from 'redux-modules/location';
+
+const STATUSES_WITH_BUTTON = ['denied', 'approximate', 'disabled'];
 
 export function LocationNoticeContainer() {
-  const { t } = useTranslation();
   const dispatch = useDispatch();
   const status = useSelector(selectLocationStatus);
-  if (status === 'good') {
-    return null;
-  }
-  const isPermissionMissing = status === 'denied' || status === 'approximate';
+  const hasButton = STATUSES_WITH_BUTTON.includes(status);
+  const receivedAt = useSelector(state =>
+    hasButton || selectCurrentPosition(state) ? null : (selectLastPosition(state)?.receivedAt ?? null)
+  );
   return (
-    <Notice
-      tone={status === 'searching' ? 'info' : 'warning'}
-      icon={status === 'searching' ? 'crosshairs-question' : 'crosshairs-off'}
-      text={t(`location.notices.${status}`)}
-      actionLabel={t('location.enable')}
-      onAction={isPermissionMissing ? () => dispatch(enableLocation()) : undefined}
-    />
+    status !== 'good' && (
+      <LocationNotice
+        key={receivedAt}
+        status={status}
+        receivedAt={receivedAt}
+        onEnable={hasButton ? () => dispatch(enableLocation()) : undefined}
+      />
+    )
   );
 }

@@ -1,5 +1,5 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
-import { getDurationSec, listBranch } from './stretch';
+import { getDurationSec, hasBeenTrusted, listBranch } from './stretch';
 
 /** Fixes that agree rule out a single outlier: this many, or two that are this far apart. */
 const CONFIRMATION_FIX_COUNT = 3;
@@ -17,7 +17,7 @@ const NEARBY_START = { distanceM: 1000, evidence: 200 };
 const HYSTERESIS = { factor: 1.5, margin: 15 };
 
 export const isConfirmed = stretch =>
-  stretch.fixCount >= CONFIRMATION_FIX_COUNT || getDurationSec(stretch) >= CONFIRMATION_SEC;
+  hasBeenTrusted(stretch) || stretch.fixCount >= CONFIRMATION_FIX_COUNT || getDurationSec(stretch) >= CONFIRMATION_SEC;
 
 function computeEvidence(branch) {
   const sumField = field => branch.reduce((sum, stretch) => sum + stretch[field], 0);

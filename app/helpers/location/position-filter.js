@@ -9,6 +9,7 @@ import {
   extendStretch,
   findNearestStretch,
   getDurationSec,
+  hasBeenTrusted,
   isInterference,
   listBranch
 } from './stretch';
@@ -62,8 +63,6 @@ function addPendingFix(stretch, fix) {
     pendingFixes.push(fix);
   }
 }
-
-const hasBeenTrusted = stretch => stretch.trustedSince !== undefined;
 
 const createRevision = ({ trustedSince, lastFix }, isRetracted) => ({
   startTimestamp: trustedSince,
@@ -198,7 +197,7 @@ export function createPositionFilter(history = { points: [] }) {
     if (previous?.segment === point.segment && previous.isRetracted === point.isRetracted && !point.isAfterGap) {
       extendStretch(stretches.at(-1), fix);
     } else if (point.isRetracted) {
-      startStretch(fix);
+      startStretch(fix).trustedSince = fix.timestamp;
     } else {
       startTrustedStretch(fix, trusted && classifyLink(trusted, fix));
     }

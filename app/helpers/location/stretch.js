@@ -42,6 +42,8 @@ export function createStretch(fix, origin) {
   };
 }
 
+export const hasBeenTrusted = stretch => stretch.trustedSince !== undefined;
+
 export const getDurationSec = stretch => getIntervalSec(stretch.firstFix, stretch.lastFix);
 
 export function canExtendStretch({ previousFix, lastFix }, fix) {

@@ -12,6 +12,9 @@ export const DRIFT_ACCURACY_RATIO = 2;
 const MIN_STEP_M = 5;
 const MAX_STEP_M = 50;
 
+/** A first fix less accurate than `accuracyM` is held only until one arrives that is `ratio` times as accurate. */
+const POOR_FIRST_FIX = { accuracyM: 20, ratio: 1.5 };
+
 /** A receiver that reports less than this speed, averaged with this weight per fix, suggests standing still. */
 const MAX_STANDING_SPEED_MPS = 0.3;
 const REPORTED_SPEED_WEIGHT = 0.2;
@@ -30,7 +33,7 @@ function createHold(position, startTimestamp, isAfterStep) {
 export function createSmoother({ lat, lon, accuracyM, timestamp }) {
   const estimate = { lat, lon };
   const hold = createHold(estimate, timestamp, false);
-  return { timestamp, estimate, varianceM2: accuracyM ** 2, reportedSpeedMps: null, hold };
+  return { timestamp, estimate, firstAccuracyM: accuracyM, varianceM2: accuracyM ** 2, reportedSpeedMps: null, hold };
 }
 
 /** Returns how far drift alone can move the estimate within `durationMs`. */
@@ -61,6 +64,10 @@ function averageReportedSpeed(averageMps, speedMps) {
 
 /** Smooths jitter with a scalar Kalman filter, then holds the position until drift cannot explain the displacement. */
 export function applySmoother(smoother, fix) {
+  const { firstAccuracyM, hold } = smoother;
+  if (!hold.isAfterStep && firstAccuracyM > Math.max(POOR_FIRST_FIX.accuracyM, POOR_FIRST_FIX.ratio * fix.accuracyM)) {
+    return createSmoother(fix);
+  }
   const { timestamp } = fix;
   const priorVarianceM2 = smoother.varianceM2 + ((WALKING_SPEED_MPS * (timestamp - smoother.timestamp)) / 1000) ** 2;
   const gain = priorVarianceM2 / (priorVarianceM2 + fix.accuracyM ** 2);
@@ -70,5 +77,5 @@ export function applySmoother(smoother, fix) {
     varianceM2: priorVarianceM2 * (1 - gain),
     reportedSpeedMps: averageReportedSpeed(smoother.reportedSpeedMps, fix.speedMps)
   };
-  return { ...state, hold: updateHold(smoother.hold, state, fix) };
+  return { ...state, firstAccuracyM, hold: updateHold(hold, state, fix) };
 }

@@ -1,5 +1,5 @@
 import { getDefaultTrackName } from 'helpers/tracks/get-default-track-name';
-import { listRecordedPoints } from 'storage/recording';
+import { detachWaypoints, listRecordedPoints } from 'storage/recording';
 import { VaultClosedError } from 'storage/secrets/vault';
 import { insertTrack, readActiveTrack, readFinishedTrack } from 'storage/tracks/track-repository';
 import { createRecordingSession } from './recording-session';
@@ -10,7 +10,8 @@ const UNFINISHED_COLUMNS = { name: '', endedAt: null, west: null, south: null, e
 /**
  * Owns the unfinished track: its points, duration, promising marks and end. It emits `{ type, ... }` events:
  * - 'updated' with the `state` to show: `{ track, line, walkStart, isHidden, isSecret, writeError }`
- * - 'ended' with `track`, null if it was discarded or had no points, and `reason` if it ended by itself
+ * - 'finishing' just before the track is stored, which may yet fail
+ * - 'ended' with the stored `track` or null, and a `reason` that the user did not choose: 'empty', 'timeout' or 'relocation'
  * - 'failed' with the `error` of an operation that no caller awaits
  */
 export function createTrackRecorder({ journal, clock, i18n }) {
@@ -85,7 +86,8 @@ export function createTrackRecorder({ journal, clock, i18n }) {
 
   async function storeTrack({ name, reason }) {
     if (session.listPoints().length === 0) {
-      return deleteTrack(reason);
+      detachWaypoints(database, session.getTrack().id);
+      return deleteTrack('empty');
     }
     session.prepareToFinish({ isAtLastPoint: Boolean(reason) });
     const track = session.getTrack();
@@ -94,6 +96,7 @@ export function createTrackRecorder({ journal, clock, i18n }) {
       endedAt: track.updatedAt,
       updatedAt: clock.getWallTimeMs()
     };
+    emitEvent({ type: 'finishing' });
     return closeSession(await journal.finishTrack(fields), reason);
   }
 
@@ -145,13 +148,16 @@ export function createTrackRecorder({ journal, clock, i18n }) {
       return track && { points: listRecordedPoints(database, track.id), updatedAt: track.updatedAt };
     },
 
-    /** Opens, as paused, the track that an earlier process left. Returns its stored row, or null if it has ended. */
+    /**
+     * Opens, as paused, the track that an earlier process left, and writes nothing. Returns its stored row, or null if
+     * there is none or `refreshTrack` will finish it.
+     */
     restoreTrack() {
       const storedTrack = readActiveTrack(database);
       if (storedTrack) {
         openSession('paused');
       }
-      return storedTrack && !finishEndedWalk() ? storedTrack : null;
+      return storedTrack && !session.findEndReason() ? storedTrack : null;
     },
 
     /** Returns false while a track is unfinished. */

@@ -30,3 +30,9 @@ export function listFindPositions(database, trackId) {
 export function hasSecretFind(database, trackId) {
   return database.queryRow(`SELECT 1 FROM documents WHERE trackId = ? AND kind = 'find'`, [trackId]) !== null;
 }
+
+/** Keeps the voice notes at pressed points when their track, which has no points, is removed. */
+export function detachWaypoints(database, trackId) {
+  database.execute('UPDATE waypoints SET trackId = NULL WHERE trackId = ?', [trackId]);
+  database.execute('UPDATE temp.secret_waypoints SET trackId = NULL WHERE trackId = ?', [trackId]);
+}

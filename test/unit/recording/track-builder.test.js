@@ -31,6 +31,15 @@ describe('point rules', () => {
     expect(movingSec).toBe(0);
   });
 
+  it('leaves a poor first fix as soon as a better one arrives', () => {
+    const [firstFix, ...fixes] = createStraightRoute(ORIGIN, { durationSec: 60 }).map(fix => ({
+      ...fix,
+      accuracyM: 19
+    }));
+    const { points } = buildTrack([{ ...firstFix, ...offsetPosition(ORIGIN, { eastM: 35 }), accuracyM: 40 }, ...fixes]);
+    expect(points.slice(0, 2)).toMatchObject([{ accuracyM: 40 }, ORIGIN]);
+  });
+
   it('drops a fix when accuracyM exceeds 50', () => {
     const buildWithAccuracy = accuracyM => buildTrack(STRAIGHT_KILOMETRE.map(fix => ({ ...fix, accuracyM })));
     expect(buildWithAccuracy(51).points).toEqual([]);
