@@ -24,13 +24,14 @@ export function CaptureView({
   const { t } = useTranslation();
   const hasCamera = cameraStatus === 'starting' || cameraStatus === 'ready';
   const tray = (
-    <>
+    <Stack isRow>
       {hasCamera && (
         <Button
           icon="camera"
           label={t('scanner.takePhoto')}
           disabled={cameraStatus !== 'ready'}
           isBusy={isBusy}
+          style={styles.button}
           onPress={onCapture}
         />
       )}
@@ -39,9 +40,10 @@ export function CaptureView({
         variant={hasCamera ? 'secondary' : 'primary'}
         label={t('editor.gallery')}
         isBusy={isBusy && !hasCamera}
+        style={styles.button}
         onPress={onOpenGallery}
       />
-    </>
+    </Stack>
   );
 
   return (

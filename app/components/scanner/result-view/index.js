@@ -35,13 +35,7 @@ export function ResultView({
     [Verdict.NO_MUSHROOM]: { label: t('scanner.retake'), onPress: onRetake }
   }[status] ?? { label: t('scanner.confirm'), onPress: onConfirm };
   const retakeButton = status !== 'pending' && status !== Verdict.NO_MUSHROOM && (
-    <Button
-      variant="text"
-      icon="camera-retake-outline"
-      label={t('scanner.retake')}
-      style={styles.button}
-      onPress={onRetake}
-    />
+    <Button variant="text" label={t('scanner.retake')} style={styles.button} onPress={onRetake} />
   );
   const tray = (
     <>
