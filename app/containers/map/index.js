@@ -10,10 +10,14 @@ import { sizes } from 'config/theme';
 import { FilterChipContainer } from 'containers/finds/filter-chip';
 import { LockButtonContainer } from 'containers/lock-button';
 import { MessageContainer } from 'containers/message';
+import { VoiceRecorderContainer } from 'containers/voice-recorder';
 import { useScreen } from 'hooks/use-screen';
 import { selectActiveScreenName } from 'redux-modules/app';
 import { selectIsFilterOn } from 'redux-modules/find-list';
+import { selectIsGuidanceActive } from 'redux-modules/guidance';
 import { openMapSheet, selectMapViewKey } from 'redux-modules/map';
+import { selectActiveTrack } from 'redux-modules/recording';
+import { MAP_RECORDER_OWNER_ID } from 'redux-modules/voice-notes/voice-waypoints';
 import { AddFindButtonContainer } from './add-find-button';
 import { AttributionContainer } from './attribution';
 import { NorthButtonContainer, ZoomButtonsContainer } from './camera-buttons';
@@ -29,7 +33,7 @@ import { RegionNoticeContainer } from './region-notice';
 import { ReturnButtonContainer } from './return-button';
 import { ReturnPanelContainer } from './return-panel';
 import { SameAgainContainer } from './same-again';
-import { TrackPanelContainer } from './track-panel';
+import { OpenedTrackPanelContainer, RecordingPanelContainer } from './track-panel';
 import { VoiceButtonContainer } from './voice-button';
 import { ZoneChipContainer, ZoneEntryNoticeContainer } from './zone-status';
 
@@ -45,6 +49,9 @@ export function MapContainer() {
   const [controlHeights, setControlHeights] = useState({ top: 0, bottom: 0 });
   const viewKey = useSelector(selectMapViewKey);
   const isPocketModeActive = useSelector(state => selectActiveScreenName(state) === SCREENS.pocketMode);
+  const isGuidanceActive = useSelector(selectIsGuidanceActive);
+  // Under the guidance panel, the recording's panel shares the bottom row with Add find.
+  const isRecordingCompact = useSelector(state => isGuidanceActive && Boolean(selectActiveTrack(state)));
   const filterChipHeight = useSelector(selectIsFilterOn) ? sizes.touchTarget : 0;
   const cameraPadding =
     previewSheetHeight > 0
@@ -92,14 +99,16 @@ export function MapContainer() {
     panels: (
       <>
         <ReturnPanelContainer />
-        <TrackPanelContainer />
+        {!isGuidanceActive && <OpenedTrackPanelContainer />}
+        {!isGuidanceActive && <RecordingPanelContainer />}
       </>
     ),
+    compactPanel: isRecordingCompact && <RecordingPanelContainer isCompact />,
     actions: (
       <>
         <ReturnButtonContainer />
         <RecordingButtonsContainer />
-        <VoiceButtonContainer />
+        {!isRecordingCompact && <VoiceButtonContainer />}
         <AddFindButtonContainer />
       </>
     )
@@ -114,6 +123,7 @@ export function MapContainer() {
         onControlHeightsChange={setControlHeights}
       />
       <MapSheetContainer key={viewKey} />
+      <VoiceRecorderContainer ownerId={MAP_RECORDER_OWNER_ID} />
     </>
   );
 }
