@@ -126,12 +126,12 @@ async function expectSavedData(app, expected) {
     expect(await readStoredFind(app, find.id)).toEqual(isDeleted ? null : expect.objectContaining(find));
   }
   if (expected.track && !expected.isTrackDeleted) {
-    const track = app.database.queryRow('SELECT * FROM tracks');
+    const track = app.database.queryRow('SELECT * FROM visible_tracks');
     expect(track.distanceM).toBeGreaterThanOrEqual(expected.track.distanceM);
     expect(track.state === 'finished').toBe(Boolean(expected.isTrackFinished));
   }
   if (expected.hasVoiceWaypoint && !expected.isTrackDeleted) {
-    expect(app.database.execute('SELECT 1 FROM voice_notes WHERE waypointId IS NOT NULL')).toHaveLength(1);
+    expect(app.database.execute('SELECT 1 FROM visible_voice_notes WHERE waypointId IS NOT NULL')).toHaveLength(1);
   }
 }
 

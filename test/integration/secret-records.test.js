@@ -1,5 +1,6 @@
 import { SIGNAL_OUTAGE_TIMEOUT_MS } from 'listeners/secrets/stale-position';
 import { selectDraft } from 'redux-modules/find-editor';
+import { discardDraft, editDraft, persistDraft } from 'redux-modules/find-editor/draft';
 import { selectLastPosition } from 'redux-modules/location';
 import { selectViewport, viewportChanged } from 'redux-modules/map';
 import { disableProtection } from 'redux-modules/secrets/protection';
@@ -7,7 +8,7 @@ import { lockSecrets } from 'redux-modules/secrets/session';
 import { unlockWithRecoveryCode } from 'redux-modules/secrets/unlock';
 import { VaultClosedError } from 'storage/secrets/vault';
 import { readWaypoint } from 'storage/waypoints';
-import { createFind, openNewFind } from '../support/finds';
+import { createFind, openNewFind, openSavedFind } from '../support/finds';
 import { describeJournal } from '../support/journal-contents';
 import { expectJournalIntegrity } from '../support/journal-integrity';
 import { createTrack, createVoiceWaypoint } from '../support/records';
@@ -151,6 +152,20 @@ describe('while locked', () => {
     expect(listPlaintext('pressed-voice')).toHaveLength(1);
     await unlockJournal();
     expect(listPlaintext('pressed-voice')).toEqual([]);
+  });
+
+  it('encrypts a track that passes a secret draft, until the draft is discarded', async () => {
+    const findId = openNewFind(app, moveEast(2000));
+    app.store.dispatch(editDraft({ isSecret: true }));
+    await app.store.dispatch(persistDraft());
+    app = await device.launchApp();
+    await saveNeighbours(2000);
+    await unlockJournal();
+    expect(listPlaintext('track-2000', 'voice-2000')).toEqual([]);
+    await openSavedFind(app, findId);
+    await app.store.dispatch(discardDraft());
+    await unlockJournal();
+    expect(listPlaintext('track-2000', 'voice-2000')).toHaveLength(2);
   });
 
   it('makes a find secret by default where the phone stands at a secret find', () => {

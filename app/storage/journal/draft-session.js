@@ -2,17 +2,17 @@ import { DamagedCiphertextError } from 'helpers/encryption/errors';
 import { isDraftSecret } from 'helpers/find-editor/draft';
 import { stageAttachments } from 'storage/attachments/attachment-files';
 import { encodeDocument } from 'storage/documents/document-codec';
-import { deleteDocument, loadDocument, writeDocument } from 'storage/documents/document-repository';
+import { deleteDocument, hasDocument, loadDocument, writeDocument } from 'storage/documents/document-repository';
 import { loadDocuments } from 'storage/documents/load-documents';
 import { MediaWriteError } from 'storage/errors';
-import { readPublicKey } from 'storage/secrets/protection-repository';
+import { readPublicKey, updateProtection } from 'storage/secrets/protection-repository';
 
 /**
  * Owns the editor's open draft and the plaintext of its attachments, whether locked or not. The store only mirrors the
  * draft while it is on screen. `drafts` is the interface for the editor; the other members run inside a journal write.
  */
 export function createDraftSession(context) {
-  const { database, mediaCache, runExclusive } = context;
+  const { database, mediaCache, runExclusive, secretPositions } = context;
   let draft = null;
 
   function setDraft(nextDraft) {
@@ -41,6 +41,18 @@ export function createDraftSession(context) {
     return { row, attachments, unstoredAttachmentCount };
   }
 
+  /** Counts a draft with its secret switch on as a secret find for whatever is recorded before it is saved. */
+  async function storeDraftPosition({ id, lat, lon, isSecret }) {
+    const positions = secretPositions.getPositions();
+    const storedPosition = positions?.find(position => position.id === id);
+    const isCurrent = isSecret ? storedPosition?.lat === lat && storedPosition.lon === lon : !storedPosition;
+    if (positions && !isCurrent && !hasDocument(database, 'find', id)) {
+      const nextPositions = positions.filter(position => position.id !== id).concat(isSecret ? { id, lat, lon } : []);
+      updateProtection(database, { secretPositions: await secretPositions.encryptPositions(nextPositions) });
+      secretPositions.setPositions(nextPositions);
+    }
+  }
+
   async function storeOpenDraft() {
     const value = draft;
     const publicKey = isDraftSecret(value) ? readPublicKey(database) : null;
@@ -49,6 +61,7 @@ export function createDraftSession(context) {
     writeDocument(database, staged.row);
     const withoutFiles = value.attachments.map(attachment => ({ ...attachment, filePath: null }));
     setDraft(replaceAttachments(draft, [...staged.attachments, ...withoutFiles]));
+    await storeDraftPosition(value);
     return staged.unstoredAttachmentCount;
   }
 
@@ -81,11 +94,13 @@ export function createDraftSession(context) {
 
     /** Drops the open draft from memory once earlier writes are done; with `isDiscarded`, from the disk too. */
     closeDraft: ({ isDiscarded }) =>
-      runExclusive(() => {
-        if (draft) {
-          isDiscarded && deleteDocument(database, 'draft', draft.id);
-          releaseDraft(draft.id);
+      runExclusive(async () => {
+        const id = draft?.id;
+        if (id && isDiscarded) {
+          deleteDocument(database, 'draft', id);
+          await storeDraftPosition({ id, isSecret: false });
         }
+        releaseDraft(id);
       })
   };
 

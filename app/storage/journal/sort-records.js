@@ -4,6 +4,9 @@ import { loadDocument } from 'storage/documents/document-repository';
 import { listTrackPoints } from 'storage/tracks/track-points';
 import { queryWaypoints } from 'storage/waypoints';
 
+const UNSAVED_SECRET_DRAFTS_SQL =
+  "SELECT id FROM documents WHERE kind = 'draft' AND isSecret AND id NOT IN (SELECT id FROM secret_finds)";
+
 /** Also keeps what another find of the same species needs in order to become secret while locked. */
 function toSecretPosition({ id, lat, lon, foundAt, speciesId, customSpeciesName, scannerConfidence }) {
   return { id, lat, lon, foundAt, speciesId, customSpeciesName, scannerConfidence };
@@ -17,10 +20,11 @@ const listDistinct = records => [...new Map(records.map(record => [record.id, re
 /** Returns the secret positions after `changes`: all of them if `isComplete`, and those that are not stored yet. */
 function computePositions({ database, secretPositions }, { finds, deletedFindIds, isFullSort, unreadableFindIds }) {
   const storedPositions = secretPositions.getPositions();
+  const draftIds = isFullSort ? database.execute(UNSAVED_SECRET_DRAFTS_SQL).map(({ id }) => id) : [];
   const previousPositions = isFullSort
     ? [
         ...database.execute('SELECT * FROM secret_finds').map(toSecretPosition),
-        ...(storedPositions ?? []).filter(({ id }) => unreadableFindIds.includes(id))
+        ...(storedPositions ?? []).filter(({ id }) => unreadableFindIds.includes(id) || draftIds.includes(id))
       ]
     : storedPositions;
   const changedIds = new Set([...finds.map(find => find.id), ...deletedFindIds]);
