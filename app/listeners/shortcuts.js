@@ -1,76 +1,101 @@
 import { createAction } from '@reduxjs/toolkit';
 import { SCREENS } from 'config/screens';
 import { resolveShortcut, SHORTCUT_IDS } from 'helpers/shortcuts/resolve-shortcut';
+import { UNKNOWN_SPECIES } from 'helpers/species/find-species';
 import { keepSubscription } from 'listeners/keep-subscription';
-import { selectActiveScreenName, selectIsForeground } from 'redux-modules/app';
+import { selectActiveScreenName, selectIsDisclaimerAccepted, selectIsForeground } from 'redux-modules/app';
 import { appStarted } from 'redux-modules/events';
-import { addFindHere } from 'redux-modules/find-editor/open-editor';
 import { locationPermissionChecked, selectCurrentPosition, selectLocationStatus } from 'redux-modules/location';
-import { dismissMessage, showMessage } from 'redux-modules/messages';
-import { requestStop, resumeRecording, selectActiveTrack, startRecording } from 'redux-modules/recording';
+import { showMessage } from 'redux-modules/messages';
+import { saveQuickFind } from 'redux-modules/quick-find';
+import {
+  finishRecording,
+  resumeRecording,
+  selectActiveTrack,
+  selectIsRecording,
+  startRecording
+} from 'redux-modules/recording';
 
 /** Limits the wait for the app to appear, and then for a position; later the user may be somewhere else. */
 export const SHORTCUT_TIMEOUT_MS = 30000;
 
-const COMMANDS = { addFindHere, requestStop, resumeRecording, startRecording };
+const TAB_SCREENS = [SCREENS.map, SCREENS.finds, SCREENS.tracks, SCREENS.settings];
 
 const shortcutReceived = createAction('shortcuts/shortcutReceived');
+
+/** Each resolves to whether it succeeded, and shows the message of its own failure. */
+const COMMANDS = {
+  async startTrack({ dispatch, getState }) {
+    if (selectActiveTrack(getState())?.state === 'paused') {
+      await dispatch(resumeRecording());
+    }
+    await dispatch(startRecording());
+    return selectIsRecording(getState());
+  },
+  stopTrack: ({ dispatch }) => dispatch(finishRecording()),
+  markFind: ({ dispatch }) => dispatch(saveQuickFind(UNKNOWN_SPECIES))
+};
 
 /** A shortcut arrives before the first screen on a cold start, and before the foreground event on a warm one. */
 const selectIsReady = state => selectActiveScreenName(state) !== null && selectIsForeground(state);
 
 function selectResponse(state, shortcutId) {
   return resolveShortcut(shortcutId, {
-    screenName: selectActiveScreenName(state),
+    isOnboarded: selectIsDisclaimerAccepted(state) && selectActiveScreenName(state) !== SCREENS.onboarding,
     trackState: selectActiveTrack(state)?.state,
     locationStatus: selectLocationStatus(state),
     hasPosition: selectCurrentPosition(state) !== null
   });
 }
 
-/** Shows the message first, so that an error reported by the command replaces it. */
-function applyResponse({ command, messageKey, shouldShowMap }, { dispatch, extra }) {
-  if (shouldShowMap) {
-    extra.router.selectTab(SCREENS.map);
-  }
-  dispatch(messageKey ? showMessage({ key: messageKey }) : dismissMessage());
-  return command && dispatch(COMMANDS[command]());
-}
-
-async function handleShortcut({ payload: shortcutId }, listenerApi) {
+async function handleShortcut(shortcutId, listenerApi) {
   const { condition, dispatch, getState, pause, extra } = listenerApi;
+  const { permissions, vibration } = extra.platform;
   const waitUntil = predicate =>
     predicate(getState()) || condition((action, state) => predicate(state), SHORTCUT_TIMEOUT_MS);
-  const isPending = state => selectResponse(state, shortcutId).isPending;
 
   listenerApi.cancelActiveListeners();
   if (!(await waitUntil(selectIsReady))) {
     return;
   }
   // The stored permission is unknown at launch, and may have changed in the background.
-  dispatch(locationPermissionChecked(await pause(extra.platform.permissions.checkPermission('location'))));
-  if (isPending(getState())) {
-    applyResponse(selectResponse(getState(), shortcutId), listenerApi);
-    await waitUntil(state => !isPending(state) || !selectIsForeground(state));
+  dispatch(locationPermissionChecked(await pause(permissions.checkPermission('location'))));
+  if (TAB_SCREENS.includes(selectActiveScreenName(getState()))) {
+    extra.router.selectTab(SCREENS.map);
   }
-  if (isPending(getState())) {
-    dispatch(showMessage({ key: 'location.noPosition' }));
-  } else {
-    await applyResponse(selectResponse(getState(), shortcutId), listenerApi);
+
+  let response = selectResponse(getState(), shortcutId);
+  if (response.outcome === 'pending') {
+    dispatch(showMessage({ key: response.messageKey }));
+    await waitUntil(state => selectResponse(state, shortcutId).outcome !== 'pending' || !selectIsForeground(state));
+    response = selectResponse(getState(), shortcutId);
+  }
+  // The message comes first, so that an error reported by the command replaces it.
+  if (response.messageKey) {
+    dispatch(showMessage({ key: response.outcome === 'pending' ? 'shortcuts.findNotMarked' : response.messageKey }));
+  }
+  if (response.outcome !== 'accepted' || !(await COMMANDS[shortcutId](listenerApi))) {
+    vibration.vibrate('warning');
+  } else if (shortcutId !== 'markFind') {
+    // `saveQuickFind` vibrates by itself.
+    vibration.vibrate('confirmation');
   }
 }
 
 export function registerShortcutListeners(startListening) {
-  startListening({ actionCreator: shortcutReceived, effect: handleShortcut });
+  // One listener per shortcut, so that a repeated shortcut replaces only its own pending run.
+  for (const shortcutId of SHORTCUT_IDS) {
+    startListening({
+      predicate: action => shortcutReceived.match(action) && action.payload === shortcutId,
+      effect: (action, listenerApi) => handleShortcut(shortcutId, listenerApi)
+    });
+  }
 
   startListening({
     actionCreator: appStarted,
     effect(action, listenerApi) {
-      const unsubscribe = listenerApi.extra.platform.incoming.watchShortcuts(shortcutId => {
-        if (SHORTCUT_IDS.includes(shortcutId)) {
-          listenerApi.dispatch(shortcutReceived(shortcutId));
-        }
-      });
+      const { dispatch, extra } = listenerApi;
+      const unsubscribe = extra.platform.incoming.watchShortcuts(shortcutId => dispatch(shortcutReceived(shortcutId)));
       return keepSubscription(listenerApi, unsubscribe);
     }
   });

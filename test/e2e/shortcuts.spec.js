@@ -15,12 +15,11 @@ test('the device panel triggers the three shortcuts and shows the summary', asyn
   await app.waitForPosition();
   await app.walk({ northM: 250 });
   await app.setDeviceValue('isBackgrounded', true);
-  await expect(liveActivity).toContainText(/On a walk · 2\d\d\sm/);
+  await expect(liveActivity).toContainText(/Recording interrupted · 2\d\d\sm/);
 
   await runShortcut('Stop track');
-  await app.screen.getByRole('dialog').getByRole('button', { name: /^Save/ }).click();
   await expect(liveActivity).toHaveText('None');
 
   await runShortcut('Mark find here');
-  await expect(app.screen.getByRole('heading', { name: 'New find' })).toBeVisible();
+  await expect(page.getByTestId('widget')).toContainText('Last find: Unknown mushroom');
 });

@@ -2,15 +2,19 @@ import { SCREENS } from 'config/screens';
 import { SHORTCUT_TIMEOUT_MS } from 'listeners/shortcuts';
 import { acceptDisclaimer, screenAppeared, showTabs } from 'redux-modules/app';
 import { selectMessage } from 'redux-modules/messages';
-import { pauseRecording, selectActiveTrack, selectIsSaveSheetOpen } from 'redux-modules/recording';
+import { pauseRecording, selectActiveTrack } from 'redux-modules/recording';
 import { sendToApp } from '../../dev/stand-ins/incoming';
+import { createStraightRoute } from '../support/routes';
 import { createTestDevice, flushPromises } from '../support/test-device';
 
-const POSITION = { lat: 53.98, lon: 26.5 };
+const POSITION = { lat: 55.2, lon: 28.5 };
 
-async function launchApp({ device = createTestDevice(), isOnboarded = true, ...deviceValues } = {}) {
+async function launchApp({ device = createTestDevice(), isOnboarded = true, shortcutId, ...deviceValues } = {}) {
+  device.killApp();
+  await flushPromises();
+  sendToApp(device.deviceState, 'shortcut', shortcutId);
   Object.entries(deviceValues).forEach(entry => device.deviceState.set(...entry));
-  const { store, platform, router } = await device.launchApp({ isOnboarded });
+  const { database, store, platform, router } = await device.launchApp({ isOnboarded });
   const withFlush = operation => value => {
     operation(value);
     return flushPromises();
@@ -22,9 +26,13 @@ async function launchApp({ device = createTestDevice(), isOnboarded = true, ...d
     runShortcut: withFlush(shortcutId => sendToApp(device.deviceState, 'shortcut', shortcutId)),
     showScreen: withFlush(screenName => store.dispatch(screenAppeared(screenName))),
     emitFix: withFlush(platform.location.emitFix),
+    jumpTo: withFlush(platform.location.jumpTo),
+    feedRoute: withFlush(platform.location.feedRoute),
     getTrack: () => selectActiveTrack(store.getState()),
     getMessageKey: () => selectMessage(store.getState())?.key,
-    listOpenScreens: () => router.openScreens.map(screen => screen.name)
+    getVibrations: () => [device.deviceState.get('vibrationCount'), device.deviceState.get('lastVibration')],
+    listFinds: () => database.execute('SELECT speciesId, lat, lon FROM finds'),
+    listTracks: () => database.execute("SELECT name, distanceM FROM tracks WHERE state = 'finished'")
   };
   await app.showScreen(isOnboarded ? SCREENS.map : SCREENS.onboarding);
   return app;
@@ -34,14 +42,16 @@ afterEach(() => jest.useRealTimers());
 
 describe('Start track', () => {
   it('starts on a cold launch without a fix, and is not replayed by the next launch', async () => {
-    const app = await launchApp({ 'pendingRequest.shortcut': 'startTrack' });
+    const app = await launchApp({ shortcutId: 'startTrack' });
     expect(app.getTrack().state).toBe('recording');
     expect(app.getMessageKey()).toBe('shortcuts.recordingWithoutPosition');
+    expect(app.getVibrations()).toEqual([1, 'confirmation']);
+    expect(app.router.selectedTab).toBe(SCREENS.map);
     expect((await launchApp({ device: app.device })).getTrack().state).toBe('paused');
   });
 
   it('keeps a recording track and resumes a paused one', async () => {
-    const app = await launchApp({ 'pendingRequest.shortcut': 'startTrack' });
+    const app = await launchApp({ shortcutId: 'startTrack' });
     const { id } = app.getTrack();
     await app.runShortcut('startTrack');
     expect(app.getMessageKey()).toBe('shortcuts.alreadyRecording');
@@ -52,7 +62,7 @@ describe('Start track', () => {
   });
 
   it('is dropped before the disclaimer is accepted', async () => {
-    const app = await launchApp({ isOnboarded: false, 'pendingRequest.shortcut': 'startTrack' });
+    const app = await launchApp({ isOnboarded: false, shortcutId: 'startTrack' });
     expect(app.getMessageKey()).toBe('shortcuts.finishOnboarding');
     await app.store.dispatch(acceptDisclaimer());
     await app.store.dispatch(showTabs());
@@ -70,49 +80,79 @@ describe('Start track', () => {
 });
 
 describe('Stop track', () => {
-  it('reports that there is nothing to stop', async () => {
-    expect((await launchApp({ 'pendingRequest.shortcut': 'stopTrack' })).getMessageKey()).toBe(
-      'shortcuts.nothingToStop'
-    );
+  it('warns that there is nothing to stop', async () => {
+    const app = await launchApp({ shortcutId: 'stopTrack' });
+    expect(app.getMessageKey()).toBe('shortcuts.nothingToStop');
+    expect(app.getVibrations()).toEqual([1, 'warning']);
   });
 
-  it('opens the save sheet on the map for the track of a killed process', async () => {
-    const { device } = await launchApp({ 'pendingRequest.shortcut': 'startTrack' });
-    device.killApp();
-    await flushPromises();
-    const app = await launchApp({ device, 'pendingRequest.shortcut': 'stopTrack' });
-    expect(selectIsSaveSheetOpen(app.store.getState())).toBe(true);
-    expect(app.router.selectedTab).toBe(SCREENS.map);
+  it.each([SCREENS.map, SCREENS.findEditor, SCREENS.pocketMode])('saves the track from %s', async screenName => {
+    const app = await launchApp({ shortcutId: 'startTrack' });
+    await app.feedRoute(createStraightRoute(POSITION, { northM: 500 }));
+    await app.showScreen(screenName);
+    await app.runShortcut('stopTrack');
+    expect(app.getTrack()).toBeNull();
+    expect(app.listTracks()).toEqual([
+      { name: expect.stringContaining('12 September'), distanceM: expect.closeTo(500, -1.5) }
+    ]);
+    expect(app.getVibrations()).toEqual([2, 'confirmation']);
+  });
+
+  it('saves the track of a killed process', async () => {
+    const { device, feedRoute } = await launchApp({ shortcutId: 'startTrack' });
+    await feedRoute(createStraightRoute(POSITION, { northM: 100 }));
+    expect((await launchApp({ device, shortcutId: 'stopTrack' })).listTracks()).toHaveLength(1);
+  });
+
+  it('does not confirm a track without points', async () => {
+    const app = await launchApp({ shortcutId: 'startTrack' });
+    await app.runShortcut('stopTrack');
+    expect(app.listTracks()).toEqual([]);
+    expect(app.getVibrations()).toEqual([2, 'warning']);
   });
 });
 
 describe('Mark find here', () => {
-  it('waits for an accurate fix and opens the editor once', async () => {
-    const app = await launchApp({ 'pendingRequest.shortcut': 'markFind' });
+  const EXPECTED_FIND = {
+    speciesId: 'unknown',
+    lat: expect.closeTo(POSITION.lat, 4),
+    lon: expect.closeTo(POSITION.lon, 4)
+  };
+
+  it('waits for a trusted position, through other shortcuts, and saves one unknown mushroom', async () => {
+    const app = await launchApp({ shortcutId: 'markFind' });
     await app.runShortcut('markFind');
     await app.emitFix({ ...POSITION, accuracyM: 200 });
     expect(app.getMessageKey()).toBe('shortcuts.waitingForPosition');
-    expect(app.listOpenScreens()).toEqual([]);
-    await app.emitFix(POSITION);
-    expect(app.getMessageKey()).toBeUndefined();
-    expect(app.listOpenScreens()).toEqual([SCREENS.findEditor]);
+    expect(app.listFinds()).toEqual([]);
+    await app.runShortcut('startTrack');
+    await app.jumpTo(POSITION);
+    expect(app.listFinds()).toEqual([EXPECTED_FIND]);
+    expect(app.getVibrations()).toEqual([2, 'confirmation']);
   });
 
-  it('times out without a fix and ignores a later one', async () => {
+  it.each([
+    ['the timeout', () => jest.advanceTimersByTimeAsync(SHORTCUT_TIMEOUT_MS)],
+    ['the background', app => app.device.deviceState.set('isBackgrounded', true)]
+  ])('warns when %s ends the wait, and ignores a later position', async (description, endWait) => {
     jest.useFakeTimers();
-    const app = await launchApp({ 'pendingRequest.shortcut': 'markFind' });
-    await jest.advanceTimersByTimeAsync(SHORTCUT_TIMEOUT_MS);
-    expect(app.getMessageKey()).toBe('location.noPosition');
-    await app.emitFix(POSITION);
-    expect(app.listOpenScreens()).toEqual([]);
+    const app = await launchApp({ shortcutId: 'markFind' });
+    await endWait(app);
+    await flushPromises();
+    expect(app.getMessageKey()).toBe('shortcuts.findNotMarked');
+    app.device.deviceState.set('isBackgrounded', false);
+    await flushPromises();
+    await app.jumpTo(POSITION);
+    expect(app.listFinds()).toEqual([]);
+    expect(app.getVibrations()).toEqual([1, 'warning']);
   });
 
-  it('leaves an open editor on screen', async () => {
+  it('saves over an open editor and leaves it on screen', async () => {
     const app = await launchApp();
-    await app.emitFix(POSITION);
+    await app.jumpTo(POSITION);
     await app.showScreen(SCREENS.findEditor);
     await app.runShortcut('markFind');
-    expect(app.getMessageKey()).toBe('shortcuts.closeScreenFirst');
+    expect(app.listFinds()).toEqual([EXPECTED_FIND]);
     expect(app.router).toMatchObject({ openScreens: [], selectedTab: null });
   });
 });
@@ -121,10 +161,11 @@ it.each([
   ['startTrack', 'denied'],
   ['startTrack', 'approximate'],
   ['markFind', 'blocked']
-])('refuses %s when the location permission is %s', async (pendingShortcut, permission) => {
-  const app = await launchApp({ 'pendingRequest.shortcut': pendingShortcut, 'permission.location': permission });
+])('refuses %s when the location permission is %s', async (shortcutId, permission) => {
+  const app = await launchApp({ shortcutId, 'permission.location': permission });
   expect(app.getMessageKey()).toBe('shortcuts.locationRequired');
-  expect([app.getTrack(), app.listOpenScreens()]).toEqual([null, []]);
+  expect([app.getTrack(), app.listFinds()]).toEqual([null, []]);
+  expect(app.getVibrations()).toEqual([1, 'warning']);
 });
 
 it('ignores an unknown shortcut', async () => {

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { render } from '@testing-library/react-native';
 import { createPlatform } from 'platform/create-platform';
 import { createLibraries } from '../../support/phone-libraries';
@@ -71,4 +72,13 @@ it('opens the Android date dialog once across renders, and reports to the latest
   expect(onChange.mock.calls).toEqual([[new Date(1000)]]);
   expect(onDismiss).not.toHaveBeenCalled();
   expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
+});
+
+it.each([
+  ['android', 'android/app/src/main/java/by/baravik/app/BaravikModule.kt', /@ReactMethod\s+fun (?!\w+Listener)(\w+)/g],
+  ['ios', 'ios/Baravik/BaravikModule.swift', /@objc func (\w+)/g],
+  ['ios', 'ios/Baravik/BaravikModuleExports.m', /RCT_EXTERN_METHOD\((\w+)/g]
+])('fakes on %s exactly the methods of %s', (os, filePath, pattern) => {
+  const methodNames = [...readFileSync(filePath, 'utf8').matchAll(pattern)].map(match => match[1]);
+  expect(Object.keys(createLibraries(os).BaravikModule).sort()).toEqual(methodNames.sort());
 });
