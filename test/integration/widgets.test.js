@@ -1,6 +1,5 @@
 import { SUMMARY_THROTTLE_MS } from 'listeners/widgets';
 import { finishRecording, pauseRecording, resumeRecording, startRecording } from 'redux-modules/recording';
-import { selectSecretFinds } from 'redux-modules/secrets';
 import { updateSetting } from 'redux-modules/settings';
 import { createFind } from '../support/finds';
 import { createStraightRoute } from '../support/routes';
@@ -28,7 +27,7 @@ describe('widget summary', () => {
     await saveFind(app, createFind({ foundAt: Date.UTC(2026, 6, 1) }));
     await protectSecrets(app);
     await saveFind(app, createFind({ isSecret: true, speciesId: 'amanita_phalloides' }));
-    expect(selectSecretFinds(store.getState())).toHaveLength(1);
+    expect(app.database.execute('SELECT id FROM visible_finds WHERE isSecret')).toHaveLength(1);
     store.dispatch(updateSetting('language', 'ru'));
     expect(summaries).toEqual([
       { seasonCount: 'Autumn: 0 finds', lastFind: 'Your last find will appear here', recording: null },
@@ -81,7 +80,7 @@ describe('widget summary', () => {
     platform.clock.advanceWallTime(600000);
     store.dispatch(resumeRecording());
     expect(summaries.at(-1).recording.timerStartMs).toBe(startedAt + 600000);
-    store.dispatch(finishRecording('Walk'));
+    await store.dispatch(finishRecording('Walk'));
     await flushPromises();
     expect(summaries.at(-1).recording).toBeNull();
   });
