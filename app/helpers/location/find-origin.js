@@ -7,6 +7,7 @@ const MAX_WALK_LINK_M = 5000;
 
 /** A receiver that corrects its own error jumps by up to this distance; interference moves it farther. */
 const MAX_CORRECTION_M = 500;
+const MIN_REVERSED_CORRECTION_M = 150;
 
 /** A move faster than walking must outlast a burst of reflected signals. */
 export const JUMP_CONFIRMATION_SEC = 20;
@@ -29,21 +30,32 @@ export function classifyLink({ lastFix }, fix) {
   return distanceM <= MAX_CORRECTION_M ? 'correction' : null;
 }
 
-/** Tests whether `fix`, reached by `link`, shows that the `trusted` stretch was a short excursion of the signal. */
+/** Tests whether the jump from `stretch` to `fix` undoes a large correction by which the stretch was entered. */
+function isReversedCorrection({ link, parent, firstFix, lastFix }, fix) {
+  const jumpM = computeDistance(lastFix, fix);
+  const uncorrected = {
+    lat: lastFix.lat - (firstFix.lat - parent.lastFix.lat),
+    lon: lastFix.lon - (firstFix.lon - parent.lastFix.lon)
+  };
+  return link === 'correction' && jumpM >= MIN_REVERSED_CORRECTION_M && computeDistance(uncorrected, fix) < jumpM / 4;
+}
+
+/** Tests whether `fix`, reached by `link`, shows that the `trusted` stretch was an excursion of the signal. */
 function isExcursion(trusted, link, fix) {
   const { parent } = trusted;
   const jumpM = computeDistance(trusted.lastFix, fix);
   // At 1 m/s, dropping the stretch loses less of a walk than the jump would add to it.
   const isShort = getDurationSec(trusted) < jumpM;
-  if (!isShort || link === 'walk' || (link === 'drive' && (trusted.walkedM > 0 || !parent))) {
+  if (!parent) {
+    return isShort && link === 'correction';
+  }
+  if (classifyLink(parent, fix) !== 'walk' || getIntervalSec(parent.lastFix, fix) > INTERFERENCE_MEMORY_SEC) {
     return false;
   }
-  return (
-    !parent ||
-    (classifyLink(parent, fix) === 'walk' &&
-      computeDistance(parent.lastFix, fix) < jumpM &&
-      getIntervalSec(parent.lastFix, fix) <= INTERFERENCE_MEMORY_SEC)
-  );
+  const isShortDetour = isShort && computeDistance(parent.lastFix, fix) < jumpM;
+  return link === 'correction'
+    ? isShortDetour || isReversedCorrection(trusted, fix)
+    : link === 'drive' && isShortDetour && trusted.walkedM === 0;
 }
 
 /** Returns the interference that `fix` may continue although `link` also joins it to the trusted stretch, or null. */

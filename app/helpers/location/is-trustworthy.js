@@ -1,4 +1,5 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
+import { clamp } from 'helpers/numbers/clamp';
 import { getDurationSec, hasBeenTrusted, listBranch } from './stretch';
 
 /** Fixes that agree rule out a single outlier: this many, or two that are this far apart. */
@@ -10,8 +11,10 @@ const SUSPECT_LIMITS = { walkedM: 40, rangeM: 3000, durationSec: 1200 };
 
 // Evidence is measured in metres walked.
 const EVIDENCE_PER_SQRT_SEC = 2;
-const RETURN_EVIDENCE_FACTOR = 3;
 const NEARBY_START = { distanceM: 1000, evidence: 200 };
+
+/** A branch that the signal has returned to counts more, and the more so the longer it is. */
+const RETURN_FACTOR = { perMetre: 0.02, min: 3, max: 8 };
 
 /** A branch replaces the trusted one at `factor` times its evidence plus `margin`. */
 const HYSTERESIS = { factor: 1.5, margin: 15 };
@@ -23,8 +26,10 @@ function computeEvidence(branch) {
   const sumField = field => branch.reduce((sum, stretch) => sum + stretch[field], 0);
   const [{ link, parent, firstFix } = {}] = branch;
   const isNearby = link === 'walk' && computeDistance(parent.lastFix, firstFix) < NEARBY_START.distanceM;
+  const walkedM = sumField('walkedM');
+  const returnFactor = clamp(RETURN_FACTOR.perMetre * walkedM, RETURN_FACTOR.min, RETURN_FACTOR.max);
   return (
-    sumField('walkedM') * (branch.some(stretch => stretch.isReturn) ? RETURN_EVIDENCE_FACTOR : 1) +
+    walkedM * (branch.some(stretch => stretch.isReturn) ? returnFactor : 1) +
     EVIDENCE_PER_SQRT_SEC * Math.sqrt(sumField('observedSec')) +
     (isNearby ? NEARBY_START.evidence : 0)
   );

@@ -100,6 +100,13 @@ describe('position filter', () => {
     expect(results.flatMap(result => result.revisions)).toEqual([]);
   });
 
+  it.each([
+    { eastM: 300, startSec: 400, endSec: 1100 },
+    { eastM: 60000, startSec: 200, endSec: 1250 }
+  ])('retracts an offset that it had come to trust, %j', options => {
+    expectTrueTrack(addInterference(WALK, { kind: 'following', ...options }));
+  });
+
   it('follows a drive with acceleration, a bend and a stop without any doubt', () => {
     const speedsMps = [4, 8, 12, 16, 20, 24, 28, 32];
     const createSections = (axis, speeds) => speeds.map(speedMps => ({ [axis]: 2 * speedMps, durationSec: 2 }));
