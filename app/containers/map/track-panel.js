@@ -73,12 +73,3 @@ export function OpenedTrackPanelContainer() {
     )
   );
 }
-
-export function TrackPanelContainer() {
-  return (
-    <>
-      <OpenedTrackPanelContainer />
-      <RecordingPanelContainer />
-    </>
-  );
-}

@@ -1,12 +1,9 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { isReachable, MIN_DRIVING_SPEED_MPS } from 'helpers/location/reachability';
+import { isSignalGap, MIN_GAP_DISTANCE_M } from 'helpers/tracks/signal-gap';
 import { applySmoother, createSmoother } from './position-smoother';
 
 const POINT_INTERVAL_MS = 10000;
-
-/** Between trusted fixes, a longer interval with a longer move is a signal gap: walked but not observed. */
-export const MAX_FIX_INTERVAL_MS = 60000;
-const MIN_GAP_DISTANCE_M = 50;
 
 /** A longer signal gap is treated as a pause and a resume. */
 const MAX_GAP_DISTANCE_M = 1000;
@@ -49,7 +46,9 @@ export function createPointSampler(initialPoint, onPoint) {
     if (distanceM > MAX_GAP_DISTANCE_M || !isReachable(lastFix, fix, MIN_DRIVING_SPEED_MPS)) {
       return { isSegmentStart: true, pausedMs: intervalMs };
     }
-    return intervalMs > MAX_FIX_INTERVAL_MS ? { isAfterGap: true } : null;
+    return isSignalGap({ ...lastFix, t: lastFix.timestamp }, { ...fix, t: fix.timestamp })
+      ? { isAfterGap: true }
+      : null;
   }
 
   return {

@@ -1,4 +1,4 @@
-import { MAX_FIX_INTERVAL_MS } from 'helpers/recording/point-sampler';
+import { MAX_FIX_INTERVAL_MS } from 'helpers/tracks/signal-gap';
 import { appBackgrounded, appForegrounded } from 'redux-modules/events';
 import {
   dismissInterruptionNotice,
