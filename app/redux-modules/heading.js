@@ -7,14 +7,14 @@ export const headingSlice = createSlice({
   initialState: { compassDeg: null, courseDeg: null },
   reducers: {
     compassTurned: (state, { payload: compassDeg }) => ({ ...state, compassDeg }),
-    compassStopped: state => ({ ...state, compassDeg: null }),
+    headingCleared: () => ({ compassDeg: null, courseDeg: null }),
     courseEstimated(state, { payload: courseDeg }) {
       state.courseDeg = courseDeg;
     }
   }
 });
 
-export const { compassTurned, compassStopped, courseEstimated } = headingSlice.actions;
+export const { compassTurned, headingCleared, courseEstimated } = headingSlice.actions;
 
 export const selectHasCompassHeading = state => state.heading.compassDeg !== null;
 

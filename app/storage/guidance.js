@@ -1,17 +1,32 @@
-/** Returns `{ trackId, startedAt, lastSeq, isShortest, fullRemainingM }`, or null when no return is under way. */
-export function readActiveReturn(database) {
-  const row = database.queryRow('SELECT trackId, startedAt, lastSeq, isShortest, fullRemainingM FROM active_return');
+/**
+ * @typedef {object} GuidanceRecord The guidance that is under way.
+ * @property {'track' | 'trackStart' | 'find' | 'waypoint' | 'point'} targetType
+ * @property {?string} targetId
+ * @property {?number} lat
+ * @property {?number} lon
+ * @property {number} startedAt
+ * @property {?number} lastSeq The last track point of the route; null until a position has arrived.
+ * @property {boolean} isShortest
+ */
+
+/** @returns {?GuidanceRecord} */
+export function readGuidanceRecord(database) {
+  const row = database.queryRow('SELECT * FROM active_guidance');
   return row && { ...row, isShortest: Boolean(row.isShortest) };
 }
 
-export function writeActiveReturn(database, { trackId, startedAt, lastSeq, isShortest, fullRemainingM }) {
-  database.execute(
-    `INSERT OR REPLACE INTO active_return (id, trackId, startedAt, lastSeq, isShortest, fullRemainingM)
-    VALUES (1, ?, ?, ?, ?, ?)`,
-    [trackId, startedAt, lastSeq, isShortest, fullRemainingM]
-  );
-}
+export const writeGuidanceRecord = (database, record) => database.upsertRow('active_guidance', { ...record, id: 1 });
 
-export function deleteActiveReturn(database) {
-  database.execute('DELETE FROM active_return');
-}
+export const deleteGuidanceRecord = database => database.execute('DELETE FROM active_guidance');
+
+/** Returns `{ id, lat, lon, hiddenAt }` with the `state` and `isSecret` of the track `id`, newest first. */
+export const listHiddenStarts = database =>
+  database.execute(
+    `SELECT hidden_track_starts.*, state, isSecret FROM hidden_track_starts CROSS JOIN tracks USING (id)
+    ORDER BY hiddenAt DESC`
+  );
+
+export const writeHiddenStart = (database, start) => database.upsertRow('hidden_track_starts', start);
+
+export const deleteHiddenStart = (database, id) =>
+  database.execute('DELETE FROM hidden_track_starts WHERE id = ?', [id]);

@@ -1,8 +1,12 @@
 import { selectActiveTrack, selectIsSaveSheetOpen, selectRestoreOffer } from 'redux-modules/recording';
-import { selectReturnRoute } from 'redux-modules/guidance';
+import { selectGuidanceTarget, selectGuideLine, selectIsShortestWay } from 'redux-modules/guidance';
 import { playReturnWalk, playWalk } from './walk-commands';
 
 const selectIsRecordingSheetOpen = state => selectIsSaveSheetOpen(state) || selectRestoreOffer(state) !== null;
+
+/** Changes with the target and the mode of guidance, and is null without a guide line. */
+const selectRouteKey = state =>
+  selectGuideLine(state) && JSON.stringify([selectGuidanceTarget(state).position, selectIsShortestWay(state)]);
 
 /**
  * Makes the simulated walker follow the app while `isAutoWalkEnabled`: Record starts the walk, Return walks the guide
@@ -26,10 +30,10 @@ export function connectAutoWalk(device) {
   const isEnabled = () => deviceState.get('isAutoWalkEnabled', true);
   const stopWalking = () => gps.playRoute([]);
 
-  watchState(selectReturnRoute, route => isEnabled() && (route ? playReturnWalk(device) : stopWalking()));
+  watchState(selectRouteKey, routeKey => isEnabled() && (routeKey ? playReturnWalk(device) : stopWalking()));
   watchState(
     state => selectActiveTrack(state)?.id,
-    trackId => isEnabled() && !selectReturnRoute(store.getState()) && (trackId ? playWalk(device) : stopWalking())
+    trackId => isEnabled() && !selectGuideLine(store.getState()) && (trackId ? playWalk(device) : stopWalking())
   );
   watchState(selectIsRecordingSheetOpen, gps.setRouteSuspended);
   gps.setRouteSuspended(selectIsRecordingSheetOpen(store.getState()));

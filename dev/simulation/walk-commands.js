@@ -1,6 +1,6 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { selectActiveTrack } from 'redux-modules/recording';
-import { selectReturnRoute } from 'redux-modules/guidance';
+import { selectGuideLine } from 'redux-modules/guidance';
 import { selectSelectedTrack } from 'redux-modules/tracks';
 import { listTrackPoints } from 'storage/tracks/track-points';
 import { BUILT_IN_WALK } from './built-in-walk';
@@ -48,7 +48,7 @@ export function playWalk({ gps }) {
 function getReturnPolyline({ store, database }) {
   const state = store.getState();
   const track = selectSelectedTrack(state) ?? selectActiveTrack(state);
-  const polyline = selectReturnRoute(state) ?? listTrackPoints(database, track?.id ?? null).reverse();
+  const polyline = selectGuideLine(state)?.flat() ?? listTrackPoints(database, track?.id ?? null).reverse();
   return polyline.length > 0 ? polyline : getWalk().slice(0, 1);
 }
 

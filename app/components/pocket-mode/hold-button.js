@@ -1,32 +1,68 @@
-import { useState } from 'react';
-import { Animated, Easing, Pressable } from 'react-native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Easing, View } from 'react-native';
 import { Text } from 'components/common/text';
 import styles from './styles';
+import { useSingleTouch } from './use-single-touch';
 
-const HOLD_DURATION_MS = 1000;
+/** A touch counts only if it is released within this range. A stride is shorter, and steady pressure is longer. */
+const MIN_HOLD_MS = 1000;
+const MAX_HOLD_MS = 2500;
 
-/** Screen readers cannot hold a touch, so their activation counts as one. */
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+const MAX_DRIFT = 24;
 
-/** Fills while it is pressed, and calls `onHold` when full. */
-export function HoldButton({ label, onHold }) {
+function HoldProgress() {
   const [progress] = useState(() => new Animated.Value(0));
-  const timing = { toValue: 1, duration: HOLD_DURATION_MS, easing: Easing.linear, useNativeDriver: false };
+  useEffect(() => {
+    const timing = { toValue: 1, duration: MIN_HOLD_MS, easing: Easing.linear, useNativeDriver: false };
+    Animated.timing(progress, timing).start();
+    return () => progress.stopAnimation();
+  }, [progress]);
+  return <Animated.View style={[styles.progress, { transform: [{ scaleX: progress }] }]} />;
+}
+
+/** Fills while it is held, then asks for the release that calls `onHold`. */
+export function HoldButton({ label, children, onHold }) {
+  const { t } = useTranslation();
+  const [phase, setPhase] = useState('idle');
+  const isHeld = phase !== 'idle';
+  const touchProps = useSingleTouch({
+    onActivate: onHold,
+    onStart: () => setPhase('filling'),
+    onMove: ({ dx, dy }) => Math.hypot(dx, dy) <= MAX_DRIFT,
+    onEnd(isReleased) {
+      setPhase('idle');
+      if (isReleased && phase === 'ready') {
+        onHold();
+      }
+    }
+  });
+
+  useEffect(() => {
+    if (isHeld) {
+      const readyTimeoutId = setTimeout(() => setPhase('ready'), MIN_HOLD_MS);
+      const expiryTimeoutId = setTimeout(() => setPhase('idle'), MAX_HOLD_MS);
+      return () => {
+        clearTimeout(readyTimeoutId);
+        clearTimeout(expiryTimeoutId);
+      };
+    }
+  }, [isHeld]);
+
   return (
-    <Pressable
-      role="button"
-      style={styles.button}
-      delayLongPress={HOLD_DURATION_MS}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => onHold()}
-      onLongPress={() => onHold()}
-      onPressIn={() => Animated.timing(progress, timing).start()}
-      onPressOut={() => progress.setValue(0)}
-    >
-      <Animated.View style={[styles.progress, { transform: [{ scaleX: progress }] }]} />
-      <Text variant="strong" color="pocketModeText" isCentered selectable={false}>
+    <View aria-label={label} style={styles.button} {...touchProps}>
+      {isHeld && <HoldProgress />}
+      {children}
+      <Text variant="label" color="pocketModeText" isCentered selectable={false} numberOfLines={2}>
         {label}
       </Text>
-    </Pressable>
+      {phase === 'ready' && (
+        <View style={styles.releasePrompt}>
+          <Text variant="label" color="pocketModeBackground" isCentered selectable={false}>
+            {t('pocketMode.release')}
+          </Text>
+        </View>
+      )}
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { measureLine } from 'helpers/guidance/bearings';
-import { selectHeadingDeg } from 'redux-modules/guidance';
+import { selectHeadingDeg } from 'redux-modules/heading';
 import { selectCurrentPosition } from 'redux-modules/location';
 
 /** Returns `{ distanceM, bearingDeg, headingDeg }` from the user to `destination`, or null when either is unknown. */

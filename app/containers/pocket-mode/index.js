@@ -1,20 +1,99 @@
 import { useEffect } from 'react';
-import { useSelector } from 'react-redux';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 import { PocketMode } from 'components/pocket-mode';
-import { selectActiveTrack, selectIsRecording, selectIsSaveSheetOpen } from 'redux-modules/recording';
-import { useWarnings } from './use-warnings';
+import { useBearing } from 'containers/guidance/use-bearing';
+import { useTargetTitle } from 'containers/guidance/use-target-title';
+import { useJournalQuery } from 'containers/use-journal-query';
+import { getFindName } from 'helpers/finds/get-find-name';
+import { computeSunsetTime } from 'helpers/guidance/sunset';
+import { formatApproximateDuration } from 'helpers/tracks/describe-interruption';
+import { getTrackDurationSec } from 'helpers/tracks/get-track-duration';
+import { useFormatters } from 'hooks/use-formatters';
+import { usePlatform } from 'hooks/use-platform';
+import { useScreen } from 'hooks/use-screen';
+import { useWallTime } from 'hooks/use-wall-time';
+import { selectCurrentReading, selectGuidanceStatus, selectIsGuidanceActive } from 'redux-modules/guidance';
+import { selectHeadingDeg } from 'redux-modules/heading';
+import { selectLastPosition } from 'redux-modules/location';
+import { listSameAgainChoices, saveQuickFind } from 'redux-modules/quick-find';
+import { selectActiveTrack, selectIsRecording, selectWalkStart } from 'redux-modules/recording';
+import { selectSpeciesById } from 'redux-modules/species';
+import { selectBatteryPercent } from 'redux-modules/walk-warnings';
+import { useNotices } from './use-notices';
+
+function useStatuses(nowMs) {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration } = useFormatters();
+  const track = useSelector(selectActiveTrack);
+  const percent = useSelector(selectBatteryPercent);
+  const position = useSelector(selectLastPosition);
+  const sunsetAt = position && computeSunsetTime(position, nowMs);
+  const duration = formatApproximateDuration((sunsetAt - nowMs) / 1000, t);
+  return [
+    track && {
+      icon: track.state === 'recording' ? 'record-circle-outline' : 'pause-circle-outline',
+      text: `${formatDuration(getTrackDurationSec(track, nowMs))} · ${formatDistance(track.distanceM)}`
+    },
+    percent !== null && { icon: 'battery-outline', text: t('pocketMode.battery', { percent }) },
+    sunsetAt && {
+      icon: 'weather-sunset-down',
+      text: sunsetAt > nowMs ? t('pocketMode.sunsetIn', { duration }) : t('pocketMode.afterSunset')
+    }
+  ].filter(Boolean);
+}
+
+/** Returns the bearing of the guidance, or else of the straight line to the start of the walk. */
+function useTargetBearing() {
+  const { t } = useTranslation();
+  const title = useTargetTitle();
+  const isGuidanceActive = useSelector(selectIsGuidanceActive);
+  const reading = useSelector(selectCurrentReading);
+  const headingDeg = useSelector(selectHeadingDeg);
+  const startBearing = useBearing(useSelector(selectWalkStart));
+  return isGuidanceActive
+    ? reading && { ...reading, headingDeg, title }
+    : startBearing && { ...startBearing, title: t('pocketMode.directToStart') };
+}
+
+function useFindChoices() {
+  const { t, i18n } = useTranslation();
+  const dispatch = useDispatch();
+  const speciesById = useSelector(selectSpeciesById);
+  return (useJournalQuery(listSameAgainChoices) ?? []).map(choice => ({
+    key: choice.key,
+    name: choice.isHidden ? t('pocketMode.hiddenSpecies') : getFindName(choice, speciesById, i18n.language),
+    species: speciesById[choice.speciesId],
+    onHold: () => dispatch(saveQuickFind(choice))
+  }));
+}
 
 export function PocketModeContainer({ onClose }) {
-  const track = useSelector(selectActiveTrack);
-  const warnings = useWarnings();
-  // The "Stop track" shortcut opens the save sheet on the map beneath.
-  const isStopping = useSelector(state => selectIsSaveSheetOpen(state) || !selectIsRecording(state));
+  const { brightness } = usePlatform();
+  const { isVisible } = useScreen();
+  const nowMs = useWallTime(true);
+  const isNeeded = useSelector(state => selectIsRecording(state) || selectGuidanceStatus(state) !== 'idle');
 
   useEffect(() => {
-    if (isStopping) {
+    if (!isNeeded) {
       onClose();
     }
-  }, [isStopping, onClose]);
+  }, [isNeeded, onClose]);
 
-  return track && <PocketMode track={track} warnings={warnings} onExit={onClose} />;
+  useEffect(() => {
+    if (isVisible) {
+      brightness.setDimmed(true);
+      return () => brightness.setDimmed(false);
+    }
+  }, [brightness, isVisible]);
+
+  return (
+    <PocketMode
+      statuses={useStatuses(nowMs)}
+      bearing={useTargetBearing()}
+      notices={useNotices(nowMs)}
+      findChoices={useFindChoices()}
+      onExit={onClose}
+    />
+  );
 }

@@ -1,76 +1,83 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { isFixAccurate } from 'helpers/geo/is-fix-accurate';
-import { appForegrounded, appStarted, fixReceived, journalChanged } from 'redux-modules/events';
-import { selectActiveTrack } from 'redux-modules/recording';
+import { appBackgrounded, appForegrounded, appStarted, journalChanged } from 'redux-modules/events';
 import {
-  endReturn,
-  guidanceExpired,
-  guidanceUpdated,
-  returnArrived,
+  endGuidance,
+  isStartTarget,
+  readingExpired,
+  selectGuidanceTarget,
   selectIsGuidanceActive,
-  setShortestReturn,
-  startReturn
+  setShortestWay,
+  startGuidance
 } from 'redux-modules/guidance';
-import { trackDeleted } from 'redux-modules/tracks';
-import { registerArrivalListener } from './arrival';
-import { registerCompassListener } from './compass';
-import { createReturnController } from './create-return-controller';
+import { positionAccepted, positionsRevised, selectLastPosition } from 'redux-modules/location';
+import {
+  recordingFinishing,
+  recordingStarted,
+  selectActiveTrack,
+  selectIsActiveTrackHidden
+} from 'redux-modules/recording';
+import { createGuidanceService } from './guidance-service';
+import { registerHeadingListeners } from './heading';
+import { registerWalkWarningListeners } from './walk-warnings';
 
 /** Shorter than the position's own timeout: in this time a walker almost reaches the vertex that the arrow shows. */
-const GUIDANCE_TIMEOUT_MS = 15000;
+const READING_TIMEOUT_MS = 15000;
+
+/** Apart from the journal, these decide what may be shown of a target. */
+const VISIBILITY_SELECTORS = [
+  state => selectActiveTrack(state)?.id,
+  selectIsActiveTrackHidden,
+  state => selectLastPosition(state) === null
+];
 
 export function registerGuidanceListeners(startListening) {
-  const controller = createReturnController();
+  let guidanceService = null;
 
-  startListening({ actionCreator: appStarted, effect: (action, listenerApi) => controller.restoreReturn(listenerApi) });
+  /** Calls `handle(service, payload)` for each action that satisfies `predicate`. */
+  function forwardActions(predicate, handle) {
+    startListening({
+      predicate,
+      effect({ payload }, { dispatch, getState, extra }) {
+        guidanceService ??= createGuidanceService({ dispatch, getState, extra });
+        return handle(guidanceService, payload);
+      }
+    });
+  }
+
+  forwardActions(appStarted.match, service => service.restoreGuidance());
+  forwardActions(startGuidance.match, (service, request) => service.startGuidance(request));
+  forwardActions(endGuidance.match, service => service.clearGuidance());
+  forwardActions(setShortestWay.match, (service, isShortest) => service.setShortestWay(isShortest));
+  forwardActions(positionAccepted.match, (service, position) => service.addPosition(position));
+  forwardActions(positionsRevised.match, service => service.invalidateRoute());
+  forwardActions(recordingFinishing.match, service => service.keepRecordingStart());
+  forwardActions(appBackgrounded.match, service => service.handleBackground());
+  forwardActions(
+    (action, state, previousState) =>
+      journalChanged.match(action) ||
+      appForegrounded.match(action) ||
+      VISIBILITY_SELECTORS.some(selectValue => selectValue(state) !== selectValue(previousState)),
+    service => service.syncTarget()
+  );
 
   startListening({
-    actionCreator: appForegrounded,
-    effect: (action, listenerApi) => controller.resumeReturn(listenerApi)
+    predicate: (action, state) => recordingStarted.match(action) && isStartTarget(selectGuidanceTarget(state)?.type),
+    effect: (action, { dispatch }) => dispatch(endGuidance())
   });
 
+  const isTimerRestarted = isAnyOf(positionAccepted, startGuidance);
   startListening({
-    actionCreator: startReturn,
-    effect: ({ payload: trackId }, listenerApi) => controller.beginReturn(trackId, listenerApi)
-  });
-
-  startListening({
-    actionCreator: setShortestReturn,
-    effect: ({ payload: isShortest }, listenerApi) => controller.setMode(isShortest, listenerApi)
-  });
-
-  startListening({
-    predicate: action => fixReceived.match(action) && isFixAccurate(action.payload),
-    effect: ({ payload: fix }, listenerApi) => controller.handleFix(fix, listenerApi)
-  });
-
-  startListening({
-    predicate: (action, state, previousState) =>
-      journalChanged.match(action) || selectActiveTrack(state)?.id !== selectActiveTrack(previousState)?.id,
-    effect: (action, listenerApi) => controller.syncVisibility(listenerApi)
-  });
-
-  startListening({
-    actionCreator: trackDeleted,
-    effect: ({ payload: trackId }, listenerApi) => controller.handleTrackDeletion(trackId, listenerApi)
-  });
-
-  startListening({
-    matcher: isAnyOf(endReturn, returnArrived),
-    effect: (action, listenerApi) => controller.discardReturn(listenerApi)
-  });
-
-  startListening({
-    matcher: isAnyOf(guidanceUpdated, endReturn, returnArrived),
+    predicate: (action, state) =>
+      endGuidance.match(action) || (isTimerRestarted(action) && selectIsGuidanceActive(state)),
     async effect(action, listenerApi) {
       listenerApi.cancelActiveListeners();
       if (selectIsGuidanceActive(listenerApi.getState())) {
-        await listenerApi.delay(GUIDANCE_TIMEOUT_MS);
-        listenerApi.dispatch(guidanceExpired());
+        await listenerApi.delay(READING_TIMEOUT_MS);
+        listenerApi.dispatch(readingExpired());
       }
     }
   });
 
-  registerArrivalListener(startListening);
-  registerCompassListener(startListening);
+  registerHeadingListeners(startListening);
+  registerWalkWarningListeners(startListening);
 }

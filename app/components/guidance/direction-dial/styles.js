@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii } from 'config/theme';
 
-const DIAL_SIZE = 88;
+const DIAL_SIZE = 76;
 
 export default StyleSheet.create({
   dial: {
@@ -12,6 +12,6 @@ export default StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.accent
   },
-  offRoute: { backgroundColor: colors.danger },
+  offTrack: { backgroundColor: colors.danger },
   unavailable: { backgroundColor: colors.disabledSurface }
 });

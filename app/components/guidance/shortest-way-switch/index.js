@@ -14,10 +14,8 @@ export function ShortestWaySwitch({ shortestDistanceM, fullDistanceM, value, onC
     <View style={styles.row}>
       <Switch label={t('guidance.shortest')} value={value} onChange={onChange} />
       <Touchable role="none" accessible={false} tabIndex={-1} style={styles.texts} onPress={() => onChange(!value)}>
-        <Text variant="caption" style={styles.title}>
-          {t('guidance.shortest')}
-        </Text>
-        <Text variant="caption" color="secondaryText">
+        <Text variant="label">{t('guidance.shortest')}</Text>
+        <Text variant="label" color="secondaryText" style={styles.comparison}>
           {t('guidance.comparison', {
             shortest: formatDistance(shortestDistanceM),
             full: formatDistance(fullDistanceM)

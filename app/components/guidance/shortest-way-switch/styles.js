@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { fonts, sizes, spacing } from 'config/theme';
+import { colors, fonts, sizes, spacing } from 'config/theme';
 
 export default StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.md },
-  title: { fontFamily: fonts.medium }
+  row: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.border },
+  texts: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.sm },
+  comparison: { fontFamily: fonts.regular }
 });

@@ -3,24 +3,20 @@ import { Row } from 'components/common/row';
 import { Sheet } from 'components/common/sheet';
 import { useFormatters } from 'hooks/use-formatters';
 
-/** Asks which start to return to when a finished track is open during a recording. */
-export function TrackChoiceSheet({ activeTrack, selectedTrack, onSelect, onDismiss }) {
+/** Asks which start to return to. Each of `options` is `{ trackId, title, icon, timeMs }`. */
+export function TrackChoiceSheet({ options, onSelect, onDismiss }) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const options = [
-    { track: activeTrack, title: t('guidance.currentRecording'), icon: 'record-circle-outline' },
-    { track: selectedTrack, title: selectedTrack.name, icon: 'map-marker-path' }
-  ];
   return (
     <Sheet title={t('guidance.chooseTrack')} isPadded={false} onDismiss={onDismiss}>
-      {options.map(({ track, title, icon }) => (
+      {options.map(({ trackId, title, icon, timeMs }) => (
         <Row
-          key={track.id}
+          key={trackId}
           icon={icon}
           title={title}
-          subtitle={`${formatDate(track.startedAt)}, ${formatTime(track.startedAt)}`}
+          subtitle={`${formatDate(timeMs)}, ${formatTime(timeMs)}`}
           trailingIcon="chevron-right"
-          onPress={() => onSelect(track.id)}
+          onPress={() => onSelect(trackId)}
         />
       ))}
     </Sheet>

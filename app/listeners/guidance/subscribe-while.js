@@ -1,0 +1,22 @@
+import { appStarted } from 'redux-modules/events';
+
+/**
+ * Keeps the subscription of `subscribe(listenerApi)`, which returns its unsubscribe function, while `selectIsNeeded`
+ * holds. One loop ensures that a subscription ends before the next starts.
+ */
+export function subscribeWhile(startListening, selectIsNeeded, subscribe) {
+  startListening({
+    actionCreator: appStarted,
+    async effect(action, listenerApi) {
+      while (!listenerApi.signal.aborted) {
+        const isNeeded = selectIsNeeded(listenerApi.getState());
+        const unsubscribe = isNeeded ? subscribe(listenerApi) : null;
+        try {
+          await listenerApi.condition((nextAction, state) => selectIsNeeded(state) !== isNeeded);
+        } finally {
+          unsubscribe?.();
+        }
+      }
+    }
+  });
+}
