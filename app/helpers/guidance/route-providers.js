@@ -18,6 +18,9 @@ const ON_ROUTE_DISTANCE_M = 25;
 
 const OFF_TRACK_DISTANCE_M = 50;
 
+/** A user with this much more left than the least so far has taken a wrong turn. */
+const MIN_WRONG_TURN_M = 100;
+
 /** Under a poor signal the off-track limit is this multiple of the combined accuracy of the fix and the track. */
 const OFF_TRACK_ACCURACY_RATIO = 2;
 
@@ -40,23 +43,34 @@ export function createTrackProvider(graph, tree) {
   const traceLine = createLineTracer(graph, tree);
   const getTotalM = candidate => computeTotalDistance(graph, tree, candidate);
   let progress = null;
+  let leastTotalM = Infinity;
   let rerouteFixCount = 0;
   let offTrackFixCount = 0;
   let isOffTrack = false;
 
-  /** Keeps the route until the user takes a shortcut, or leaves it for a nearer pass. Returns the track's distance. */
-  function updateProgress(point) {
-    progress &&= followRoute(graph, tree, progress, point);
-    const offsetM = progress?.match.offsetM ?? Infinity;
+  /** The route changes when the user leaves it for a nearer pass, takes a shortcut, or is back from a wrong turn. */
+  function isBetterRoute(joined) {
+    const { offsetM } = progress.match;
     if (offsetM <= ON_ROUTE_DISTANCE_M) {
+      return getTotalM(joined) <= leastTotalM + OFF_TRACK_DISTANCE_M;
+    }
+    return (
+      offsetM > Math.max(OFF_TRACK_DISTANCE_M, joined.match.offsetM + HYSTERESIS_M) ||
+      getTotalM(progress) > getTotalM(joined) + HYSTERESIS_M
+    );
+  }
+
+  /** Returns the distance from `point` to the track, or an upper bound of it while on the route. */
+  function updateProgress(point) {
+    progress = followRoute(graph, tree, progress ?? joinRoute(graph, tree, point).progress, point);
+    leastTotalM = Math.min(leastTotalM, getTotalM(progress));
+    const { offsetM } = progress.match;
+    if (offsetM <= ON_ROUTE_DISTANCE_M && getTotalM(progress) < leastTotalM + MIN_WRONG_TURN_M) {
       rerouteFixCount = 0;
       return offsetM;
     }
     const { progress: joined, trackOffsetM } = joinRoute(graph, tree, point);
-    const isBetter =
-      offsetM > Math.max(OFF_TRACK_DISTANCE_M, joined.match.offsetM + HYSTERESIS_M) ||
-      getTotalM(progress) > getTotalM(joined) + HYSTERESIS_M;
-    rerouteFixCount = isBetter ? rerouteFixCount + 1 : 0;
+    rerouteFixCount = isBetterRoute(joined) ? rerouteFixCount + 1 : 0;
     if (isConfirmed(rerouteFixCount, offsetM)) {
       progress = joined;
       rerouteFixCount = 0;

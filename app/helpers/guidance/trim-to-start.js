@@ -25,7 +25,9 @@ export function trimToStart(trackPoints) {
     }
     const correctionM = computeDistance(point, next) - (WALKING_SPEED_MPS * (next.t - point.t)) / 1000;
     const errorM = Math.max(point.accuracyM, correctionM) + (DEPARTURE_SPEED_MPS * (point.t - first.t)) / 1000;
-    best = errorM < best.errorM ? { index, errorM } : best;
+    // A point that repeats the held position has the accuracy of a later fix, and the error of the earlier one.
+    const isRepeated = index > 0 && computeDistance(points[index - 1], point) === 0;
+    best = !isRepeated && errorM < best.errorM ? { index, errorM } : best;
   }
   return points.slice(best.index);
 }
