@@ -1,210 +1,279 @@
+import { SCREENS } from 'config/screens';
+import { computeDistance } from 'helpers/geo/compute-distance';
+import { screenAppeared } from 'redux-modules/app';
+import {
+  endGuidance,
+  goToTarget,
+  selectCurrentReading,
+  selectGuidanceStatus,
+  selectGuidanceTarget,
+  selectGuideLine,
+  selectIsShortestWay,
+  selectReading,
+  setShortestWay,
+  startReturn
+} from 'redux-modules/guidance';
+import { selectHeadingDeg } from 'redux-modules/heading';
 import { selectCameraTarget } from 'redux-modules/map';
 import { dismissMessage, selectMessage } from 'redux-modules/messages';
 import { finishRecording, selectActiveTrack, startRecording } from 'redux-modules/recording';
-import {
-  endReturn,
-  selectGuidance,
-  selectHeadingDeg,
-  selectIsGuidanceCurrent,
-  selectIsShortestReturn,
-  selectReturnRoute,
-  selectReturnStatus,
-  setShortestReturn,
-  startReturn
-} from 'redux-modules/guidance';
-import { selectIsLocked } from 'redux-modules/secrets';
-import { lockSecrets } from 'redux-modules/secrets/session';
-import { unlockWithBiometrics } from 'redux-modules/secrets/unlock';
-import { deleteTrack } from 'redux-modules/tracks';
-import { RETURN_WINDOW_MS } from 'storage/tracks/track-visibility';
-import { saveNewFind } from '../support/finds';
+import { createDatabase } from 'storage/database';
+import { applyMigrations } from 'storage/journal/open-database';
+import { MIGRATIONS } from 'storage/migrations';
+import { createFind } from '../support/finds';
+import { launchGuidanceApp } from '../support/guidance';
 import { createPolyline, LOOP_TRACK, storeFinishedTrack } from '../support/return-tracks';
-import { protectSecrets } from '../support/secrets';
+import { createStraightRoute } from '../support/routes';
+import { backgroundAndReturn } from '../support/secrets';
 import { createTestDevice, flushPromises } from '../support/test-device';
 
-let device;
-let app;
+const [DISTANT_POSITION] = createPolyline('60000,0');
 
-const select = selector => selector(app.store.getState());
-const dispatch = action => app.store.dispatch(action);
-const getVibrationCount = () => device.deviceState.get('vibrationCount', 0);
+let driver;
 
-function walkThrough(cornerList) {
-  const fixes = createPolyline(cornerList, 5).map((position, index) => ({ ...position, elapsedSec: index * 4 }));
-  app.platform.location.feedRoute(fixes);
+const getStatus = () => driver.selectValue(selectGuidanceStatus);
+const expectDistance = expectedM =>
+  expect(driver.selectValue(selectCurrentReading).distanceM).toBeCloseTo(expectedM, -1.5);
+const feedSection = (corner, section) =>
+  driver.app.platform.location.feedRoute(createStraightRoute(createPolyline(corner)[0], section));
+const startLoopReturn = () => driver.dispatch(startReturn(storeFinishedTrack(driver.app, LOOP_TRACK)));
+const returnAlongRecording = () => driver.dispatch(startReturn(driver.selectValue(selectActiveTrack).id));
+
+function recordWalk(corners) {
+  driver.dispatch(startRecording());
+  driver.walkThrough(corners);
 }
 
-async function restartApp() {
-  app = await device.launchApp();
-}
-
-function startLoopReturn(trackFields) {
-  const trackId = storeFinishedTrack(app, LOOP_TRACK, trackFields);
-  dispatch(startReturn(trackId));
-  return trackId;
-}
-
-beforeEach(() => {
-  device = createTestDevice();
-  return restartApp();
+beforeEach(async () => {
+  driver = await launchGuidanceApp();
 });
 
 afterEach(() => jest.useRealTimers());
 
-it('waits for a fix, vibrates off the line, and ends on arrival', async () => {
-  startLoopReturn({ isAwaitingReturn: true });
-  expect(select(selectReturnRoute).at(-1)).toMatchObject(LOOP_TRACK[0]);
-  expect(select(selectGuidance)).toBeNull();
-  expect(select(selectCameraTarget).bounds).toHaveLength(4);
-  walkThrough('0,200 70,200');
-  expect(select(selectCameraTarget).isFollowing).toBe(true);
-  expect(select(selectGuidance).isOffRoute).toBe(true);
-  expect(getVibrationCount()).toBe(1);
-  walkThrough('70,200 0,15');
-  expect(select(selectReturnStatus)).toBe('arrived');
-  expect(getVibrationCount()).toBe(2);
-  expect(app.database.queryRow('SELECT isAwaitingReturn FROM tracks').isAwaitingReturn).toBe(0);
-  await restartApp();
-  expect(select(selectReturnStatus)).toBe('idle');
-});
-
-it('withdraws the arrival notice beyond 50 m from the start', () => {
-  startLoopReturn();
-  walkThrough('0,40 0,15 0,45');
-  expect(select(selectReturnStatus)).toBe('arrived');
-  walkThrough('0,55');
-  expect(select(selectReturnStatus)).toBe('idle');
-});
-
-it.each([
-  ['a restart', restartApp],
-  ['the background', () => [true, false].forEach(value => device.deviceState.set('isBackgrounded', value))]
-])('resumes after %s for 24 hours from its start, and no longer', async (name, reopenApp) => {
-  startLoopReturn();
-  app.platform.clock.advanceWallTime(24 * 3600000);
-  await reopenApp();
-  expect(select(selectReturnStatus)).toBe('active');
-  app.platform.clock.advanceWallTime(1);
-  await reopenApp();
-  expect(select(selectReturnStatus)).toBe('idle');
-});
-
-it.each([
-  ['guidance.alreadyAtStart', LOOP_TRACK],
-  ['guidance.emptyTrack', []]
-])('shows %s instead of starting', (key, points) => {
-  walkThrough('10,10');
-  dispatch(startReturn(storeFinishedTrack(app, points)));
-  expect(select(selectReturnStatus)).toBe('idle');
-  expect(select(selectMessage)).toEqual({ key });
-});
-
-it('restores the progress at a crossing, the mode and the end of a return after restarts', async () => {
-  startLoopReturn();
-  walkThrough('-300,300 0,300');
-  await restartApp();
-  walkThrough('0,300');
-  expect(select(selectGuidance).fullDistanceM).toBeCloseTo(1100);
-  dispatch(setShortestReturn(true));
-  await restartApp();
-  expect(select(selectIsShortestReturn)).toBe(true);
-  dispatch(endReturn());
-  await restartApp();
-  expect(select(selectReturnStatus)).toBe('idle');
-});
-
-it('keeps its route while the recording grows and stops, and ends when the track is deleted', async () => {
-  dispatch(startRecording());
-  walkThrough('0,0 0,300');
-  const trackId = select(selectActiveTrack).id;
-  dispatch(startReturn(trackId));
-  const route = select(selectReturnRoute);
-  walkThrough('0,300 0,200');
-  dispatch(finishRecording('Walk'));
-  expect(select(selectGuidance).fullDistanceM).toBeCloseTo(200, -1.5);
-  await restartApp();
-  expect(select(selectReturnRoute)).toEqual(route);
-  await dispatch(deleteTrack(trackId));
-  expect(select(selectReturnStatus)).toBe('idle');
-});
-
-it('keeps guiding on a full disk and reports it once', () => {
-  const trackId = storeFinishedTrack(app, LOOP_TRACK);
-  app.platform.faults.setFaultSelector(() => 'diskFull');
-  dispatch(startReturn(trackId));
-  expect(select(selectMessage)).toEqual({ key: 'errors.storageFull' });
-  dispatch(dismissMessage());
-  walkThrough('0,200 0,100');
-  expect(select(selectGuidance).fullDistanceM).toBeCloseTo(100);
-  expect(select(selectMessage)).toBeNull();
-});
-
-describe('heading', () => {
-  it('is unknown at rest, follows the course, then the corrected compass, and is dropped in the background', async () => {
+describe('Return', () => {
+  it('draws the track until there is a fix, follows the user, vibrates off the line and ends on arrival', async () => {
     startLoopReturn();
-    walkThrough('-300,300');
-    await flushPromises();
-    expect(select(selectHeadingDeg)).toBeNull();
-    walkThrough('-300,300 -280,300');
-    expect(select(selectHeadingDeg)).toBeCloseTo(90);
-    device.deviceState.set('magneticHeadingDeg', 355);
-    expect(select(selectHeadingDeg)).toBeCloseTo(4, 0);
-
-    device.deviceState.set('isBackgrounded', true);
-    await flushPromises();
-    device.deviceState.set('magneticHeadingDeg', 10);
-    device.deviceState.set('isBackgrounded', false);
-    await flushPromises();
-    walkThrough('-100,300');
-    expect(select(selectIsGuidanceCurrent)).toBe(true);
-    expect(select(selectHeadingDeg)).toBeNull();
+    expect(driver.selectValue(selectGuideLine).flat().at(-1)).toMatchObject(LOOP_TRACK[0]);
+    expect(driver.selectValue(selectReading)).toBeNull();
+    expect(driver.selectValue(selectCameraTarget).bounds).toHaveLength(4);
+    driver.walkThrough('0,200 70,200');
+    expect(driver.selectValue(selectCameraTarget).isFollowing).toBe(true);
+    expect(driver.selectValue(selectReading).ground).toBe('offTrack');
+    expect(driver.getVibrationCount()).toBe(1);
+    driver.walkThrough('70,200 0,15 0,60');
+    expect(getStatus()).toBe('arrived');
+    expect(driver.getVibrationCount()).toBe(2);
+    driver.walkThrough('0,60 0,80');
+    expect(getStatus()).toBe('idle');
+    await driver.restartApp();
+    expect(getStatus()).toBe('idle');
   });
 
-  it('is withdrawn 15 s after the last accurate fix', async () => {
+  it.each([
+    ['guidance.alreadyAtStart', LOOP_TRACK],
+    ['guidance.emptyTrack', []]
+  ])('shows %s instead of starting', (key, points) => {
+    driver.jumpTo('10,10');
+    driver.dispatch(startReturn(storeFinishedTrack(driver.app, points)));
+    expect(getStatus()).toBe('idle');
+    expect(driver.selectValue(selectMessage)).toEqual({ key });
+  });
+
+  it.each([
+    ['a restart', () => driver.restartApp()],
+    ['the background', () => backgroundAndReturn(driver.app)]
+  ])('resumes after %s for 24 hours from its start, and no longer', async (name, reopenApp) => {
+    startLoopReturn();
+    driver.advanceTime(24 * 3600000);
+    await reopenApp();
+    expect(getStatus()).toBe('active');
+    driver.advanceTime(1);
+    await reopenApp();
+    expect(getStatus()).toBe('idle');
+  });
+
+  it('restores its mode and its end after restarts', async () => {
+    startLoopReturn();
+    driver.dispatch(setShortestWay(true));
+    await driver.restartApp();
+    driver.jumpTo('-100,300');
+    expect(driver.selectValue(selectIsShortestWay)).toBe(true);
+    expectDistance(400);
+    driver.dispatch(endGuidance());
+    await driver.restartApp();
+    expect(getStatus()).toBe('idle');
+  });
+
+  it('continues a return that journal format 1 stored', async () => {
+    const device = createTestDevice();
+    await device.startProcess(async ({ clock, databaseDriver }) => {
+      const database = createDatabase(await databaseDriver.openDatabase('journal.db'));
+      applyMigrations(database, MIGRATIONS.slice(0, 1));
+      const startedAt = clock.getWallTimeMs();
+      const trackId = storeFinishedTrack({ database, platform: { clock } }, LOOP_TRACK);
+      database.insertRow('active_return', {
+        id: 1,
+        trackId,
+        startedAt,
+        lastSeq: 140,
+        isShortest: 1,
+        fullRemainingM: 900
+      });
+      await database.close();
+    });
+    const { platform, store } = await device.launchApp();
+    platform.location.jumpTo(createPolyline('-100,300')[0]);
+    expect(selectCurrentReading(store.getState()).distanceM).toBeCloseTo(400, -1.5);
+  });
+
+  it('keeps its route while the recording grows and stops, and ends when the track is deleted', async () => {
+    recordWalk('0,0 0,300');
+    returnAlongRecording();
+    driver.walkThrough('0,300 100,300');
+    const trackId = await driver.dispatch(finishRecording('Pine ridge'));
+    expect(driver.selectValue(selectGuidanceTarget).details.name).toBe('Pine ridge');
+    await driver.restartApp();
+    driver.walkThrough('100,300 120,300');
+    expect(driver.selectValue(selectReading).ground).toBe('offTrack');
+    await driver.app.journal.deleteTrack(trackId);
+    expect(getStatus()).toBe('idle');
+  });
+
+  it('is ended by the next Record', async () => {
+    recordWalk('0,0 0,300');
+    returnAlongRecording();
+    driver.walkThrough('0,300 0,28');
+    await driver.dispatch(finishRecording());
+    driver.jumpTo('3000,0');
+    expect(getStatus()).toBe('active');
+    driver.dispatch(startRecording());
+    expect(getStatus()).toBe('idle');
+  });
+
+  it('leads to where the walk began after a drive', () => {
+    recordWalk('0,0 0,100');
+    feedSection('0,100', { eastM: 4000, durationSec: 240 });
+    driver.walkThrough('4000,100 4000,400');
+    returnAlongRecording();
+    const { position } = driver.selectValue(selectGuidanceTarget);
+    expect(computeDistance(position, createPolyline('4000,100')[0])).toBeLessThan(20);
+    expectDistance(300);
+  });
+
+  it('keeps guiding on a full disk and reports it once', () => {
+    const trackId = storeFinishedTrack(driver.app, LOOP_TRACK);
+    driver.app.platform.faults.setFaultSelector(() => 'diskFull');
+    driver.dispatch(startReturn(trackId));
+    expect(driver.selectValue(selectMessage)).toEqual({ key: 'errors.storageFull' });
+    driver.dispatch(dismissMessage());
+    driver.dispatch(setShortestWay(true));
+    driver.walkThrough('0,200 0,100');
+    expectDistance(100);
+    expect(driver.selectValue(selectMessage)).toBeNull();
+  });
+});
+
+describe('under interference', () => {
+  it('has no direction, keeps its last distance, and goes on after a fix at the start', () => {
+    recordWalk('0,0 0,300');
+    returnAlongRecording();
+    driver.walkThrough('0,300 0,150');
+    driver.app.platform.location.emitFix(LOOP_TRACK[0]);
+    feedSection('60000,0', { durationSec: 40 });
+    expect(driver.selectValue(selectCurrentReading)).toBeNull();
+    expect(driver.selectValue(selectReading).distanceM).toBeCloseTo(150, -1);
+    driver.walkThrough('0,150 0,100');
+    expectDistance(100);
+    expect(driver.getVibrationCount()).toBe(0);
+  });
+
+  it('includes the ground walked until the position is trusted again', () => {
+    recordWalk('0,0 0,300');
+    feedSection('60000,0', { durationSec: 240 });
+    returnAlongRecording();
+    driver.walkThrough('200,300 180,300');
+    expect(driver.selectValue(selectReading).ground).toBe('gap');
+    expectDistance(480);
+  });
+
+  it('drops a start that proves false', () => {
+    driver.app.platform.location.jumpTo(DISTANT_POSITION);
+    recordWalk('60000,0 60000,30');
+    returnAlongRecording();
+    driver.walkThrough('0,0 0,300');
+    expect(driver.selectValue(selectGuidanceTarget)).toBeNull();
+    returnAlongRecording();
+    expectDistance(300);
+  });
+});
+
+describe('Go here', () => {
+  const [POSITION] = createPolyline('300,400');
+  const TARGET_FACTORIES = {
+    point: () => POSITION,
+    find: async ({ journal }) => ({ findId: (await journal.saveFind(createFind(POSITION))).id }),
+    waypoint: async ({ journal }) => ({
+      waypointId: (await journal.saveWaypoint({ id: 'mark', kind: 'promising', createdAt: 0, ...POSITION })).id
+    }),
+    trackStart: app => ({ trackId: storeFinishedTrack(app, createPolyline('300,400 900,400')) })
+  };
+
+  it.each(Object.keys(TARGET_FACTORIES))(
+    'leads to a %s through Record and a kill, and vibrates within 15 m',
+    async type => {
+      driver.jumpTo('0,0');
+      driver.dispatch(goToTarget(await TARGET_FACTORIES[type](driver.app)));
+      driver.dispatch(startRecording());
+      expectDistance(500);
+      await driver.restartApp();
+      driver.walkThrough('0,0 300,0 300,375');
+      expect(driver.selectValue(selectGuidanceTarget)).toMatchObject({ type, position: POSITION });
+      expect(driver.getVibrationCount()).toBe(0);
+      driver.walkThrough('300,375 300,386');
+      expect(getStatus()).toBe('arrived');
+      expect(driver.getVibrationCount()).toBe(1);
+    }
+  );
+
+  it('follows a find that is moved, and ends when it is deleted', async () => {
+    const find = await driver.app.journal.saveFind(createFind(POSITION));
+    driver.jumpTo('0,0');
+    driver.dispatch(goToTarget({ findId: find.id }));
+    await driver.app.journal.saveFind({ ...find, ...createPolyline('0,200')[0] });
+    expectDistance(200);
+    await driver.app.journal.deleteFind(find.id);
+    expect(getStatus()).toBe('idle');
+  });
+});
+
+describe('direction', () => {
+  it('is unknown at rest, follows the course, then the corrected compass, and is dropped in the background', async () => {
+    driver.dispatch(screenAppeared(SCREENS.map));
+    driver.jumpTo('-300,300');
+    await flushPromises();
+    expect(driver.selectValue(selectHeadingDeg)).toBeNull();
+    driver.walkThrough('-300,300 -280,300');
+    expect(driver.selectValue(selectHeadingDeg)).toBeCloseTo(90);
+    driver.device.deviceState.set('magneticHeadingDeg', 355);
+    expect(driver.selectValue(selectHeadingDeg)).toBeCloseTo(4, 0);
+
+    backgroundAndReturn(driver.app);
+    await flushPromises();
+    driver.jumpTo('-280,300');
+    expect(driver.selectValue(selectHeadingDeg)).toBeNull();
+  });
+
+  it('is withdrawn 15 s after the last trusted fix', async () => {
     jest.useFakeTimers();
     startLoopReturn();
-    walkThrough('-300,300 -280,300');
+    driver.walkThrough('-300,300 -280,300');
     await jest.advanceTimersByTimeAsync(14000);
-    app.platform.location.emitFix({ ...LOOP_TRACK[0], accuracyM: 120 });
-    expect(select(selectHeadingDeg)).toBeCloseTo(90);
+    driver.app.platform.location.emitFix({ ...createPolyline('-280,300')[0], accuracyM: 120 });
+    expectDistance(1380);
     await jest.advanceTimersByTimeAsync(1000);
-    expect(select(selectHeadingDeg)).toBeNull();
-    expect(select(selectIsGuidanceCurrent)).toBe(false);
-    walkThrough('-270,300');
-    expect(select(selectIsGuidanceCurrent)).toBe(true);
-  });
-});
-
-describe('a track with a secret find', () => {
-  const SUSPENDED_STATE = { status: 'suspended', route: null, guidance: null };
-
-  beforeEach(async () => {
-    await protectSecrets(app);
-    dispatch(startRecording());
-    walkThrough('0,0 0,300');
-    await saveNewFind(app, { isSecret: true });
-    dispatch(startReturn(select(selectActiveTrack).id));
-    dispatch(lockSecrets());
-  });
-
-  it('keeps guiding while locked, during the recording and after it stops away from the start', async () => {
-    expect(select(selectReturnStatus)).toBe('active');
-    dispatch(finishRecording('Walk'));
-    await restartApp();
-    walkThrough('0,200');
-    expect(select(selectIsLocked)).toBe(true);
-    expect(select(selectGuidance).fullDistanceM).toBeCloseTo(200, -1.5);
-  });
-
-  it('leaves the store whenever it is hidden, and resumes on unlock', async () => {
-    dispatch(finishRecording('Walk'));
-    app.platform.clock.advanceWallTime(RETURN_WINDOW_MS);
-    await restartApp();
-    walkThrough('0,200');
-    expect(app.store.getState().guidance).toMatchObject(SUSPENDED_STATE);
-    await dispatch(unlockWithBiometrics());
-    expect(select(selectGuidance).fullDistanceM).toBeCloseTo(200, -1.5);
-    dispatch(lockSecrets());
-    expect(app.store.getState().guidance).toMatchObject(SUSPENDED_STATE);
+    driver.dispatch(setShortestWay(true));
+    expect(driver.selectValue(selectCurrentReading)).toBeNull();
+    driver.walkThrough('-270,300');
+    expectDistance(570);
   });
 });

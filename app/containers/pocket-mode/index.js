@@ -1,11 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { PocketMode } from 'components/pocket-mode';
 import { useBearing } from 'containers/guidance/use-bearing';
 import { useTargetTitle } from 'containers/guidance/use-target-title';
-import { useJournalQuery } from 'containers/use-journal-query';
-import { getFindName } from 'helpers/finds/get-find-name';
 import { computeSunsetTime } from 'helpers/guidance/sunset';
 import { formatApproximateDuration } from 'helpers/tracks/describe-interruption';
 import { getTrackDurationSec } from 'helpers/tracks/get-track-duration';
@@ -16,11 +14,10 @@ import { useWallTime } from 'hooks/use-wall-time';
 import { selectCurrentReading, selectGuidanceStatus, selectIsGuidanceActive } from 'redux-modules/guidance';
 import { selectHeadingDeg } from 'redux-modules/heading';
 import { selectLastPosition } from 'redux-modules/location';
-import { listSameAgainChoices, saveQuickFind } from 'redux-modules/quick-find';
 import { selectActiveTrack, selectIsRecording, selectWalkStart } from 'redux-modules/recording';
-import { selectSpeciesById } from 'redux-modules/species';
 import { selectBatteryPercent } from 'redux-modules/walk-warnings';
 import { useNotices } from './use-notices';
+import { useSameAgain } from './use-same-again';
 
 function useStatuses(nowMs) {
   const { t } = useTranslation();
@@ -56,22 +53,14 @@ function useTargetBearing() {
     : startBearing && { ...startBearing, title: t('pocketMode.directToStart') };
 }
 
-function useFindChoices() {
-  const { t, i18n } = useTranslation();
-  const dispatch = useDispatch();
-  const speciesById = useSelector(selectSpeciesById);
-  return (useJournalQuery(listSameAgainChoices) ?? []).map(choice => ({
-    key: choice.key,
-    name: choice.isHidden ? t('pocketMode.hiddenSpecies') : getFindName(choice, speciesById, i18n.language),
-    species: speciesById[choice.speciesId],
-    onHold: () => dispatch(saveQuickFind(choice))
-  }));
-}
-
 export function PocketModeContainer({ onClose }) {
   const { brightness } = usePlatform();
   const { isVisible } = useScreen();
   const nowMs = useWallTime(true);
+  const statuses = useStatuses(nowMs);
+  const bearing = useTargetBearing();
+  const notices = useNotices(nowMs);
+  const { findChoices, zoneNotice } = useSameAgain();
   const isNeeded = useSelector(state => selectIsRecording(state) || selectGuidanceStatus(state) !== 'idle');
 
   useEffect(() => {
@@ -89,10 +78,10 @@ export function PocketModeContainer({ onClose }) {
 
   return (
     <PocketMode
-      statuses={useStatuses(nowMs)}
-      bearing={useTargetBearing()}
-      notices={useNotices(nowMs)}
-      findChoices={useFindChoices()}
+      statuses={statuses}
+      bearing={bearing}
+      notices={zoneNotice ? [zoneNotice] : notices}
+      findChoices={findChoices}
       onExit={onClose}
     />
   );

@@ -44,8 +44,8 @@ const RESOLVERS = {
     return position ? { details: {}, position } : resolveTrack(context, record);
   },
   find: (context, { targetId }) =>
-    resolveRow(context, 'find', targetId, ({ lat, lon, speciesId, customSpeciesName }) => ({
-      details: { speciesId, customSpeciesName },
+    resolveRow(context, 'find', targetId, ({ lat, lon, speciesId, customSpeciesName, scannerConfidence }) => ({
+      details: { speciesId, customSpeciesName, scannerConfidence },
       position: { lat, lon }
     })),
   waypoint: (context, { targetId }) =>
