@@ -1,4 +1,3 @@
-import { computeDistance } from 'helpers/geo/compute-distance';
 import {
   goToTarget,
   selectCurrentReading,

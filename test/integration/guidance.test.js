@@ -196,12 +196,13 @@ describe('under interference', () => {
     expectDistance(480);
   });
 
-  it('drops a start that proves false', () => {
+  it('ends without an arrival when its start proves false', () => {
     driver.app.platform.location.jumpTo(DISTANT_POSITION);
     recordWalk('60000,0 60000,30');
     returnAlongRecording();
     driver.walkThrough('0,0 0,300');
-    expect(driver.selectValue(selectGuidanceTarget)).toBeNull();
+    expect(driver.selectValue(selectMessage)).toEqual({ key: 'guidance.startLost' });
+    expect(driver.getVibrationCount()).toBe(0);
     returnAlongRecording();
     expectDistance(300);
   });

@@ -25,6 +25,9 @@ const MAX_AGE_MS = 24 * 3600000;
 /** The arrival notice is withdrawn this far from where the user arrived. */
 const DEPARTURE_DISTANCE_M = 50;
 
+/** A start that moves farther than this, to where the user stands, was interference and has not been reached. */
+const MAX_START_SHIFT_M = 100;
+
 /** Guides to one target at a time. `api` is `{ dispatch, getState, extra }`. */
 export function createGuidanceService(api) {
   const { dispatch, getState, extra } = api;
@@ -172,6 +175,21 @@ export function createGuidanceService(api) {
   const isFollowingRecording = () =>
     record?.targetType === 'track' && selectActiveTrack(getState())?.id === record.targetId;
 
+  /** The recording has grown to `position` since the route was built, or has lost positions that proved false. */
+  function rebuildRoute(position) {
+    const points = extra.trackRecorder.listPoints();
+    const previousStart = session.destination;
+    session = points.length > 0 ? createSession(null, points) : null;
+    if (
+      !session ||
+      (session.isAtDestination(position) && computeDistance(previousStart, position) > MAX_START_SHIFT_M)
+    ) {
+      refuseGuidance('guidance.startLost');
+    } else if (target.position) {
+      target = { ...target, position: session.destination };
+    }
+  }
+
   function advanceSession(position) {
     const { hasArrived, isAlertDue } = session.addPosition(position);
     const { targetType, targetId } = record;
@@ -207,9 +225,7 @@ export function createGuidanceService(api) {
     addPosition(position) {
       const hasLostStart = hiddenStarts.pruneStarts(position, session && record.targetId);
       if (session && record.lastSeq === null && isFollowingRecording()) {
-        // The route was built without a trusted position, and the track has grown to this one since.
-        const points = extra.trackRecorder.listPoints();
-        session = points.length > 0 ? createSession(null, points) : session;
+        rebuildRoute(position);
       }
       if (session) {
         advanceSession(position);
