@@ -220,11 +220,11 @@ describe('Go here', () => {
   };
 
   it.each(Object.keys(TARGET_FACTORIES))(
-    'leads to a %s through Record and a kill, and vibrates within 15 m',
+    'leads to a %s during a recording and after a kill, and vibrates there',
     async type => {
       driver.jumpTo('0,0');
-      driver.dispatch(goToTarget(await TARGET_FACTORIES[type](driver.app)));
       driver.dispatch(startRecording());
+      driver.dispatch(goToTarget(await TARGET_FACTORIES[type](driver.app)));
       expectDistance(500);
       await driver.restartApp();
       driver.walkThrough('0,0 300,0 300,375');
@@ -236,10 +236,11 @@ describe('Go here', () => {
     }
   );
 
-  it('follows a find that is moved, and ends when it is deleted', async () => {
+  it('outlasts Record, follows a find that is moved, and ends when it is deleted', async () => {
     const find = await driver.app.journal.saveFind(createFind(POSITION));
     driver.jumpTo('0,0');
     driver.dispatch(goToTarget({ findId: find.id }));
+    driver.dispatch(startRecording());
     await driver.app.journal.saveFind({ ...find, ...createPolyline('0,200')[0] });
     expectDistance(200);
     await driver.app.journal.deleteFind(find.id);
@@ -259,6 +260,7 @@ describe('direction', () => {
     expect(driver.selectValue(selectHeadingDeg)).toBeCloseTo(4, 0);
 
     backgroundAndReturn(driver.app);
+    driver.advanceTime(60000);
     await flushPromises();
     driver.jumpTo('-280,300');
     expect(driver.selectValue(selectHeadingDeg)).toBeNull();
