@@ -51,7 +51,7 @@ describe('scanner', () => {
         'Deadly look-alikes: Deathcap, Destroying angel, Deadly fibrecap'
       ],
       ['Deathcap', 'Amanita phalloides', '20%', 'Deadly poisonous'],
-      ['Woolly milkcap', 'Lactarius torminosus', '10%', 'Deadly look-alikes: Brown rollrim']
+      ['Woolly milkcap', 'Lactarius torminosus', '10%', 'Deadly look-alike: Brown rollrim']
     ]);
     expect(screen.queryByText(/edible|safe/i)).toBeNull();
     expect(screen.getByTestId('deadly-warning')).toHaveTextContent(/It could be: Deathcap$/);
@@ -64,7 +64,7 @@ describe('scanner', () => {
 
   it('names an improbable deadly look-alike on its row, without the banner', async () => {
     await scanWithProbabilities({ russula_virescens: 1 });
-    expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/Deadly look-alikes: Deathcap$/);
+    expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/Deadly look-alike: Deathcap$/);
     expect(screen.queryByTestId('deadly-warning')).toBeNull();
   });
 

@@ -1,3 +1,4 @@
+import { listDeadlyLookAlikes } from 'helpers/finds/describe-find';
 import { computeProbabilities } from 'helpers/scanner/compute-probabilities';
 import { NOT_FUNGUS_LABEL, OTHER_FUNGUS_LABEL, Verdict } from 'helpers/scanner/constants';
 
@@ -58,13 +59,13 @@ export function rankCandidates(logits, species, metadata) {
     return { verdict, candidates: [], deadlySpeciesIds: [] };
   }
 
-  const deadlyIds = new Set(species.filter(({ isDeadly }) => isDeadly).map(({ id }) => id));
+  const speciesById = Object.fromEntries(species.map(record => [record.id, record]));
   return {
     verdict,
-    candidates: rankedSpecies.slice(0, CANDIDATE_COUNT).map(({ id, probability, similarSpeciesIds }) => ({
-      speciesId: id,
-      confidence: probability,
-      deadlyLookAlikeIds: similarSpeciesIds.filter(similarId => deadlyIds.has(similarId))
+    candidates: rankedSpecies.slice(0, CANDIDATE_COUNT).map(record => ({
+      speciesId: record.id,
+      confidence: record.probability,
+      deadlyLookAlikeIds: listDeadlyLookAlikes(record, speciesById).map(({ id }) => id)
     })),
     deadlySpeciesIds: listProbableDeadlyIds(rankedSpecies, metadata.calibration)
   };

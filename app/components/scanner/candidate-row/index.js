@@ -42,7 +42,9 @@ export function CandidateRow({ species, confidence, deadlyLookAlikes, isSelected
         {species.edible === 'poisonous' && <SpeciesBadges species={species} />}
         {deadlyLookAlikes.length > 0 && (
           <Text variant="caption" color="warning">
-            {t('scanner.deadlyLookAlikes', { names: deadlyLookAlikes.map(getName).join(', ') })}
+            {t(deadlyLookAlikes.length > 1 ? 'finds.deadlyLookAlikes' : 'finds.deadlyLookAlike', {
+              names: deadlyLookAlikes.map(getName).join(', ')
+            })}
           </Text>
         )}
       </Touchable>
