@@ -7,6 +7,7 @@ import { Row } from 'components/common/row';
 import { Sheet } from 'components/common/sheet';
 import { Stack } from 'components/common/stack';
 import { LocationTextField } from 'components/map/location-text-field';
+import { GoHereContainer } from 'containers/guidance/go-here';
 import { findSwappedPosition } from 'helpers/geo/find-swapped-position';
 import { formatCoordinates } from 'helpers/geo/format-coordinates';
 import { parseLocationText } from 'helpers/geo/parse-location-text';
@@ -46,8 +47,17 @@ export function CoordinatesSheetContainer({ sharedText = '', onDismiss }) {
     dispatch(addFind(position));
   }
 
+  // Above an open keyboard, a tray would leave no room for the field.
+  const goHere = position && <GoHereContainer target={position} />;
+
   return (
-    <Sheet title={t('coordinates.title')} isPadded={false} previewRatio={0.25} onDismiss={onDismiss}>
+    <Sheet
+      title={t('coordinates.title')}
+      isPadded={false}
+      previewRatio={0.2}
+      tray={isComplete && goHere}
+      onDismiss={onDismiss}
+    >
       <LocationTextField
         value={text}
         error={isComplete && error && t(`coordinates.errors.${error}`)}
@@ -69,6 +79,7 @@ export function CoordinatesSheetContainer({ sharedText = '', onDismiss }) {
       {position && (
         <>
           <PointZoneRowContainer position={position} subtitle={formatCoordinates(position)} />
+          {!isComplete && <Stack isPadded>{goHere}</Stack>}
           <Row icon="basket-plus-outline" title={t('pointSheet.addFind')} onPress={openEditor} />
         </>
       )}

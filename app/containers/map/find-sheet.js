@@ -7,6 +7,7 @@ import { FindCard } from 'components/finds/find-card';
 import { FindAdviceContainer } from 'containers/finds/find-advice';
 import { FindRowContainer } from 'containers/finds/find-row';
 import { FindThumbnailContainer } from 'containers/finds/find-thumbnail';
+import { GoHereContainer } from 'containers/guidance/go-here';
 import { getFindName } from 'helpers/finds/get-find-name';
 import { editFind } from 'redux-modules/find-editor/open-editor';
 import { selectCameraTarget } from 'redux-modules/map';
@@ -39,6 +40,7 @@ export function FindSheetContainer({ previews, onDismiss }) {
   return preview ? (
     <Sheet
       title={getFindName(preview, speciesById, i18n.language)}
+      tray={<GoHereContainer target={{ lat: preview.lat, lon: preview.lon, findId: preview.id }} />}
       previewRatio={isCameraOnFind ? 0.22 : undefined}
       onDismiss={onDismiss}
     >

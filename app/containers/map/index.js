@@ -21,17 +21,18 @@ import { MAP_RECORDER_OWNER_ID } from 'redux-modules/voice-notes/voice-waypoints
 import { AddFindButtonContainer } from './add-find-button';
 import { AttributionContainer } from './attribution';
 import { NorthButtonContainer, ZoomButtonsContainer } from './camera-buttons';
+import { WalkWarningContainer } from './guidance-notice';
+import { GuidancePanelContainer } from './guidance-panel';
 import { LocateButtonContainer } from './locate-button';
 import { LocationNoticeContainer } from './location-notice';
 import { ScaleBarContainer } from './map-scale';
 import { MapSheetContainer } from './map-sheet';
 import { MapViewContainer } from './map-view';
-import { PocketModeButtonContainer } from './pocket-mode-button';
+import { PocketModeTimerContainer } from './pocket-mode-button';
 import { RecordingButtonsContainer } from './recording-buttons';
 import { RecordingNoticeContainer } from './recording-notice';
 import { RegionNoticeContainer } from './region-notice';
 import { ReturnButtonContainer } from './return-button';
-import { ReturnPanelContainer } from './return-panel';
 import { SameAgainContainer } from './same-again';
 import { OpenedTrackPanelContainer, RecordingPanelContainer } from './track-panel';
 import { VoiceButtonContainer } from './voice-button';
@@ -69,6 +70,7 @@ export function MapContainer() {
     notices: (
       <>
         <ZoneEntryNoticeContainer />
+        <WalkWarningContainer />
         <LocationNoticeContainer />
         <RecordingNoticeContainer />
         <RegionNoticeContainer />
@@ -93,12 +95,11 @@ export function MapContainer() {
         <ZoomButtonsContainer />
         <LocateButtonContainer />
         <SheetButtonContainer type="layers" icon="layers-outline" label={t('map.layers')} />
-        <PocketModeButtonContainer />
       </>
     ),
     panels: (
       <>
-        <ReturnPanelContainer />
+        <GuidancePanelContainer />
         {!isGuidanceActive && <OpenedTrackPanelContainer />}
         {!isGuidanceActive && <RecordingPanelContainer />}
       </>
@@ -116,12 +117,14 @@ export function MapContainer() {
 
   return (
     <>
-      <MapLayout
-        map={!isPocketModeActive && <MapViewContainer key={viewKey} cameraPadding={cameraPadding} />}
-        slots={slots}
-        areControlsHidden={previewSheetHeight > 0}
-        onControlHeightsChange={setControlHeights}
-      />
+      <PocketModeTimerContainer>
+        <MapLayout
+          map={!isPocketModeActive && <MapViewContainer key={viewKey} cameraPadding={cameraPadding} />}
+          slots={slots}
+          areControlsHidden={previewSheetHeight > 0}
+          onControlHeightsChange={setControlHeights}
+        />
+      </PocketModeTimerContainer>
       <MapSheetContainer key={viewKey} />
       <VoiceRecorderContainer ownerId={MAP_RECORDER_OWNER_ID} />
     </>

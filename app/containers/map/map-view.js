@@ -5,11 +5,11 @@ import { OverviewLayers } from 'components/map/overview-layers';
 import { PointLayer } from 'components/map/point-layer';
 import { openMapSheet, releaseCamera, selectMapSheet, selectViewport, viewportChanged } from 'redux-modules/map';
 import { FindLayerContainer } from './find-layer';
+import { GuideLayerContainer } from './guidance-layer';
 import { MapCameraContainer } from './map-camera';
 import { GridLayerContainer } from './map-scale';
 import { PositionLayerContainer } from './position-layer';
 import { RegionLayersContainer } from './region-layers';
-import { ReturnLayerContainer } from './return-layer';
 import { TrackLayerContainer } from './track-layer';
 import { WaypointLayerContainer } from './waypoint-layer';
 import { ZoneLayerContainer } from './zone-layer';
@@ -48,7 +48,7 @@ export function MapViewContainer({ cameraPadding }) {
       <RegionLayersContainer />
       <ZoneLayerContainer />
       <TrackLayerContainer />
-      <ReturnLayerContainer />
+      <GuideLayerContainer />
       <WaypointLayerContainer />
       <FindLayerContainer />
       <PositionLayerContainer />

@@ -6,6 +6,7 @@ import { selectIsLocationDenied } from 'redux-modules/location';
 import { openMapSheet } from 'redux-modules/map';
 import { openSmsScreen } from 'redux-modules/sms';
 import { recordVoiceWaypointHere } from 'redux-modules/voice-notes/voice-waypoints';
+import { PocketModeRowContainer } from './pocket-mode-button';
 
 /** The map's actions that need words. The SMS row is never disabled: without a position its screen says why. */
 export function MenuSheetContainer({ onDismiss }) {
@@ -32,6 +33,7 @@ export function MenuSheetContainer({ onDismiss }) {
         disabled={isLocationDenied}
         onPress={() => runAction(recordVoiceWaypointHere())}
       />
+      <PocketModeRowContainer onPress={onDismiss} />
     </Sheet>
   );
 }

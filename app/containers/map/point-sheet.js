@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Row } from 'components/common/row';
 import { Sheet } from 'components/common/sheet';
+import { GoHereContainer } from 'containers/guidance/go-here';
 import { formatCoordinates } from 'helpers/geo/format-coordinates';
 import { addFind } from 'redux-modules/find-editor/open-editor';
 import { openSmsScreen } from 'redux-modules/sms';
@@ -19,7 +20,12 @@ export function PointSheetContainer({ position, onDismiss }) {
   }
 
   return (
-    <Sheet title={formatCoordinates(position)} isPadded={false} onDismiss={onDismiss}>
+    <Sheet
+      title={formatCoordinates(position)}
+      isPadded={false}
+      tray={<GoHereContainer target={position} />}
+      onDismiss={onDismiss}
+    >
       <PointZoneRowContainer position={position} subtitle={t('pointSheet.zoneInfo')} />
       <Row icon="basket-plus-outline" title={t('pointSheet.addFind')} onPress={() => runAction(addFind(position))} />
       <Row

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { PositionLayer } from 'components/map/position-layer';
-import { selectHeadingDeg } from 'redux-modules/guidance';
+import { selectHeadingDeg } from 'redux-modules/heading';
 import { selectCurrentPosition, selectLastPosition } from 'redux-modules/location';
 
 /** Each change of the cone redraws the map, so it turns in steps. */

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { VoiceWaypointSheet } from 'components/voice-notes/voice-waypoint-sheet';
+import { GoHereContainer } from 'containers/guidance/go-here';
 import { VoiceNotePlayerContainer } from 'containers/voice-note-player';
 import { readAttachment } from 'redux-modules/find-records';
 import { loadWaypointVoiceNote } from 'redux-modules/voice-notes/voice-waypoints';
@@ -21,5 +22,13 @@ export function VoiceWaypointSheetContainer({ waypoint, onDismiss }) {
       readBytes={() => dispatch(readAttachment(waypoint.id, voiceNote))}
     />
   );
-  return <VoiceWaypointSheet waypoint={waypoint} player={player} onDelete={deleteAndDismiss} onDismiss={onDismiss} />;
+  return (
+    <VoiceWaypointSheet
+      waypoint={waypoint}
+      player={player}
+      tray={<GoHereContainer target={{ lat: waypoint.lat, lon: waypoint.lon, waypointId: waypoint.id }} />}
+      onDelete={deleteAndDismiss}
+      onDismiss={onDismiss}
+    />
+  );
 }

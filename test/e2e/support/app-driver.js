@@ -1,4 +1,13 @@
+import { getTimes } from 'suncalc';
 import { createStraightRoute } from '../../support/routes';
+
+const HOUR_MS = 3600000;
+
+/** Moves the device's clock out of the hours around sunset, in which a recording gets an extra warning. */
+function getDefaultClockOffsetMs() {
+  const { sunset } = getTimes(new Date(), 53.9, 27);
+  return Math.abs(sunset - Date.now()) < 2 * HOUR_MS ? -4 * HOUR_MS : 0;
+}
 
 /** Returns the operations that browser tests perform on the app and on the simulated device. */
 export function createAppDriver(page) {
@@ -35,7 +44,7 @@ export function createAppDriver(page) {
           localStorage.length === 0 &&
           entries.forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value))),
         [
-          ['device-state', { isAutoWalkEnabled: false, ...deviceValues }],
+          ['device-state', { isAutoWalkEnabled: false, clockOffsetMs: getDefaultClockOffsetMs(), ...deviceValues }],
           ['flag:disclaimerAccepted', isOnboarded]
         ]
       );

@@ -19,7 +19,7 @@ const PREVIEW_THEME = { colors: { backdrop: 'transparent' } };
 
 const slideIn = offset => Animated.timing(offset, { toValue: 0, duration: 160, useNativeDriver: false }).start();
 
-function SheetCard({ title, isPadded, previewRatio, onDismiss, children }) {
+function SheetCard({ title, isPadded, previewRatio, tray, onDismiss, children }) {
   const { t } = useTranslation();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
@@ -59,10 +59,11 @@ function SheetCard({ title, isPadded, previewRatio, onDismiss, children }) {
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, isPadded && styles.padded]}
+          contentContainerStyle={[styles.content, isPadded && styles.padded, tray && !isPadded && styles.rowsAboveTray]}
         >
           {children}
         </ScrollView>
+        {tray && <View style={styles.tray}>{tray}</View>}
       </Animated.View>
     </KeyboardInsetView>
   );
@@ -70,8 +71,8 @@ function SheetCard({ title, isPadded, previewRatio, onDismiss, children }) {
 
 /**
  * The white card that slides up over a screen; it is open while mounted. A swipe down, a tap outside and the system
- * back action call `onDismiss`. Pass `isPadded={false}` for rows. A sheet whose effect shows behind it gives the
- * `previewRatio` (0..1) of the screen's height that stays visible and undimmed.
+ * back action call `onDismiss`. Pass `isPadded={false}` for rows. `tray` holds a main action that never scrolls away.
+ * A sheet whose effect shows behind it gives the `previewRatio` (0..1) of the screen that stays visible and undimmed.
  */
 export function Sheet({ isPadded = true, onDismiss, ...props }) {
   const { t } = useTranslation();

@@ -21,5 +21,12 @@ export default StyleSheet.create({
   },
   title: { flex: 1 },
   content: { paddingBottom: spacing.lg },
+  rowsAboveTray: { paddingBottom: 0 },
+  tray: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border
+  },
   padded: { paddingHorizontal: spacing.lg, gap: spacing.md }
 });
