@@ -39,7 +39,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { control: 8, card: 16, round: 999 };
 
-export const sizes = { touchTarget: 48, mapButton: 58 };
+export const sizes = { touchTarget: 48, mapButton: 56 };
 
 export const shadows = { floating: { boxShadow: '0px 2px 6px rgba(36, 40, 31, 0.28)' } };
 

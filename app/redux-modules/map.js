@@ -80,4 +80,5 @@ export const {
 export const selectMapViewKey = state => state.map.viewKey;
 export const selectViewport = state => state.map.viewport;
 export const selectCameraTarget = state => state.map.cameraTarget;
+export const selectIsCameraFollowing = state => Boolean(state.map.cameraTarget?.isFollowing);
 export const selectMapSheet = state => state.map.sheet;

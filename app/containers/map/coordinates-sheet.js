@@ -52,9 +52,9 @@ export function CoordinatesSheetContainer({ sharedText = '', onDismiss }) {
 
   return (
     <Sheet
-      title={t('coordinates.title')}
+      title={t('coordinates.sheetTitle')}
       isPadded={false}
-      previewRatio={0.2}
+      previewRatio={0.15}
       tray={isComplete && goHere}
       onDismiss={onDismiss}
     >

@@ -15,7 +15,7 @@ import { useScreen } from 'hooks/use-screen';
 import { selectActiveScreenName } from 'redux-modules/app';
 import { selectIsFilterOn } from 'redux-modules/find-list';
 import { selectIsGuidanceActive } from 'redux-modules/guidance';
-import { openMapSheet, selectMapViewKey } from 'redux-modules/map';
+import { openMapSheet, selectIsCameraFollowing, selectMapViewKey } from 'redux-modules/map';
 import { selectActiveTrack } from 'redux-modules/recording';
 import { MAP_RECORDER_OWNER_ID } from 'redux-modules/voice-notes/voice-waypoints';
 import { AddFindButtonContainer } from './add-find-button';
@@ -38,6 +38,9 @@ import { OpenedTrackPanelContainer, RecordingPanelContainer } from './track-pane
 import { VoiceButtonContainer } from './voice-button';
 import { ZoneChipContainer, ZoneEntryNoticeContainer } from './zone-status';
 
+/** In points. With less clear map than this, guidance keeps only the controls that it needs. */
+const MIN_FULL_CLEAR_AREA_HEIGHT = 300;
+
 function SheetButtonContainer({ type, ...props }) {
   const dispatch = useDispatch();
   return <IconButton isFloating {...props} onPress={() => dispatch(openMapSheet({ type }))} />;
@@ -47,26 +50,23 @@ export function MapContainer() {
   const { t } = useTranslation();
   const { isVisible, hasSheet, previewSheetHeight } = useScreen();
   const insets = useSafeAreaInsets();
-  const [controlHeights, setControlHeights] = useState({ top: 0, bottom: 0 });
+  const [clearArea, setClearArea] = useState({ top: 0, bottom: 0, height: Infinity });
   const viewKey = useSelector(selectMapViewKey);
   const isPocketModeActive = useSelector(state => selectActiveScreenName(state) === SCREENS.pocketMode);
   const isGuidanceActive = useSelector(selectIsGuidanceActive);
   // Under the guidance panel, the recording's panel shares the bottom row with Add find.
   const isRecordingCompact = useSelector(state => isGuidanceActive && Boolean(selectActiveTrack(state)));
+  const isMinimal = isGuidanceActive && clearArea.height < MIN_FULL_CLEAR_AREA_HEIGHT;
+  const isFollowing = useSelector(selectIsCameraFollowing);
   const filterChipHeight = useSelector(selectIsFilterOn) ? sizes.touchTarget : 0;
   const cameraPadding =
     previewSheetHeight > 0
       ? { top: insets.top + PIN_HEAD_OFFSET, bottom: previewSheetHeight }
-      : { ...controlHeights, top: controlHeights.top + filterChipHeight };
+      : { top: clearArea.top + filterChipHeight, bottom: clearArea.bottom };
 
   const slots = {
     status: <ZoneChipContainer />,
-    headerTools: (
-      <>
-        <LockButtonContainer isFloating />
-        <SheetButtonContainer type="menu" icon="menu" label={t('map.menu')} />
-      </>
-    ),
+    menu: <SheetButtonContainer type="menu" icon="menu" label={t('map.menu')} />,
     notices: (
       <>
         <ZoneEntryNoticeContainer />
@@ -83,9 +83,9 @@ export function MapContainer() {
         <NorthButtonContainer />
       </>
     ),
-    bottomLeft: (
+    bottomLeft: !isMinimal && <SameAgainContainer />,
+    captions: (
       <>
-        <SameAgainContainer />
         <ScaleBarContainer />
         <AttributionContainer />
       </>
@@ -93,8 +93,9 @@ export function MapContainer() {
     tools: (
       <>
         <ZoomButtonsContainer />
-        <LocateButtonContainer />
-        <SheetButtonContainer type="layers" icon="layers-outline" label={t('map.layers')} />
+        {!(isMinimal && isFollowing) && <LocateButtonContainer />}
+        {!isMinimal && <SheetButtonContainer type="layers" icon="layers-outline" label={t('map.layers')} />}
+        <LockButtonContainer isFloating />
       </>
     ),
     panels: (
@@ -122,7 +123,7 @@ export function MapContainer() {
           map={!isPocketModeActive && <MapViewContainer key={viewKey} cameraPadding={cameraPadding} />}
           slots={slots}
           areControlsHidden={previewSheetHeight > 0}
-          onControlHeightsChange={setControlHeights}
+          onClearAreaChange={setClearArea}
         />
       </PocketModeTimerContainer>
       <MapSheetContainer key={viewKey} />

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from 'components/common/icon-button';
 import { selectIsLocationDenied } from 'redux-modules/location';
-import { followPosition, selectCameraTarget } from 'redux-modules/map';
+import { followPosition, selectIsCameraFollowing } from 'redux-modules/map';
 
 export function LocateButtonContainer() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const isFollowing = useSelector(selectCameraTarget)?.isFollowing;
+  const isFollowing = useSelector(selectIsCameraFollowing);
   const isLocationDenied = useSelector(selectIsLocationDenied);
   return (
     <IconButton

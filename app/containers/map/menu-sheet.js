@@ -8,7 +8,10 @@ import { openSmsScreen } from 'redux-modules/sms';
 import { recordVoiceWaypointHere } from 'redux-modules/voice-notes/voice-waypoints';
 import { PocketModeRowContainer } from './pocket-mode-button';
 
-/** The map's actions that need words. The SMS row is never disabled: without a position its screen says why. */
+/**
+ * The map's actions that need words, and those that guidance displaces.
+ * The SMS row is never disabled: without a position its screen says why.
+ */
 export function MenuSheetContainer({ onDismiss }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -34,6 +37,7 @@ export function MenuSheetContainer({ onDismiss }) {
         onPress={() => runAction(recordVoiceWaypointHere())}
       />
       <PocketModeRowContainer onPress={onDismiss} />
+      <Row icon="layers-outline" title={t('map.layers')} onPress={() => dispatch(openMapSheet({ type: 'layers' }))} />
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ export default StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: 6
+    paddingVertical: spacing.xs
   },
   texts: { flex: 1 },
   action: { fontFamily: fonts.medium, textDecorationLine: 'underline' }

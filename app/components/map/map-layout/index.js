@@ -6,9 +6,9 @@ import styles from './styles';
 /**
  * Stacks the controls over a full-bleed `map`, so that none can overlap another. Notices scroll when they do not fit,
  * and tools wrap into further columns. Touches between the controls reach the map.
- * `onControlHeightsChange` receives `{ top, bottom }`, the heights above and below the clear area.
+ * `onClearAreaChange` receives the clear area's `height`, and in `top` and `bottom` the heights above and below it.
  */
-export function MapLayout({ map, slots, areControlsHidden, onControlHeightsChange }) {
+export function MapLayout({ map, slots, areControlsHidden, onClearAreaChange }) {
   const insets = useSafeAreaInsets();
   const layoutsRef = useRef({});
 
@@ -18,7 +18,8 @@ export function MapLayout({ map, slots, areControlsHidden, onControlHeightsChang
       layoutsRef.current[name] = nativeEvent.layout;
       const { overlay, clearArea } = layoutsRef.current;
       if (overlay && clearArea) {
-        onControlHeightsChange({ top: clearArea.y, bottom: overlay.height - clearArea.y - clearArea.height });
+        const { y: top, height } = clearArea;
+        onClearAreaChange({ top, height, bottom: overlay.height - top - height });
       }
     }
   }
@@ -33,7 +34,7 @@ export function MapLayout({ map, slots, areControlsHidden, onControlHeightsChang
       >
         <View style={[styles.row, { marginTop: insets.top }]}>
           <View style={styles.status}>{slots.status}</View>
-          {slots.headerTools}
+          {slots.menu}
         </View>
         <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.noticeList}>
           {slots.notices}
@@ -41,7 +42,10 @@ export function MapLayout({ map, slots, areControlsHidden, onControlHeightsChang
         <View style={styles.clearArea} onLayout={event => recordLayout('clearArea', event)}>
           <View style={styles.leftEdge}>
             <View style={styles.corner}>{slots.topLeft}</View>
-            <View style={styles.corner}>{slots.bottomLeft}</View>
+            <View style={styles.corner}>
+              {slots.bottomLeft}
+              <View style={styles.captions}>{slots.captions}</View>
+            </View>
           </View>
           <View style={styles.tools}>{slots.tools}</View>
           <View style={styles.message}>{slots.message}</View>

@@ -16,6 +16,14 @@ export default StyleSheet.create({
   clearArea: { flexGrow: 1, minHeight: 2 * sizes.touchTarget + GAP, pointerEvents: 'box-none' },
   leftEdge: { ...GROUP, flexGrow: 1, justifyContent: 'space-between', marginRight: TOOL_COLUMN_WIDTH },
   corner: { ...GROUP, gap: spacing.xs, alignItems: 'flex-start' },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    pointerEvents: 'none'
+  },
   tools: {
     ...GROUP,
     position: 'absolute',
