@@ -65,7 +65,7 @@ export function MapContainer() {
       : { top: clearArea.top + filterChipHeight, bottom: clearArea.bottom };
 
   const slots = {
-    status: <ZoneChipContainer />,
+    status: <ZoneChipContainer isCompact={isGuidanceActive} />,
     menu: <SheetButtonContainer type="menu" icon="menu" label={t('map.menu')} />,
     notices: (
       <>
@@ -122,6 +122,7 @@ export function MapContainer() {
         <MapLayout
           map={!isPocketModeActive && <MapViewContainer key={viewKey} cameraPadding={cameraPadding} />}
           slots={slots}
+          areNoticesFirst={isGuidanceActive}
           areControlsHidden={previewSheetHeight > 0}
           onClearAreaChange={setClearArea}
         />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Notice } from 'components/common/notice';
-import { ZoneChip } from 'components/zones/zone-chip';
+import { CompactZoneChip, ZoneChip } from 'components/zones/zone-chip';
 import {
   dismissEntryWarning,
   openCurrentZoneSheet,
@@ -10,11 +10,12 @@ import {
   selectZoneStatus
 } from 'redux-modules/zones';
 
-export function ZoneChipContainer() {
+export function ZoneChipContainer({ isCompact }) {
   const dispatch = useDispatch();
   const status = useSelector(selectZoneStatus);
   const zone = useSelector(selectCurrentZone);
-  return <ZoneChip status={status} zone={zone} onPress={() => dispatch(openCurrentZoneSheet())} />;
+  const Chip = isCompact ? CompactZoneChip : ZoneChip;
+  return <Chip status={status} zone={zone} onPress={() => dispatch(openCurrentZoneSheet())} />;
 }
 
 export function ZoneEntryNoticeContainer() {

@@ -8,7 +8,7 @@ import styles from './styles';
  * and tools wrap into further columns. Touches between the controls reach the map.
  * `onClearAreaChange` receives the clear area's `height`, and in `top` and `bottom` the heights above and below it.
  */
-export function MapLayout({ map, slots, areControlsHidden, onClearAreaChange }) {
+export function MapLayout({ map, slots, areNoticesFirst, areControlsHidden, onClearAreaChange }) {
   const insets = useSafeAreaInsets();
   const layoutsRef = useRef({});
 
@@ -19,26 +19,35 @@ export function MapLayout({ map, slots, areControlsHidden, onClearAreaChange }) 
       const { overlay, clearArea } = layoutsRef.current;
       if (overlay && clearArea) {
         const { y: top, height } = clearArea;
-        onClearAreaChange({ top, height, bottom: overlay.height - top - height });
+        onClearAreaChange({ top: insets.top + top, height, bottom: insets.bottom + overlay.height - top - height });
       }
     }
   }
+
+  const header = (
+    <View style={styles.row}>
+      <View style={styles.status}>{slots.status}</View>
+      {slots.menu}
+    </View>
+  );
 
   return (
     <View style={styles.screen}>
       {map}
       <View
         testID="map-controls"
-        style={[styles.overlay, areControlsHidden && styles.hidden]}
+        style={[styles.overlay, { top: insets.top, bottom: insets.bottom }, areControlsHidden && styles.hidden]}
         onLayout={event => recordLayout('overlay', event)}
       >
-        <View style={[styles.row, { marginTop: insets.top }]}>
-          <View style={styles.status}>{slots.status}</View>
-          {slots.menu}
-        </View>
-        <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.noticeList}>
+        {!areNoticesFirst && header}
+        <ScrollView
+          tabIndex={0}
+          style={[styles.notices, areNoticesFirst && styles.firstNotices]}
+          contentContainerStyle={styles.noticeList}
+        >
           {slots.notices}
         </ScrollView>
+        {areNoticesFirst && header}
         <View style={styles.clearArea} onLayout={event => recordLayout('clearArea', event)}>
           <View style={styles.leftEdge}>
             <View style={styles.corner}>{slots.topLeft}</View>
@@ -52,7 +61,7 @@ export function MapLayout({ map, slots, areControlsHidden, onClearAreaChange }) 
         </View>
         <View style={styles.footer}>
           {slots.panels}
-          <View style={[styles.row, styles.actions, { marginBottom: insets.bottom }]}>
+          <View style={[styles.row, styles.actions]}>
             {slots.compactPanel && <View style={styles.compactPanel}>{slots.compactPanel}</View>}
             {slots.actions}
           </View>

@@ -7,11 +7,12 @@ const GROUP = { gap: GAP, pointerEvents: 'box-none' };
 
 export default StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  overlay: { position: 'absolute', inset: 0, padding: GAP, pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', left: 0, right: 0, padding: GAP, pointerEvents: 'box-none' },
   hidden: { opacity: 0 },
   row: { ...GROUP, flexDirection: 'row' },
   status: { ...GROUP, flex: 1 },
   notices: { flexGrow: 0, flexShrink: 1, marginVertical: spacing.xs },
+  firstNotices: { marginTop: 0 },
   noticeList: { gap: spacing.xs },
   clearArea: { flexGrow: 1, minHeight: 2 * sizes.touchTarget + GAP, pointerEvents: 'box-none' },
   leftEdge: { ...GROUP, flexGrow: 1, justifyContent: 'space-between', marginRight: TOOL_COLUMN_WIDTH },

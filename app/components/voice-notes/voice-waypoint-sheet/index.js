@@ -8,7 +8,7 @@ import { Text } from 'components/common/text';
 import { formatCoordinates } from 'helpers/geo/format-coordinates';
 
 /** `player` is null for a waypoint that was saved without its audio. */
-export function VoiceWaypointSheet({ waypoint, player, onDelete, onDismiss }) {
+export function VoiceWaypointSheet({ waypoint, player, tray, onDelete, onDismiss }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return isConfirming ? (
@@ -19,7 +19,7 @@ export function VoiceWaypointSheet({ waypoint, player, onDelete, onDismiss }) {
       onCancel={() => setIsConfirming(false)}
     />
   ) : (
-    <Sheet title={t('voiceNotes.title')} onDismiss={onDismiss}>
+    <Sheet title={t('voiceNotes.title')} tray={tray} onDismiss={onDismiss}>
       {player ?? <Notice tone="warning" text={t('voiceNotes.audioMissing')} />}
       <Text color="secondaryText">{formatCoordinates(waypoint)}</Text>
       <Button variant="danger" label={t('voiceNotes.delete')} onPress={() => setIsConfirming(true)} />

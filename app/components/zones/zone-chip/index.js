@@ -24,3 +24,26 @@ export function ZoneChip({ status, zone, onPress }) {
     </Touchable>
   );
 }
+
+/** The same status on one line, which hides less of the map. Its touch target keeps the full height. */
+export function CompactZoneChip({ status, onPress }) {
+  const { t } = useTranslation();
+  const statusText = t(`zones.statuses.${status}`);
+  return (
+    <Touchable
+      testID="zone-status"
+      aria-label={`${t('zones.title')}: ${statusText}`}
+      style={styles.compactTarget}
+      onPress={onPress}
+    >
+      <View style={styles.compactChip}>
+        <View style={styles.compactBadge}>
+          <ZoneBadge status={status} />
+        </View>
+        <Text variant="label" style={styles.texts}>
+          {statusText}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
