@@ -8,7 +8,7 @@ import { selectCurrentPosition } from 'redux-modules/location';
 import { reportError, showMessage } from 'redux-modules/messages';
 import { requireUnlock, selectIsLocked } from 'redux-modules/secrets';
 import { selectSpeciesById } from 'redux-modules/species';
-import { listFindsSince } from 'storage/quick-find';
+import { listFindSpecies } from 'storage/finds/find-totals';
 
 const MAX_CHOICE_COUNT = 3;
 
@@ -18,7 +18,7 @@ const HIDDEN_CHOICE = { key: 'hidden', isHidden: true, isSecret: true };
 function listWalkFinds() {
   return (dispatch, getState, { database, journal }) => {
     const sinceMs = dispatch(getWalkStartMs());
-    const visibleFinds = listFindsSince(database, sinceMs);
+    const visibleFinds = listFindSpecies(database, { timeRange: [sinceMs, Number.MAX_SAFE_INTEGER] });
     const visibleKeys = new Set(visibleFinds.map(getSpeciesValue));
     return [...visibleFinds, ...journal.listHiddenFinds(sinceMs)]
       .sort((first, second) => first.foundAt - second.foundAt)

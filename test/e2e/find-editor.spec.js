@@ -24,7 +24,9 @@ test('acceptance 2: a find with a species, a photo and 450 g appears on the map 
 
   await app.openTab('Finds');
   const [{ foundAt }] = await app.querySql('SELECT foundAt FROM finds');
-  expect(Math.abs(Date.now() - foundAt)).toBeLessThan(3600000);
+  expect(Math.abs((await page.evaluate(() => window.device.platform.clock.getWallTimeMs())) - foundAt)).toBeLessThan(
+    3600000
+  );
   const row = app.screen.getByRole('button', { name: /450\sg/ });
   await expect(row).toContainText(
     new Date(foundAt).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'Europe/Minsk' })

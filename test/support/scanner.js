@@ -1,3 +1,4 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { SCREENS } from 'config/screens';
 import { MIN_IMAGE_SIZE } from 'helpers/scanner/create-input-tensor';
 import { selectActiveScreenName } from 'redux-modules/app';
@@ -13,7 +14,7 @@ export const createScannablePhoto = content => ({
 
 /** Opens the scanner from the open editor. */
 export async function openScanner({ store }) {
-  await pressText('Scan');
+  await runStep(() => void fireEvent.press(screen.getByRole('button', { name: /^Scan\b/ })));
   await waitForState(store, state => selectActiveScreenName(state) === SCREENS.scanner);
   await runStep(() => {});
 }

@@ -5,7 +5,7 @@ import { UNKNOWN_SPECIES } from 'helpers/species/find-species';
 import { editDraft } from 'redux-modules/find-editor/draft';
 import { getWalkStartMs } from 'redux-modules/find-editor/new-find';
 import { runPicker } from 'redux-modules/find-editor/run-picker';
-import { listFrequentSpecies } from 'storage/quick-find';
+import { listOwnSpecies } from 'storage/finds/find-totals';
 
 const SPECIES_CHOICE_COUNT = 6;
 
@@ -13,7 +13,7 @@ const SPECIES_CHOICE_COUNT = 6;
 export function listSpeciesChoices() {
   return (dispatch, getState, { database }) => {
     const choices = [
-      ...listFrequentSpecies(database, dispatch(getWalkStartMs())),
+      ...listOwnSpecies(database, { isSecret: false, timeRange: [0, dispatch(getWalkStartMs()) - 1] }),
       ...COMMON_SPECIES_IDS.map(speciesId => ({ speciesId, customSpeciesName: null }))
     ].filter(choice => choice.speciesId !== UNKNOWN_SPECIES.speciesId);
     return [...new Map(choices.map(choice => [getSpeciesValue(choice), choice])).values()].slice(

@@ -65,12 +65,25 @@ export function readFilterValues(database) {
   };
 }
 
-/** Returns the species fields that the user chose for the latest finds, most frequent first. */
-export function listOwnSpecies(database) {
+/** Returns the species fields that the user chose for the latest finds that meet `criteria`, most frequent first. */
+export function listOwnSpecies(database, criteria = {}) {
   const columns = 'speciesId, customSpeciesName, scannerConfidence, foundAt';
-  const { sql } = createFindSubquery(columns, {}, { order: 'foundAt DESC', limit: RECENT_FIND_COUNT });
+  const { sql, parameters } = createFindSubquery(columns, criteria, {
+    order: 'foundAt DESC',
+    limit: RECENT_FIND_COUNT
+  });
   return database.execute(
     `SELECT speciesId, customSpeciesName FROM ${sql} WHERE scannerConfidence IS NULL
-      GROUP BY 1, 2 ORDER BY COUNT(*) DESC, MAX(foundAt) DESC`
+      GROUP BY 1, 2 ORDER BY COUNT(*) DESC, MAX(foundAt) DESC`,
+    parameters
   );
+}
+
+/** Returns the species fields, `foundAt` and `isSecret` of each find that meets `criteria`. */
+export function listFindSpecies(database, criteria) {
+  const { sql, parameters } = createFindSubquery(
+    'speciesId, customSpeciesName, scannerConfidence, foundAt, isSecret',
+    criteria
+  );
+  return database.execute(`SELECT * FROM ${sql}`, parameters);
 }
