@@ -16,9 +16,7 @@ export async function startCore({ platform, i18n, router }) {
     journal,
     database: journal.database,
     keychainSlots: createKeychainSlots(platform.keychain),
-    trackRecorder: createTrackRecorder({ journal, clock: platform.clock, i18n }),
-    // The recording's points that a full disk has kept out of the database.
-    uncommittedPoints: []
+    trackRecorder: createTrackRecorder({ journal, clock: platform.clock, i18n })
   };
   const { store, stopListeners } = createAppStore(dependencies);
   try {

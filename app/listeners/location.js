@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { createPositionFilter, isFixValid, POSITION_TIMEOUT_MS } from 'helpers/location/position-filter';
 import { selectAreTabsShown, selectIsForeground } from 'redux-modules/app';
-import { appBackgrounded, appForegrounded, fixReceived, tabsShown } from 'redux-modules/events';
+import { appBackgrounded, appForegrounded, tabsShown } from 'redux-modules/events';
 import {
   locationPermissionChecked,
   locationPermissionRequested,
@@ -55,7 +55,6 @@ async function runLocationWatch(filter, listenerApi) {
         isFirstOfWatch = false;
         lastPositionTimeMs = result.positions.length > 0 ? lastFixTimeMs : lastPositionTimeMs;
         publishFilterResult(result, listenerApi);
-        dispatch(fixReceived(fix));
       }
     },
     onServiceDisabled() {

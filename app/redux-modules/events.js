@@ -12,9 +12,6 @@ export const appBackgrounded = createAction('events/appBackgrounded');
 
 export const appForegrounded = createAction('events/appForegrounded');
 
-/** Payload: `{ lat, lon, accuracyM, timestamp, courseDeg }` of any accuracy; `courseDeg` may be null. */
-export const fixReceived = createAction('events/fixReceived');
-
 /** The visible finds, finished tracks or waypoints have changed, by a write, a lock or an unlock. Query them again. */
 export const journalChanged = createAction('events/journalChanged');
 

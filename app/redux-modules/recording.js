@@ -23,7 +23,7 @@ const initialState = {
   restoreOffer: null,
   interruptionSec: null,
   isScreenLockHintShown: false,
-  // `{ trackId, isSecret, reason }` of a track that has finished by itself.
+  // `{ trackId, reason }` of a track that has finished by itself.
   autoFinish: null
 };
 

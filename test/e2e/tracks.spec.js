@@ -1,5 +1,6 @@
 import { createStraightRoute } from '../support/routes';
 import { expect, test } from './support/fixtures';
+import { leavePocketMode, openPocketMode } from './support/pocket-mode';
 
 test('acceptance 3: a pause splits the track into two segments and adds no distance', async ({ app }) => {
   const panel = app.screen.getByTestId('track-panel');
@@ -9,7 +10,7 @@ test('acceptance 3: a pause splits the track into two segments and adds no dista
   await app.walk({ northM: 200 });
   await app.getButton('Pause').click();
   await app.walk({ eastM: 100 });
-  await expect(panel).toContainText(/Paused.*200\sm/);
+  await expect(panel).toContainText(/Paused.*200\sm.*Start: 224\sm south-?west/);
   await app.getButton('Resume').click();
   await app.walk({ northM: 100 });
   await app.getButton('Stop').click();
@@ -17,10 +18,11 @@ test('acceptance 3: a pause splits the track into two segments and adds no dista
   await app.getButton('Save').click();
   expect(await app.querySql('SELECT DISTINCT segment FROM track_points')).toHaveLength(2);
 
+  await app.screen.getByRole('dialog', { name: 'Pine ridge' }).getByRole('button', { name: 'Close' }).click();
   await app.getButton('Close the track').click();
   await app.openTab('Tracks');
   await app.screen.getByRole('button', { name: /^Pine ridge.*300\sm/ }).click();
-  await expect(panel).toContainText(/Pine ridge.*300\sm/);
+  await expect(app.screen.getByTestId('opened-track-panel')).toContainText(/Pine ridge.*300\sm/);
   await expect.poll(() => app.getRenderedFeatures('track-selected')).toContainEqual({ isGap: false });
 
   await app.openTab('Tracks');
@@ -37,14 +39,11 @@ test('acceptance 4: standing still for 10 minutes, here in pocket mode, creates 
   await app.waitForPosition();
   await app.getButton('Record').click();
   await expect(app.screen.getByText('Locking the phone interrupts the track')).toBeVisible();
-  await app.getButton('Pocket mode').click();
-  await app.getButton('Press and hold to leave').click();
+  await openPocketMode(app);
   await app.walk({ durationSec: 600 });
   await expect(app.screen.getByText(/^0:1\d:\d\d$/)).toBeVisible();
   await expect(page.getByTestId('map')).toHaveCount(0);
-  await page.mouse.down();
-  await expect(app.getButton('Pause')).toBeVisible();
-  await page.mouse.up();
+  await leavePocketMode(app);
 
   await expect.poll(() => app.getRenderedFeatures('waypoints')).not.toEqual([]);
   const marks = await app.querySql('SELECT * FROM waypoints');
@@ -75,4 +74,19 @@ test('records a file from the device panel across a kill', async ({ app, page })
   await app.setDeviceValue('replaySpeed', 100);
   await app.getButton('Continue').click();
   await expect(app.screen.getByTestId('track-panel')).toContainText(/Recording.*(29\d|300)\sm/);
+});
+
+test('says that GPS is being disturbed, and keeps the interference out of the track', async ({ app }) => {
+  const panel = app.screen.getByTestId('track-panel');
+  await app.launch();
+  await app.waitForPosition();
+  await app.getButton('Record').click();
+  await app.walk({ northM: 300 });
+  await app.setDeviceValue('gpsInterference', 'circling');
+  await app.walk({ northM: 120 });
+  await expect(app.screen.getByText('GPS is being disturbed. Last position: 2 min ago.')).toBeVisible();
+  await expect(panel).not.toContainText(/Recording|Start/);
+  await app.setDeviceValue('gpsInterference', 'off');
+  await app.walk({ northM: 200 });
+  await expect(panel).toContainText(/Recording.*6[012]\d\sm.*Start: 620\sm south/);
 });

@@ -3,7 +3,8 @@ import path from 'node:path';
 import { readRecording, RecordingError } from '../../dev/simulation/read-recording';
 import { replayRoute } from './replay-route';
 
-const USAGE = 'Usage: npm run -s replay -- FILE\nFILE is GPX, or CSV with the header elapsed_s,lat,lon,accuracy_m.';
+const USAGE =
+  'Usage: npm run -s replay -- FILE\nFILE is GPX, or CSV with the header elapsed_s,lat,lon,accuracy_m[,speed_mps].';
 
 async function runReplay(filePath) {
   try {

@@ -1,5 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { PromisingMarkSheet } from 'components/tracks/promising-mark-sheet';
+import { GoHereContainer } from 'containers/guidance/go-here';
 import { addFindFromMark } from 'redux-modules/find-editor/open-editor';
 import { dismissWaypoint } from 'redux-modules/waypoints';
 
@@ -19,6 +20,7 @@ export function PromisingMarkSheetContainer({ waypoint, onDismiss }) {
   return (
     <PromisingMarkSheet
       waypoint={waypoint}
+      tray={<GoHereContainer target={{ lat: waypoint.lat, lon: waypoint.lon, waypointId: waypoint.id }} />}
       onAddFind={replaceWithFind}
       onDismissMark={dismissMark}
       onDismiss={onDismiss}

@@ -14,15 +14,14 @@ import {
   selectIsScreenLockHintShown
 } from 'redux-modules/recording';
 import { selectIsGuidanceActive, startReturn } from 'redux-modules/guidance';
-import { selectIsLocked } from 'redux-modules/secrets';
 
 /** A small phone has no room for another notice between the location notice and the return panel. */
 const selectIsNoticeDeferred = state => selectIsGuidanceActive(state) && selectLocationStatus(state) !== 'good';
 
-function AutoFinishNoticeContainer({ trackId, isSecret, reason }) {
+function AutoFinishNoticeContainer({ trackId, reason }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const isHidden = useSelector(selectIsLocked) && isSecret;
+  const isGuidanceActive = useSelector(selectIsGuidanceActive);
 
   function startWayBack() {
     dispatch(dismissAutoFinishNotice());
@@ -34,7 +33,7 @@ function AutoFinishNoticeContainer({ trackId, isSecret, reason }) {
       icon="flag-checkered"
       text={t(`recording.autoFinished.${reason}`)}
       actionLabel={t('recording.returnAlong')}
-      onAction={isHidden ? undefined : startWayBack}
+      onAction={isGuidanceActive ? undefined : startWayBack}
       onDismiss={() => dispatch(dismissAutoFinishNotice())}
     />
   );

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Text } from 'components/common/text';
 import { OpenedTrackPanel, RecordingPanel } from 'components/tracks/track-panel';
-import { computeDistance } from 'helpers/geo/compute-distance';
-import { useFormatters } from 'hooks/use-formatters';
+import { BearingReadoutContainer } from 'containers/guidance/bearing-readout';
 import { selectCurrentPosition, selectIsLocationDenied } from 'redux-modules/location';
 import {
   pauseRecording,
@@ -27,16 +26,20 @@ function selectRecordingStatus(state) {
   return track.isDriving ? 'driving' : 'recording';
 }
 
-function StartDirectionContainer() {
+function StartBearingContainer({ isCompact }) {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
   const isHidden = useSelector(selectIsActiveTrackHidden);
   const walkStart = useSelector(selectWalkStart);
-  const position = useSelector(selectCurrentPosition);
-  if (isHidden) {
-    return <Text variant="label">{t('recording.hidden')}</Text>;
-  }
-  return walkStart && position && <Text variant="label">{formatDistance(computeDistance(position, walkStart))}</Text>;
+  return isHidden ? (
+    <Text variant="label">{t('recording.hidden')}</Text>
+  ) : (
+    <BearingReadoutContainer
+      position={walkStart}
+      textKey={isCompact ? 'guidance.bearing' : 'recording.startBearing'}
+      variant="label"
+      isCompact={isCompact}
+    />
+  );
 }
 
 export function RecordingPanelContainer({ isCompact }) {
@@ -54,7 +57,7 @@ export function RecordingPanelContainer({ isCompact }) {
         onResume={isLocationDenied ? undefined : () => dispatch(resumeRecording())}
         onStop={() => dispatch(requestStop())}
       >
-        <StartDirectionContainer />
+        <StartBearingContainer isCompact={isCompact} />
       </RecordingPanel>
     )
   );

@@ -20,6 +20,9 @@ export const POSITION_TIMEOUT_MS = 30000;
 /** This many consecutive outliers leave the last trusted position current. */
 const MAX_IGNORED_FIX_COUNT = 2;
 
+/** A fix that fits the trusted stretch within this time shows that the fixes in between were jitter. */
+const JITTER_SEC = 8;
+
 const MAX_STRETCH_COUNT = 32;
 
 /** After a longer silence a fix does not extend an untrusted stretch, and is judged anew. */
@@ -113,6 +116,7 @@ export function createPositionFilter(history = { points: [] }) {
       candidate => (candidate === trusted || isOpen(candidate)) && canExtendStretch(candidate, fix)
     );
     const stretch =
+      candidates.find(candidate => candidate === trusted && getIntervalSec(trusted.lastFix, fix) <= JITTER_SEC) ??
       candidates.find(candidate => candidate === stretches.at(-1) && isConfirmed(candidate)) ??
       findNearestStretch(candidates, fix);
     if (!stretch) {

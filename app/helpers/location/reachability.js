@@ -9,6 +9,9 @@ const MAX_AVERAGE_SPEED_MPS = 40;
 const MAX_VEHICLE_SPEED_MPS = 55;
 const MAX_ACCELERATION_MPS2 = 3;
 
+/** Jitter reaches this far between fixes, however good an `accuracyM` they claim. */
+const MIN_TOLERANCE_M = 25;
+
 /** A turning or braking vehicle misses its extrapolated position by up to this share of its step. */
 const MAX_EXTRAPOLATION_ERROR = 0.5;
 const MAX_EXTRAPOLATION_SEC = 60;
@@ -19,7 +22,8 @@ export const computeSpeedMps = (from, to) => computeDistance(from, to) / getInte
 
 /** Tests whether `speedMps` and both accuracies explain the distance between two fixes. */
 export function isReachable(from, to, speedMps) {
-  return computeDistance(from, to) <= speedMps * getIntervalSec(from, to) + from.accuracyM + to.accuracyM;
+  const toleranceM = Math.max(MIN_TOLERANCE_M, from.accuracyM + to.accuracyM);
+  return computeDistance(from, to) <= speedMps * getIntervalSec(from, to) + toleranceM;
 }
 
 export const isReachableOnFoot = (from, to) => isReachable(from, to, MAX_WALKING_SPEED_MPS);

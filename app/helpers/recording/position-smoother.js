@@ -1,6 +1,7 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { interpolatePosition } from 'helpers/geo/interpolate-position';
 import { clamp } from 'helpers/numbers/clamp';
+import { NO_SPEED_EVIDENCE, updateSpeedEvidence } from './speed-evidence';
 
 /** Process noise of the Kalman filter: how far a walker moves per second. */
 const WALKING_SPEED_MPS = 1.5;
@@ -15,15 +16,11 @@ const MAX_STEP_M = 50;
 /** A first fix less accurate than `accuracyM` is held only until one arrives that is `ratio` times as accurate. */
 const POOR_FIRST_FIX = { accuracyM: 20, ratio: 1.5 };
 
-/** A receiver that reports less than this speed, averaged with this weight per fix, suggests standing still. */
-const MAX_STANDING_SPEED_MPS = 0.3;
-const REPORTED_SPEED_WEIGHT = 0.2;
-
 /**
- * A hold that has lasted `durationMs` at such a speed needs a step of `stepM`. That absorbs an error that `accuracyM`
- * understates, and only delays a walker whose receiver always reports 0.
+ * While the reported speed suggests standing, a hold that has lasted `durationMs` needs a step of `stepM`, and of
+ * `accuracyRatio` times `accuracyM`. That absorbs an understated error.
  */
-const STANDING_HOLD = { durationMs: 40000, stepM: 25 };
+const STANDING_HOLD = { durationMs: 40000, stepM: 30, accuracyRatio: 5 };
 
 function createHold(position, startTimestamp, isAfterStep) {
   return { position, startTimestamp, isAfterStep, mean: position, sampleCount: 1 };
@@ -33,19 +30,27 @@ function createHold(position, startTimestamp, isAfterStep) {
 export function createSmoother({ lat, lon, accuracyM, timestamp }) {
   const estimate = { lat, lon };
   const hold = createHold(estimate, timestamp, false);
-  return { timestamp, estimate, firstAccuracyM: accuracyM, varianceM2: accuracyM ** 2, reportedSpeedMps: null, hold };
+  return {
+    timestamp,
+    estimate,
+    firstAccuracyM: accuracyM,
+    varianceM2: accuracyM ** 2,
+    speedEvidence: NO_SPEED_EVIDENCE,
+    hold
+  };
 }
 
 /** Returns how far drift alone can move the estimate within `durationMs`. */
-function computeDriftRadiusM(accuracyM, durationMs, reportedSpeedMps) {
+function computeDriftRadiusM(accuracyM, durationMs, speedEvidence) {
   const radiusM = DRIFT_ACCURACY_RATIO * accuracyM * Math.sqrt(1 - Math.exp(-durationMs / DRIFT_TIME_CONSTANT_MS));
-  const isStanding = (reportedSpeedMps ?? Infinity) < MAX_STANDING_SPEED_MPS && durationMs >= STANDING_HOLD.durationMs;
-  return clamp(radiusM, isStanding ? STANDING_HOLD.stepM : MIN_STEP_M, MAX_STEP_M);
+  const isStanding = speedEvidence.isStanding && durationMs >= STANDING_HOLD.durationMs;
+  const standingRadiusM = Math.max(STANDING_HOLD.stepM, STANDING_HOLD.accuracyRatio * accuracyM);
+  return clamp(isStanding ? standingRadiusM : radiusM, MIN_STEP_M, MAX_STEP_M);
 }
 
-function updateHold(hold, { estimate, reportedSpeedMps }, { accuracyM, timestamp }) {
+function updateHold(hold, { estimate, speedEvidence }, { accuracyM, timestamp }) {
   const durationMs = timestamp - hold.startTimestamp;
-  const radiusM = computeDriftRadiusM(accuracyM, hold.isAfterStep ? durationMs : Infinity, reportedSpeedMps);
+  const radiusM = computeDriftRadiusM(accuracyM, hold.isAfterStep ? durationMs : Infinity, speedEvidence);
   // `hold.position` is one noisy sample, so `hold.mean` must agree. At constant speed it lags by half of `radiusM`.
   const meanRadiusM = durationMs > DRIFT_TIME_CONSTANT_MS ? radiusM : radiusM / 2;
   if (computeDistance(hold.position, estimate) >= radiusM && computeDistance(hold.mean, estimate) >= meanRadiusM) {
@@ -53,13 +58,6 @@ function updateHold(hold, { estimate, reportedSpeedMps }, { accuracyM, timestamp
   }
   const sampleCount = hold.sampleCount + 1;
   return { ...hold, sampleCount, mean: interpolatePosition(hold.mean, estimate, 1 / sampleCount) };
-}
-
-function averageReportedSpeed(averageMps, speedMps) {
-  if (!(Number.isFinite(speedMps) && speedMps >= 0)) {
-    return null;
-  }
-  return averageMps === null ? speedMps : averageMps + REPORTED_SPEED_WEIGHT * (speedMps - averageMps);
 }
 
 /** Smooths jitter with a scalar Kalman filter, then holds the position until drift cannot explain the displacement. */
@@ -75,7 +73,7 @@ export function applySmoother(smoother, fix) {
     timestamp,
     estimate: interpolatePosition(smoother.estimate, fix, gain),
     varianceM2: priorVarianceM2 * (1 - gain),
-    reportedSpeedMps: averageReportedSpeed(smoother.reportedSpeedMps, fix.speedMps)
+    speedEvidence: updateSpeedEvidence(smoother.speedEvidence, fix, hold.position)
   };
   return { ...state, firstAccuracyM, hold: updateHold(hold, state, fix) };
 }

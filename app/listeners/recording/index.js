@@ -37,7 +37,7 @@ function publishEvent({ type, state, track, reason, error }, { dispatch, getStat
     if (reason === 'empty') {
       dispatch(showMessage({ key: 'recording.empty' }));
     } else if (reason) {
-      dispatch(trackAutoFinished({ trackId: track.id, isSecret: track.isSecret, reason }));
+      dispatch(trackAutoFinished({ trackId: track.id, reason }));
     }
   } else {
     dispatch(reportError(error));

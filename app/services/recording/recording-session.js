@@ -63,10 +63,13 @@ export function createRecordingSession(storedTrack, initialState, { journal, clo
       marks.addPoint(point);
       writeQueue.addWrite(() => insertTrackPoint(database, id, point));
     }
-    const { pausedMs, ...totals } = builder.getTotals();
+    const { distanceM, movingSec, pausedMs } = builder.getTotals();
+    const walkingMs = Math.max(0, durationMs - pausedMs);
     const row = {
-      ...totals,
-      durationMs: Math.max(0, durationMs - pausedMs),
+      distanceM,
+      // The first position may be older than the track.
+      movingSec: Math.min(movingSec, Math.floor(walkingMs / 1000)),
+      durationMs: walkingMs,
       updatedAt,
       lastStopTimestamp,
       isSegmentClosed: builder.isSegmentClosed(),

@@ -25,13 +25,3 @@ export function replaceTrackPoints(database, trackId, points) {
   });
   database.insertRows('track_points', points.map(toRow));
 }
-
-/** Returns a track's stored points, followed by any that are still waiting to be written. */
-export function listRecordedPoints({ database, uncommittedPoints }, trackId) {
-  const storedPoints = listTrackPoints(database, trackId);
-  const lastStoredSeq = storedPoints.at(-1)?.seq ?? -1;
-  return [
-    ...storedPoints,
-    ...uncommittedPoints.filter(point => point.trackId === trackId && point.seq > lastStoredSeq)
-  ];
-}

@@ -26,6 +26,11 @@ describe('readRecording', () => {
     expect(readRecording(text)).toEqual(EXPECTED_ROUTE);
   });
 
+  it('reads speed_mps where a row has it', () => {
+    const route = readRecording('elapsed_s,lat,lon,speed_mps\n0,53.9,27.5,0.4\n2.5,53.91,27.51,');
+    expect(route).toEqual([{ ...EXPECTED_ROUTE[0], speedMps: 0.4 }, EXPECTED_ROUTE[1]]);
+  });
+
   it('reads every GPX segment', () => {
     const points = FIRST_POINT + SECOND_POINT;
     const route = readRecording(createGpx(points, points.replaceAll('09-12', '09-13')));

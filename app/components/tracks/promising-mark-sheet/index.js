@@ -4,11 +4,11 @@ import { Sheet } from 'components/common/sheet';
 import { Text } from 'components/common/text';
 import { useFormatters } from 'hooks/use-formatters';
 
-export function PromisingMarkSheet({ waypoint: { createdAt }, onAddFind, onDismissMark, onDismiss }) {
+export function PromisingMarkSheet({ waypoint: { createdAt }, tray, onAddFind, onDismissMark, onDismiss }) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   return (
-    <Sheet title={t('promisingMark.title')} onDismiss={onDismiss}>
+    <Sheet title={t('promisingMark.title')} tray={tray} onDismiss={onDismiss}>
       <Text variant="caption" color="secondaryText">
         {formatDate(createdAt)}, {formatTime(createdAt)}
       </Text>
