@@ -89,5 +89,3 @@ export const selectCurrentReading = state =>
 
 /** Returns `{ trackId, hiddenAt }` for each hidden track whose start can still be reached by a straight arrow. */
 export const selectHiddenStarts = state => state.guidance.hiddenStarts;
-
-export { selectHeadingDeg } from 'redux-modules/heading';

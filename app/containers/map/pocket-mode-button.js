@@ -55,5 +55,3 @@ export function PocketModeTimerContainer({ children }) {
 
   return <TouchObserver onTouch={() => setTouchCount(count => count + 1)}>{children}</TouchObserver>;
 }
-
-export const PocketModeButtonContainer = () => null;

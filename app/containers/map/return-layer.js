@@ -1,1 +1,0 @@
-export { GuideLayerContainer as ReturnLayerContainer } from './guidance-layer';

@@ -1,1 +1,0 @@
-export { GuidancePanelContainer as ReturnPanelContainer } from './guidance-panel';
