@@ -139,6 +139,16 @@ describe('Return', () => {
     expect(getStatus()).toBe('idle');
   });
 
+  it('reroutes along a recorded detour when the user retraces it', () => {
+    recordWalk('0,0 0,300');
+    returnAlongRecording();
+    driver.walkThrough('0,300 200,300 200,100');
+    expect(driver.selectValue(selectReading).ground).toBe('offTrack');
+    driver.walkThrough('200,100 200,150');
+    expect(driver.selectValue(selectReading).ground).toBe('recorded');
+    expectDistance(640);
+  });
+
   it('is ended by the next Record', async () => {
     recordWalk('0,0 0,300');
     returnAlongRecording();

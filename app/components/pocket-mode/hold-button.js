@@ -53,7 +53,13 @@ export function HoldButton({ label, children, onHold }) {
     <View aria-label={label} style={styles.button} {...touchProps}>
       {isHeld && <HoldProgress />}
       {children}
-      <Text variant="label" color="pocketModeText" isCentered selectable={false} numberOfLines={2}>
+      <Text
+        variant={children ? 'label' : 'caption'}
+        color="pocketModeText"
+        isCentered
+        selectable={false}
+        numberOfLines={children ? 1 : undefined}
+      >
         {label}
       </Text>
       {phase === 'ready' && (

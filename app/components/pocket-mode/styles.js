@@ -21,9 +21,9 @@ export default StyleSheet.create({
     ...OUTLINE,
     ...CENTERED,
     flex: 1,
-    maxWidth: 112,
+    maxWidth: 132,
     minHeight: sizes.touchTarget,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.card,
     overflow: 'hidden'
   },

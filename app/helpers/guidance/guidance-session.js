@@ -1,5 +1,6 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { measureLine } from './bearings';
+import { createRetraceDetector } from './retrace-detector';
 import { createLineTracer } from './route-line';
 import { createStraightProvider, createTrackProvider } from './route-providers';
 import { createReversedTree, createShortestTree } from './route-trees';
@@ -32,6 +33,7 @@ function createSession({ lat, lon, accuracyM }, { minRadiusM, providers, traceIn
   let routes = [];
   let nearFixCount = 0;
   let alertedOffsetM = 0;
+  let detectRetrace = null;
 
   const getRoute = isShortest => (isShortest ? routes.at(-1) : routes[0]);
   const measureRoute = ({ aim, remainingM }) => computeDistance(lastPosition, aim) + remainingM;
@@ -46,7 +48,10 @@ function createSession({ lat, lon, accuracyM }, { minRadiusM, providers, traceIn
     hasPosition: () => lastPosition !== null,
     isAtDestination: position => computeExcessM(position) <= 0,
 
-    /** Takes the next trusted position. An alert is due on leaving the track, and each time the offset doubles. */
+    /**
+     * Takes the next trusted position. An alert is due on leaving the track, and each time the offset doubles.
+     * `isRetracing` is set when a user who has left it meets their own newer footsteps.
+     */
     addPosition(position) {
       lastPosition = position;
       routes = providers.map(provideRoute => provideRoute(position));
@@ -55,7 +60,9 @@ function createSession({ lat, lon, accuracyM }, { minRadiusM, providers, traceIn
       const offTrackM = routes[0].ground === 'offTrack' ? routes[0].offsetM : 0;
       const isAlertDue = offTrackM > 2 * alertedOffsetM;
       alertedOffsetM = isAlertDue || offTrackM === 0 ? offTrackM : alertedOffsetM;
-      return { hasArrived: excessM <= 0 && nearFixCount >= ARRIVAL_CONSISTENCY.fixCount, isAlertDue };
+      detectRetrace = offTrackM > 0 ? (detectRetrace ?? createRetraceDetector()) : null;
+      const hasArrived = excessM <= 0 && nearFixCount >= ARRIVAL_CONSISTENCY.fixCount;
+      return { hasArrived, isAlertDue, isRetracing: Boolean(detectRetrace?.(position)) };
     },
 
     /** Returns the `Reading` and the parts of the guide `line` at the last position. Both come from one route. */

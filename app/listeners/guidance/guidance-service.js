@@ -175,6 +175,13 @@ export function createGuidanceService(api) {
   const isFollowingRecording = () =>
     record?.targetType === 'track' && selectActiveTrack(getState())?.id === record.targetId;
 
+  /** Makes the next position rebuild a route along the recording. */
+  function invalidateRoute() {
+    if (isFollowingRecording()) {
+      setRecord({ ...record, lastSeq: null });
+    }
+  }
+
   /** The recording has grown to `position` since the route was built, or has lost positions that proved false. */
   function rebuildRoute(position) {
     const points = extra.trackRecorder.listPoints();
@@ -191,23 +198,28 @@ export function createGuidanceService(api) {
   }
 
   function advanceSession(position) {
-    const { hasArrived, isAlertDue } = session.addPosition(position);
+    const { hasArrived, isAlertDue, isRetracing } = session.addPosition(position);
     const { targetType, targetId } = record;
     if (hasArrived) {
       clearGuidance();
       hiddenStarts.removeStart(targetId);
       arrivalPosition = position;
       dispatch(targetReached(targetType));
-      platform.vibration.vibrate();
     } else {
       publishGuidance();
-      isAlertDue && platform.vibration.vibrate();
+    }
+    if (hasArrived || isAlertDue) {
+      platform.vibration.vibrate();
+    }
+    if (isRetracing) {
+      invalidateRoute();
     }
   }
 
   return {
     startGuidance,
     clearGuidance,
+    invalidateRoute,
     syncTarget,
 
     restoreGuidance() {
@@ -233,13 +245,6 @@ export function createGuidanceService(api) {
         dispatch(endGuidance());
       }
       return hasLostStart && syncTarget();
-    },
-
-    /** Makes the next position rebuild a route along the recording, whose points or start have changed. */
-    invalidateRoute() {
-      if (session && isFollowingRecording()) {
-        setRecord({ ...record, lastSeq: null });
-      }
     },
 
     /** Keeps the start of the recording that is about to be finished, if that will hide it far from the start. */

@@ -1,4 +1,3 @@
-import { isAnyOf } from '@reduxjs/toolkit';
 import { appBackgrounded, appForegrounded, appStarted, journalChanged } from 'redux-modules/events';
 import {
   endGuidance,
@@ -65,10 +64,10 @@ export function registerGuidanceListeners(startListening) {
     effect: (action, { dispatch }) => dispatch(endGuidance())
   });
 
-  const isTimerRestarted = isAnyOf(positionAccepted, startGuidance);
   startListening({
-    predicate: (action, state) =>
-      endGuidance.match(action) || (isTimerRestarted(action) && selectIsGuidanceActive(state)),
+    predicate: (action, state, previousState) =>
+      selectIsGuidanceActive(state) !== selectIsGuidanceActive(previousState) ||
+      (positionAccepted.match(action) && selectIsGuidanceActive(state)),
     async effect(action, listenerApi) {
       listenerApi.cancelActiveListeners();
       if (selectIsGuidanceActive(listenerApi.getState())) {

@@ -13,7 +13,7 @@ function NoteStrip({ tone, texts }) {
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.strip, styles[tone]]}>
       {texts.map(text => (
-        <Text key={text} variant="label" color={TEXT_COLORS[tone]} isCentered>
+        <Text key={text} variant={tone === 'danger' ? 'caption' : 'label'} color={TEXT_COLORS[tone]} isCentered>
           {text}
         </Text>
       ))}
