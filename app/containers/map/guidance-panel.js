@@ -48,6 +48,8 @@ function ActiveGuidanceContainer({ getTextKey }) {
       )}
       <GuidancePanel
         {...{ title, reading, isCurrent, isDisturbed, headingDeg, hasCompass, isShortest }}
+        // The recording panel shows the same straight line.
+        hasDirectLine={!target.details?.isRecording}
         endLabel={t(getTextKey('end'))}
         onShortestChange={value => dispatch(setShortestWay(value))}
         onEnd={() => setIsConfirmingEnd(true)}

@@ -134,6 +134,10 @@ export function createGuidanceService(api) {
     if (isFinishedTrack && (session || isNew) && hiddenStarts.findStart(targetId)) {
       return startGuidance({ targetType: 'trackStart', targetId });
     }
+    if (session) {
+      // The camera may hold the bounds of the track.
+      dispatch(followPosition());
+    }
     session = target = null;
     dispatch(guidanceSuspended(targetType));
   }

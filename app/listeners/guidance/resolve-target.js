@@ -29,7 +29,7 @@ function resolveTrack(context, { targetId }) {
   if (selectActiveTrack(context.getState())?.id === targetId) {
     return selectIsActiveTrackHidden(context.getState())
       ? HIDDEN_TARGET
-      : { details: {}, readPoints: trackRecorder.listPoints };
+      : { details: { isRecording: true }, readPoints: trackRecorder.listPoints };
   }
   return resolveRow(context, 'track', targetId, ({ name, isSecret }) => ({
     details: { name },

@@ -22,7 +22,7 @@ function NoteStrip({ tone, texts }) {
 }
 
 /** The strip on top of the panel: why the arrow is missing or needs care, or else the straight line to the start. */
-export function GuidanceNotes({ reading, isCurrent, isDisturbed, headingDeg, hasCompass }) {
+export function GuidanceNotes({ reading, isCurrent, isDisturbed, headingDeg, hasCompass, hasDirectLine }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   if (!isCurrent) {
@@ -40,6 +40,7 @@ export function GuidanceNotes({ reading, isCurrent, isDisturbed, headingDeg, has
     return <NoteStrip tone={tone ?? 'info'} texts={texts} />;
   }
   return (
+    hasDirectLine &&
     directLine && (
       <View style={[styles.strip, styles.info]}>
         <BearingReadout {...directLine} headingDeg={headingDeg} textKey="guidance.directLine" variant="label" />

@@ -18,6 +18,7 @@ export function GuidancePanel({
   isDisturbed,
   headingDeg,
   hasCompass,
+  hasDirectLine,
   isShortest,
   onShortestChange,
   onEnd
@@ -27,7 +28,7 @@ export function GuidancePanel({
   const distance = reading && formatDistance(reading.distanceM);
   return (
     <MapPanel role="region" aria-label={title}>
-      <GuidanceNotes {...{ reading, isCurrent, isDisturbed, headingDeg, hasCompass }} />
+      <GuidanceNotes {...{ reading, isCurrent, isDisturbed, headingDeg, hasCompass, hasDirectLine }} />
       <View style={styles.main}>
         <DirectionDial reading={isCurrent ? reading : null} headingDeg={headingDeg} />
         <View style={styles.column}>
