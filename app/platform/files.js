@@ -13,7 +13,6 @@ import { createParentDirectory, getAbsolutePath } from './data-directory';
  *   must not exceed the file's size, or 2 GiB.
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} writeFile
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} appendFile The file must exist.
- * @property {(sourcePath: string, targetPath: string) => Promise<void>} copyFile Replaces the target.
  * @property {(sourcePath: string, targetPath: string) => Promise<void>} moveFile Deletes the target, then renames.
  * @property {(directory: string) => Promise<void>} createDirectory
  * @property {(path: string) => Promise<void>} deleteFile Ignores a missing file.
@@ -32,11 +31,11 @@ export function createFilesAdapter({ FileSystem, Base64 }) {
   }
 
   /** iOS rejects an existing target. `stat` rejects a missing source before the target is deleted. */
-  async function replaceFile(operation, sourcePath, targetPath) {
+  async function moveFile(sourcePath, targetPath) {
     await FileSystem.stat(resolvePath(sourcePath));
     await createParentDirectory(FileSystem, targetPath);
     await deletePath(targetPath);
-    await operation(resolvePath(sourcePath), resolvePath(targetPath));
+    await FileSystem.moveFile(resolvePath(sourcePath), resolvePath(targetPath));
   }
 
   return {
@@ -62,8 +61,7 @@ export function createFilesAdapter({ FileSystem, Base64 }) {
     },
 
     appendFile: (path, bytes) => FileSystem.appendFile(resolvePath(path), Base64.fromByteArray(bytes), 'base64'),
-    copyFile: (sourcePath, targetPath) => replaceFile(FileSystem.copyFile, sourcePath, targetPath),
-    moveFile: (sourcePath, targetPath) => replaceFile(FileSystem.moveFile, sourcePath, targetPath),
+    moveFile,
     createDirectory: directory => createParentDirectory(FileSystem, `${directory}/`),
     deleteFile: deletePath,
     deleteDirectory: deletePath

@@ -46,7 +46,6 @@ export function createFilesStandIn({ deviceState }) {
     getAbsolutePath: path => `/${path}`,
     getFreeBytes: async () => (deviceState.get('isDiskFull') ? 0 : FREE_BYTES),
     appendFile: async (path, bytes) => writeFile(path, await new Blob([await readFile(path), bytes]).arrayBuffer()),
-    copyFile: async (sourcePath, targetPath) => writeFile(targetPath, await readFile(sourcePath)),
     // A directory exists only as a prefix of its files' paths.
     createDirectory: async () => {},
     deleteDirectory: async directory => void (await Promise.all((await listPathsBelow(directory)).map(deleteFile))),

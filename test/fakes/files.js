@@ -73,9 +73,6 @@ export function createFileFakes({ directory, deviceState, faults }) {
       fs.appendFileSync(getAbsolutePath(relativePath), bytes);
     },
 
-    copyFile: async (sourcePath, targetPath) =>
-      copyFile('files.copyFile', getAbsolutePath(sourcePath), prepareTarget(targetPath)),
-
     async moveFile(sourcePath, targetPath) {
       faults.beginWrite('files.moveFile');
       fs.renameSync(getAbsolutePath(sourcePath), prepareTarget(targetPath));

@@ -43,7 +43,7 @@ it.each(['android', 'ios'])('onboards, records and unlocks through the %s adapte
   await runStep(() => store.dispatch(unlockWithBiometrics()));
   expect(listSecretNotes()).toEqual([{ notes: secretFind.notes }]);
   expect(errorSpy).not.toHaveBeenCalled();
-  expect([globalThis.TextDecoder, globalThis.structuredClone]).toEqual([undefined, undefined]);
+  expect([globalThis.DecompressionStream, globalThis.structuredClone]).toEqual([undefined, undefined]);
 });
 
 it('gives the phone every platform member that the other tests rely on', () => {

@@ -15,6 +15,7 @@ export async function renderPhoneApp(device, libraries) {
 
   const app = await device.startProcess(({ faults, clock }) => {
     const platform = createPlatform({ ...libraries, BackHandler, Navigation: navigation });
+    libraries.NitroSQLite.attachProcess(faults);
     faults.addExitHandler(() => platform.keepAwake.setEnabled(false));
     return startApp({ ...platform, faults, clock });
   });

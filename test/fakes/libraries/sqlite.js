@@ -19,6 +19,7 @@ const toResultEntry = ([column, value]) => [column, ArrayBuffer.isView(value) ? 
  */
 export function createFakeNitroSqlite(documentsPath) {
   const databasesByName = new Map();
+  let processFaults = null;
 
   function closeDatabase(name) {
     databasesByName.get(name).close();
@@ -27,7 +28,11 @@ export function createFakeNitroSqlite(documentsPath) {
 
   return {
     native: { close: closeDatabase },
-    closeAll: () => [...databasesByName.keys()].forEach(closeDatabase),
+    /** Ties the connections to the process of the fault injector `faults`. */
+    attachProcess(faults) {
+      processFaults = faults;
+      faults.addExitHandler(() => [...databasesByName.keys()].forEach(closeDatabase));
+    },
     open({ name, location }) {
       if (databasesByName.has(name)) {
         throw new Error(`Database ${name} is already open. There is already a connection to the database.`);
@@ -37,6 +42,7 @@ export function createFakeNitroSqlite(documentsPath) {
       databasesByName.set(name, sqlite);
       return {
         execute(sql, parameters = []) {
+          processFaults?.assertAlive();
           const rows = sqlite.all(sql, parameters.map(toSqliteValue));
           return { rows: { _array: rows.map(row => Object.fromEntries(Object.entries(row).map(toResultEntry))) } };
         },

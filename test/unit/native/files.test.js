@@ -11,10 +11,10 @@ describe.each(['android', 'ios', 'node'])('storage members on %s', os => {
   const createTestPlatform = () =>
     os === 'node' ? createFakePlatform(createTestDevice()) : createPlatform(createLibraries(os));
 
-  it('replaces a target by a copy or a move, and deletes a directory', async () => {
+  it('replaces a target by a move, and deletes a directory', async () => {
     const { files } = createTestPlatform();
     await files.writeFile('a', BYTES);
-    await files.copyFile('a', 'staging/nested/b');
+    await files.writeFile('staging/nested/b', BYTES);
     await files.appendFile('a', Uint8Array.of(5, 6));
     await files.moveFile('a', 'staging/nested/b');
     await expect(files.moveFile('a', 'staging/nested/b')).rejects.toThrow('ENOENT');
