@@ -12,6 +12,7 @@ import { selectMessage } from 'redux-modules/messages';
 import { selectIsLocked } from 'redux-modules/secrets';
 import { unlockWithBiometrics, unlockWithPasscode } from 'redux-modules/secrets/unlock';
 import { selectSpeciesList, shareDailySpecies } from 'redux-modules/species';
+import { ProcessKilledError } from '../fakes/fault-injector';
 import { createFakeLibraries } from '../fakes/libraries';
 import { provideFile } from '../fakes/libraries/document-picker';
 import { createFind, openNewFind } from '../support/finds';
@@ -49,7 +50,8 @@ describe.each(['android', 'ios'])('the app on the %s adapters', os => {
   });
 
   afterEach(() => {
-    const errors = errorSpy.mock.calls;
+    // The timers of an earlier test's killed process may still fire.
+    const errors = errorSpy.mock.calls.filter(([error]) => !(error instanceof ProcessKilledError));
     errorSpy.mockRestore();
     expect(errors).toEqual([]);
   });

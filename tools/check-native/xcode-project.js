@@ -4,6 +4,7 @@ import { parse as parseProject } from '@bacons/xcode/json';
 import { findCaptures, listFiles, readJson, readText } from './project-files';
 
 const TARGET_MEMBER_PATTERN = /\.(m|storyboard|strings|swift|xcprivacy)$/;
+const SCENE_DELEGATE_PATTERN = /UISceneDelegateClassName<\/key>\s*<string>[^<]+\.(\w+)</g;
 
 /** Returns `{ filePath, referenceId }` for each file below a group. A build phase lists a localised file by its group. */
 function listGroupFiles(objects, id, parentPath) {
@@ -20,7 +21,7 @@ function listCatalogImages(contentsPath) {
   return (readJson(contentsPath).images ?? []).map(image => path.join(path.dirname(contentsPath), image.filename));
 }
 
-/** Finds references to missing objects and files, and source files that no target builds. */
+/** Finds references to missing objects and files, source files that no target builds, and a missing scene. */
 export function checkXcodeProject() {
   const text = readText('ios/Baravik.xcodeproj/project.pbxproj');
   const { objects, rootObject } = parseProject(text);
@@ -42,8 +43,11 @@ export function checkXcodeProject() {
     .filter(Boolean)
     .map(relativePath => `ios/${relativePath}`);
   const imagePaths = existingPaths.filter(filePath => filePath.endsWith('/Contents.json')).flatMap(listCatalogImages);
+  const [sceneDelegateName] = findCaptures(readText('ios/Baravik/Info.plist'), SCENE_DELEGATE_PATTERN);
+  const hasSceneDelegate = builtPaths.includes(`ios/Baravik/${sceneDelegateName}.swift`);
 
   return [
+    ...(hasSceneDelegate ? [] : [`UISceneDelegateClassName must name a built class, got ${sceneDelegateName}`]),
     ...[...groupFiles.map(file => file.filePath), ...buildSettingPaths, ...imagePaths]
       .filter(filePath => !existsSync(filePath))
       .map(filePath => `${filePath} is referenced but does not exist`),
