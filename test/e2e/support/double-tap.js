@@ -7,7 +7,9 @@ function watchSecondTap() {
     function handleClick({ clientX, clientY }) {
       const describeTarget = () => {
         const target = document.elementFromPoint(clientX, clientY);
-        const isBlocked = target.closest('[data-testid$="ed-area"], [role="tablist"] [aria-disabled="true"]');
+        const isBlocked = target.closest(
+          '[data-testid="pressed-area"], [data-testid="changed-area"], [role="tablist"]:has([aria-disabled="true"])'
+        );
         return isBlocked ? [] : [target.outerHTML.slice(0, 300)];
       };
       // These timers start before the app's own, so they fire first however busy the page is.

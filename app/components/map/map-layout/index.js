@@ -13,7 +13,7 @@ export function MapLayout({ map, slots, areNoticesFirst, areControlsHidden, onCl
   const layoutsRef = useRef({});
 
   function recordLayout(name, { nativeEvent }) {
-    // A browser reports no size for a screen that is not on top.
+    // Hidden controls have no size, and the camera keeps the last one.
     if (nativeEvent.layout.height > 0) {
       layoutsRef.current[name] = nativeEvent.layout;
       const { overlay, clearArea } = layoutsRef.current;

@@ -8,7 +8,7 @@ const GROUP = { gap: GAP, pointerEvents: 'box-none' };
 export default StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   overlay: { position: 'absolute', left: 0, right: 0, padding: GAP, pointerEvents: 'box-none' },
-  hidden: { opacity: 0 },
+  hidden: { display: 'none' },
   row: { ...GROUP, flexDirection: 'row' },
   status: { ...GROUP, flex: 1 },
   notices: { flexGrow: 0, flexShrink: 1, marginVertical: spacing.xs },
