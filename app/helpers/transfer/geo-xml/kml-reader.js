@@ -1,8 +1,8 @@
 import { convertHtmlToText } from './html-to-text';
 import { parsePoint, parseTime } from './values';
 
-/** `values` are longitude, latitude and an optional altitude. More come from decimal commas, which are ambiguous. */
-const parseTuple = values => (values.length <= 3 ? parsePoint(values[1], values[0]) : null);
+/** `values` are longitude, latitude and altitude. Four or more integers come from decimal commas, and are ambiguous. */
+const parseTuple = values => (values.length <= 3 || values[0].includes('.') ? parsePoint(values[1], values[0]) : null);
 
 function parseCoordinates(text) {
   const tuples = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',').split(' ');
