@@ -28,12 +28,14 @@ export function startApp(platform) {
   const deviceLanguage = platform.device.getLanguageCodes().find(code => LANGUAGES.includes(code));
   const i18n = createI18n(deviceLanguage ?? 'en');
   const router = createRouter(platform.navigation, i18n);
-  const app = {};
+  let stopCoreListeners = null;
+  const app = { stopListeners: () => stopCoreListeners?.() };
 
   async function launchCore(prepareFiles) {
     try {
       await prepareFiles?.();
-      const core = await startCore({ platform, i18n, router });
+      const { stopListeners, ...core } = await startCore({ platform, i18n, router });
+      stopCoreListeners = stopListeners;
       registerScreens(core);
       core.store.dispatch(addListener({ actionCreator: journalResetRequested, effect: replaceRunningJournal }));
       return Object.assign(app, core, { startupError: undefined });

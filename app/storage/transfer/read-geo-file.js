@@ -8,8 +8,11 @@ import { listArchiveEntries, runWithStaging, scaleProgress, stageExternalFile, s
 
 const MAX_XML_MEGABYTES = 50;
 
-/** Each read returns to the event loop, so the screen waits for at most one chunk's parsing. */
+const XML_NAME_PATTERN = /\.(kml|gpx)$/i;
 const CHUNK_SIZE_BYTES = 64 * 1024;
+
+/** Parsing returns to the event loop this often, so that the screen draws its progress and takes a cancellation. */
+const YIELD_INTERVAL_MS = 100;
 
 function assertXmlSize(sizeBytes) {
   if (sizeBytes > MAX_XML_MEGABYTES * BYTES_PER_MEGABYTE) {
@@ -24,7 +27,7 @@ async function extractDocuments(platform, path, { signal }) {
   if (!entries) {
     return [path];
   }
-  const documents = entries.filter(entry => /\.(kml|gpx)$/i.test(entry.path) && !entry.path.startsWith('__MACOSX/'));
+  const documents = entries.filter(entry => XML_NAME_PATTERN.test(entry.path) && !entry.path.startsWith('__MACOSX/'));
   if (documents.length === 0) {
     throw entries.some(entry => entry.path === SNAPSHOT_NAME)
       ? new TransferError('isBackup', 'the file is a backup; use restore')
@@ -36,9 +39,10 @@ async function extractDocuments(platform, path, { signal }) {
   return entryPaths.map(entryPath => `${path}-entries/${entryPath}`);
 }
 
-async function parseDocument(files, { path, sizeBytes }, content, { onProgress, signal }) {
+async function parseDocument({ clock, files }, { path, sizeBytes }, content, { onProgress, signal }) {
   const parser = createGeoXmlParser(content);
   let decoder = null;
+  let lastYieldMs = clock.getMonotonicTimeMs();
   for (let offset = 0; offset < sizeBytes; offset += CHUNK_SIZE_BYTES) {
     const bytes = await files.readFileRange(path, offset, Math.min(CHUNK_SIZE_BYTES, sizeBytes - offset));
     assertNotCancelled(signal);
@@ -50,6 +54,10 @@ async function parseDocument(files, { path, sizeBytes }, content, { onProgress, 
       throw new TransferError('wrongEncoding', `the text is not in its stated encoding, ${decoder.encoding}`);
     }
     onProgress((offset + bytes.length) / sizeBytes);
+    if (clock.getMonotonicTimeMs() - lastYieldMs > YIELD_INTERVAL_MS) {
+      await new Promise(resolve => setTimeout(resolve, 0));
+      lastYieldMs = clock.getMonotonicTimeMs();
+    }
   }
   parser.close();
 }
@@ -63,6 +71,8 @@ export function readGeoFile(platform, file, options = {}) {
   const { files } = platform;
   return runWithStaging(files, async directory => {
     const sourcePath = `${directory}/source`;
+    // Spares the copy of a file whose name already says that it is XML.
+    assertXmlSize(XML_NAME_PATTERN.test(file.name) ? file.sizeBytes : 0);
     await stageExternalFile(platform, file, sourcePath);
     const paths = await extractDocuments(platform, sourcePath, options);
     const documents = await Promise.all(paths.map(async path => ({ path, sizeBytes: await files.getFileSize(path) })));
@@ -70,7 +80,7 @@ export function readGeoFile(platform, file, options = {}) {
     const content = { points: [], lines: [], invalidPointCount: 0 };
     for (const [index, document] of documents.entries()) {
       const stepOptions = scaleProgress(options, index / paths.length, (index + 1) / paths.length);
-      await parseDocument(files, document, content, stepOptions);
+      await parseDocument(platform, document, content, stepOptions);
     }
     return content;
   });
