@@ -6,7 +6,7 @@ const LITTLE_ENDIAN_MARK = 0x4949;
 const ORIENTATION_TAG = 0x0112;
 const ENTRY_SIZE_BYTES = 12;
 
-/** Covers the marker, length and signature of an APP1 segment; an 8-byte TIFF header follows. */
+/** Includes the marker, length and signature of an APP1 segment; an 8-byte TIFF header follows. */
 const SEGMENT_HEADER_SIZE_BYTES = 10;
 
 function readOrientationTag(view, tiffOffset) {
