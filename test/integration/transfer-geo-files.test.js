@@ -1,9 +1,12 @@
 import fs from 'node:fs';
+import { selectCurrentReading, selectGuidanceStatus, startReturn } from 'redux-modules/guidance';
 import { saveExport } from 'redux-modules/transfer/geo-files';
 import { readFind } from 'storage/finds/find-repository';
 import { listJournal } from '../../tools/journal/list-journal';
 import { createFind } from '../support/finds';
+import { launchGuidanceApp } from '../support/guidance';
 import { createTrack } from '../support/records';
+import { createPolyline } from '../support/return-tracks';
 import { installProtection, readDiskBytes } from '../support/secrets';
 import { createTestDevice } from '../support/test-device';
 import { createZip, importContent, listStagedFiles, saveToHostFile } from '../support/transfer';
@@ -28,6 +31,8 @@ beforeEach(async () => {
   device = createTestDevice();
   app = await device.launchApp();
 });
+
+afterEach(() => jest.useRealTimers());
 
 const listFinds = () => app.database.execute('SELECT * FROM visible_finds ORDER BY isSecret, seq');
 const exportText = async options => fs.readFileSync(await saveToHostFile(app, saveExport(options)), 'utf8');
@@ -95,6 +100,18 @@ describe('import', () => {
     const geometries = [`<LineString>${line}</LineString>`, track + track, `<LinearRing>${line}</LinearRing>`];
     await importContent(app, createKml(geometries.map(geometry => `<Placemark>${geometry}</Placemark>`)));
     expect((await listJournal(app)).tracks.map(({ pointCount }) => pointCount).sort()).toEqual([2, 4]);
+  });
+
+  it('gives Return a route of three points without times', async () => {
+    const driver = await launchGuidanceApp();
+    const corners = ['0,0', '0,300', '300,300'].flatMap(corner => createPolyline(corner));
+    const points = corners.map(({ lat, lon }) => `<rtept lat="${lat}" lon="${lon}"/>`);
+    await importContent(driver.app, createGpx(`<rte>${points.join('')}</rte>`));
+    await driver.dispatch(startReturn(driver.app.database.queryRow('SELECT id FROM tracks').id));
+    driver.walkThrough('200,300 150,300');
+    expect(driver.selectValue(selectCurrentReading).distanceM).toBeCloseTo(450, -1.5);
+    driver.walkThrough('150,300 0,300 0,0');
+    expect([driver.selectValue(selectGuidanceStatus), driver.getVibrationCount()]).toEqual(['arrived', 1]);
   });
 
   it('skips what an earlier import brought, also after an edit and on another day', async () => {
