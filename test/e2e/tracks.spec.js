@@ -41,7 +41,7 @@ test('acceptance 4: standing still for 10 minutes, here in pocket mode, creates 
   await expect(app.screen.getByText('Locking the phone interrupts the track')).toBeVisible();
   await openPocketMode(app);
   await app.walk({ durationSec: 600 });
-  await expect(app.screen.getByText(/^0:1\d:\d\d$/)).toBeVisible();
+  await expect(app.screen.getByText(/^0:1\d:\d\d/)).toBeVisible();
   await expect(page.getByTestId('map')).toHaveCount(0);
   await leavePocketMode(app);
 

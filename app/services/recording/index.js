@@ -29,7 +29,7 @@ export function createTrackRecorder({ journal, clock, i18n }) {
 
   const emitEvent = event => eventListeners.forEach(listener => listener(event));
 
-  /** A mark that a lock has hidden stays as it is. */
+  /** VaultClosedError means that a lock has hidden the mark to be changed, which then stays as it is. */
   const onError = error => error instanceof VaultClosedError || emitEvent({ type: 'failed', error });
 
   function publishState() {
