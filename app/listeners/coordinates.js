@@ -1,4 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, nanoid } from '@reduxjs/toolkit';
 import { SCREENS } from 'config/screens';
 import { keepSubscription } from 'listeners/keep-subscription';
 import { selectActiveScreenName, selectAreTabsShown, selectIsForeground } from 'redux-modules/app';
@@ -26,7 +26,7 @@ export function registerCoordinatesListeners(startListening) {
         await condition((action, state) => selectCanShowMap(state));
       }
       extra.router.selectTab(SCREENS.map);
-      dispatch(openMapSheet({ type: 'coordinates', sharedText }));
+      dispatch(openMapSheet({ type: 'coordinates', key: nanoid(), sharedText }));
     }
   });
 

@@ -40,7 +40,7 @@ export const mapSlice = createSlice({
     releaseCamera(state) {
       state.cameraTarget = null;
     },
-    /** Payload: `{ type, ...props }`; `type` selects the container in `containers/map/map-sheet`. */
+    /** Payload: `{ type, key, ...props }`; `type` selects the container in `containers/map/map-sheet`. */
     openMapSheet(state, { payload }) {
       state.sheet = payload;
     },

@@ -140,6 +140,15 @@ for (const configuration of CONFIGURATIONS) {
       await visitScreen('finds.summary', 'finds.summary', 'common.close');
       await visitScreen('finds.showOnMap', 'goHere.lineLevels.high');
       await visitScreen('species.about', 'species.uptakeTitle', 'common.back');
+
+      await page.evaluate(() =>
+        window.device.app.store.dispatch({
+          type: 'journal/journalDamageDetected',
+          payload: 'database disk image is malformed'
+        })
+      );
+      await checkScreen('startupError.noBackup');
+      await visitScreen('startupError.noBackup', 'startupError.reset', 'common.cancel');
     });
 
     test('the demo journal', async ({ app, page }, testInfo) => {
@@ -168,7 +177,7 @@ for (const configuration of CONFIGURATIONS) {
 
       await visitScreen('tabs.settings', 'settings.language');
       await visitScreen('secrets.settings.protect', 'secrets.settings.changePasscode', 'common.back');
-      await visitScreen('about.title', 'disclaimer.title', 'common.back');
+      await visitScreen('about.title', 'about.title', 'common.back');
       await visitScreen('settings.offlineMap', 'region.chooseAnother');
       await visitScreen('region.chooseAnother', 'region.download');
     });

@@ -2,10 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { MAP_IMAGES } from 'assets/markers';
 import speciesList from 'assets/data/species.json';
 import { editDraft } from 'redux-modules/find-editor/draft';
+import { selectIsGuidanceActive } from 'redux-modules/guidance';
 import { selectCameraTarget, selectMapSheet, viewportChanged } from 'redux-modules/map';
 import { sendToApp } from '../../dev/stand-ins/incoming';
 import { openNewFind } from '../support/finds';
 import { pressText, renderApp, runStep } from '../support/rendered-app';
+import { backgroundAndReturn, protectSecrets } from '../support/secrets';
 import { createTestDevice } from '../support/test-device';
 import { createViewport } from '../support/viewports';
 import { saveVoiceWaypoint } from '../support/voice-waypoints';
@@ -44,13 +46,15 @@ it('reaches each of two voice marks and the find above them', async () => {
   for (const index of [0, 1]) {
     await pressSource('finds', POSITION);
     await runStep(() => fireEvent.press(screen.getAllByText('Voice note')[index]));
+    expect(screen.getByText('Go here')).toBeTruthy();
     waypointIds.add(selectMapSheet(app.store.getState()).waypoint.id);
   }
   expect(waypointIds.size).toBe(2);
 
   await pressSource('finds', POSITION);
   await pressText(/^Cep/);
-  expect(screen.getByText('Open')).toBeTruthy();
+  await pressText('Go here');
+  expect(selectIsGuidanceActive(app.store.getState())).toBe(true);
 });
 
 describe('Go to coordinates', () => {
@@ -71,6 +75,14 @@ describe('Go to coordinates', () => {
     await dispatchAction(editDraft({ speciesId: 'boletus_edulis' }));
     await pressText('Save');
     expect(await screen.findByText('52.56110, 31.17910', {}, { timeout: 20000 })).toBeTruthy();
+  });
+
+  it('drops its text and its point on a lock, and stays open', async () => {
+    await runStep(() => protectSecrets(app));
+    await runStep(() => sendToApp(app.deviceState, 'text', 'geo:52.5611,31.1791'));
+    await runStep(() => backgroundAndReturn(app));
+    expect(screen.getByLabelText('Coordinates or a link').props.value).toBe('');
+    expect(JSON.stringify(app.store.getState())).not.toContain('52.5611');
   });
 
   it('names the cause for pasted text, stays quiet while typing, and offers a swap', async () => {

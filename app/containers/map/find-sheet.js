@@ -41,12 +41,12 @@ export function FindSheetContainer({ previews, onDismiss }) {
     <Sheet
       title={getFindName(preview, speciesById, i18n.language)}
       tray={<GoHereContainer target={{ lat: preview.lat, lon: preview.lon, findId: preview.id }} />}
-      previewRatio={isCameraOnFind ? 0.22 : undefined}
+      previewRatio={isCameraOnFind ? 0.16 : undefined}
       onDismiss={onDismiss}
     >
       <FindCard
         preview={preview}
-        thumbnail={<FindThumbnailContainer preview={preview} size={72} />}
+        thumbnail={<FindThumbnailContainer preview={preview} size={64} />}
         advice={<FindAdviceContainer find={preview} />}
         onOpen={openEditor}
         onSendSms={openSms}

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton } from 'components/common/icon-button';
 import { MapLayout } from 'components/map/map-layout';
-import { PIN_HEAD_OFFSET } from 'config/map';
 import { SCREENS } from 'config/screens';
 import { sizes } from 'config/theme';
 import { FilterChipContainer } from 'containers/finds/filter-chip';
@@ -61,15 +60,17 @@ export function MapContainer() {
   const filterChipHeight = useSelector(selectIsFilterOn) ? sizes.touchTarget : 0;
   const cameraPadding =
     previewSheetHeight > 0
-      ? { top: insets.top + PIN_HEAD_OFFSET, bottom: previewSheetHeight }
+      ? { top: insets.top, bottom: previewSheetHeight }
       : { top: clearArea.top + filterChipHeight, bottom: clearArea.bottom };
 
   const slots = {
     status: <ZoneChipContainer isCompact={isGuidanceActive} />,
     menu: <SheetButtonContainer type="menu" icon="menu" label={t('map.menu')} />,
+    // Guidance that has arrived or is suspended draws a notice in place of its panel.
     notices: (
       <>
         <ZoneEntryNoticeContainer />
+        {!isGuidanceActive && <GuidancePanelContainer />}
         <WalkWarningContainer />
         <LocationNoticeContainer />
         <RecordingNoticeContainer />
@@ -100,8 +101,7 @@ export function MapContainer() {
     ),
     panels: (
       <>
-        <GuidancePanelContainer />
-        {!isGuidanceActive && <OpenedTrackPanelContainer />}
+        {isGuidanceActive ? <GuidancePanelContainer /> : <OpenedTrackPanelContainer />}
         {!isGuidanceActive && <RecordingPanelContainer />}
       </>
     ),

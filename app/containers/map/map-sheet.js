@@ -27,7 +27,7 @@ const CONTAINERS_BY_TYPE = {
 /** The card for whatever was tapped on the map. */
 export function MapSheetContainer() {
   const dispatch = useDispatch();
-  const { type, ...props } = useSelector(selectMapSheet) ?? {};
+  const { type, key, ...props } = useSelector(selectMapSheet) ?? {};
   const Container = CONTAINERS_BY_TYPE[type];
-  return Container && <Container key={props.sharedText} {...props} onDismiss={() => dispatch(closeMapSheet())} />;
+  return Container && <Container key={key} {...props} onDismiss={() => dispatch(closeMapSheet())} />;
 }

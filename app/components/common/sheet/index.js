@@ -57,6 +57,7 @@ function SheetCard({ title, isPadded, previewRatio, tray, onDismiss, children })
           </View>
         </GestureDetector>
         <ScrollView
+          persistentScrollbar
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, isPadded && styles.padded, tray && !isPadded && styles.rowsAboveTray]}

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { BELARUS_BOUNDS, ZOOM_LEVELS } from 'config/map';
+import { BELARUS_BOUNDS, PIN_HEAD_OFFSET, ZOOM_LEVELS } from 'config/map';
 import { useMapComponents } from 'hooks/use-platform';
 
 const COUNTRY_VIEW_STATE = { bounds: BELARUS_BOUNDS, padding: { top: 0, right: 8, bottom: 0, left: 8 } };
@@ -24,7 +24,12 @@ export function MapCamera({ initialViewport, target, position, top, bottom, isMa
       const padding = { ...BOUNDS_MARGIN, top: top + BOUNDS_MARGIN.top, bottom: bottom + BOUNDS_MARGIN.bottom };
       cameraRef.current?.fitBounds(bounds, { padding, bearing: 0, duration: 0 });
     } else if (center) {
-      cameraRef.current?.easeTo({ center, zoom, padding: { top, right: 0, bottom, left: 0 }, duration: 300 });
+      cameraRef.current?.easeTo({
+        center,
+        zoom,
+        padding: { top: top + PIN_HEAD_OFFSET, right: 0, bottom, left: 0 },
+        duration: 300
+      });
     } else if (bearing !== undefined) {
       cameraRef.current?.zoomTo(zoom, { bearing, duration: 0 });
     }

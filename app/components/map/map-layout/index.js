@@ -41,6 +41,7 @@ export function MapLayout({ map, slots, areNoticesFirst, areControlsHidden, onCl
       >
         {!areNoticesFirst && header}
         <ScrollView
+          persistentScrollbar
           tabIndex={0}
           style={[styles.notices, areNoticesFirst && styles.firstNotices]}
           contentContainerStyle={styles.noticeList}

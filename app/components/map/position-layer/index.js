@@ -50,7 +50,7 @@ export const PositionLayer = memo(function PositionLayer({ lat, lon, accuracyM, 
         <Layer
           id="position-heading"
           type="symbol"
-          beforeId={LAYER_ANCHORS.position}
+          beforeId={LAYER_ANCHORS.guidance}
           filter={['has', 'headingDeg']}
           layout={HEADING_LAYOUT}
         />
