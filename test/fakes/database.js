@@ -15,10 +15,10 @@ export function createFakeDatabaseDriver({ directory, faults }) {
       const sqlite = new Database(filePath);
       const closeSqlite = () => sqlite.isOpen && sqlite.close();
       faults.addExitHandler(closeSqlite);
-      // A killed process loses nothing that it has handed to the OS, so fsync would only cost time here.
-      sqlite.exec('PRAGMA synchronous = OFF');
       // node-sqlite3-wasm locks by creating a directory, which would dominate the time of every query.
       sqlite.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
+      // A killed process loses nothing that it has handed to the OS, so fsync would only cost time here.
+      sqlite.exec('PRAGMA synchronous = OFF');
       return {
         execute(sql, parameters) {
           const writeKind = WRITE_PATTERN.exec(sql)?.[1];
