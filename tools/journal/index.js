@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { NewerFormatError } from 'helpers/encryption/errors';
 import { RECOVERY_CODE_LENGTH } from 'helpers/secrets/recovery-code';
 import { selectJournalDamageDetails } from 'redux-modules/journal';
 import { unlockWithRecoveryCode } from 'redux-modules/secrets/unlock';
@@ -70,6 +71,8 @@ async function runCommand() {
 }
 
 runCommand().then(console.log, error => {
-  console.error(error.message);
+  console.error(
+    error instanceof NewerFormatError ? `a newer release wrote this data: ${error.message}` : error.message
+  );
   process.exitCode = 1;
 });
