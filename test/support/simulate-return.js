@@ -172,11 +172,15 @@ export function simulateReturn(seed, userKind) {
   const timeoutSec = 4 * elapsedSec + 3600;
   let point = path.at(-1);
   let session = null;
+  let trackPoints = [];
   let result = { positions: position ? [position] : [], revisions: [] };
   while (elapsedSec < timeoutSec) {
     session = result.revisions.length > 0 ? null : session;
     for (const trustedPosition of result.positions) {
-      session ??= createTrackSession(pipeline.builder.listPoints());
+      if (!session) {
+        trackPoints = pipeline.builder.listPoints();
+        session = createTrackSession(trackPoints);
+      }
       outcome.hasArrived ||= session.addPosition(trustedPosition).hasArrived;
     }
     if (outcome.hasArrived) {
@@ -184,7 +188,7 @@ export function simulateReturn(seed, userKind) {
     }
     const guidance = position && session?.getGuidance(seed % 2 === 1);
     if (guidance?.reading.ground === 'offTrack') {
-      const polylines = [path, pipeline.builder.listPoints().map(toPoint)];
+      const polylines = [path, trackPoints.map(toPoint)];
       outcome.falseWarningCount += Number(polylines.some(vertices => isOnPolyline(vertices, point)));
     }
     const nextPoint = moveUser(point, guidance);

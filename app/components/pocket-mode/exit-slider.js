@@ -23,9 +23,9 @@ export function ExitSlider({ label, onSlide }) {
       translation.setValue(clamp(dx, 0, travel));
       return Math.abs(dy) <= MAX_VERTICAL_DRIFT;
     },
-    onEnd(isReleased) {
+    onEnd(durationMs) {
       translation.setValue(0);
-      if (isReleased && isCompleteRef.current) {
+      if (durationMs !== null && isCompleteRef.current) {
         onSlide();
       }
     }

@@ -30,9 +30,9 @@ export function HoldButton({ label, children, onHold }) {
     onActivate: onHold,
     onStart: () => setPhase('filling'),
     onMove: ({ dx, dy }) => Math.hypot(dx, dy) <= MAX_DRIFT,
-    onEnd(isReleased) {
+    onEnd(durationMs) {
       setPhase('idle');
-      if (isReleased && phase === 'ready') {
+      if (durationMs >= MIN_HOLD_MS && durationMs <= MAX_HOLD_MS) {
         onHold();
       }
     }

@@ -5,22 +5,25 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /**
  * Returns the props of a view that tracks one finger. Fabric touches the screen at several points, so a second touch
- * anywhere cancels the gesture, as does `onMove({ dx, dy })` returning false. `onEnd(isReleased)` follows each `onStart`.
+ * anywhere cancels the gesture, as does `onMove({ dx, dy })` returning false.
+ * `onEnd(durationMs)` follows each `onStart`, with null for a cancelled gesture. The duration comes from the events' own
+ * times, which a busy JavaScript thread does not stretch.
  */
 export function useSingleTouch({ onStart, onMove, onEnd, onActivate }) {
   const originRef = useRef(null);
 
-  function endGesture(isReleased) {
-    if (originRef.current) {
+  function endGesture(releaseTimestamp = null) {
+    const origin = originRef.current;
+    if (origin) {
       originRef.current = null;
-      onEnd(isReleased);
+      onEnd(releaseTimestamp === null ? null : releaseTimestamp - origin.timestamp);
     }
   }
 
   function checkTouch({ nativeEvent: { pageX, pageY, touches } }) {
     const origin = originRef.current;
     if (origin && (touches.length > 1 || !onMove({ dx: pageX - origin.pageX, dy: pageY - origin.pageY }))) {
-      endGesture(false);
+      endGesture();
     }
   }
 
@@ -31,13 +34,13 @@ export function useSingleTouch({ onStart, onMove, onEnd, onActivate }) {
     onAccessibilityAction: () => onActivate(),
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
-    onResponderGrant({ nativeEvent: { pageX, pageY } }) {
-      originRef.current = { pageX, pageY };
+    onResponderGrant({ nativeEvent: { pageX, pageY, timestamp } }) {
+      originRef.current = { pageX, pageY, timestamp };
       onStart?.();
     },
     onResponderStart: checkTouch,
     onResponderMove: checkTouch,
-    onResponderRelease: () => endGesture(true),
-    onResponderTerminate: () => endGesture(false)
+    onResponderRelease: ({ nativeEvent }) => endGesture(nativeEvent.timestamp),
+    onResponderTerminate: () => endGesture()
   };
 }

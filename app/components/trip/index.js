@@ -68,7 +68,7 @@ function BasketRow({ totals, speciesById, text, error, onChangeText }) {
  * The result of `loadTrip`. `onSave` receives the changes of `saveTrip`. Closing the sheet saves what was typed, unless
  * that has just been refused.
  */
-export function TripSheet({ trip, speciesById, isSaving, onSave, onExport, onClose }) {
+export function TripSheet({ trip, speciesById, isSaving, onSave, onExport, onReturn, onClose }) {
   const { track, zoneStatus, totals, speciesTotals } = trip;
   const { t } = useTranslation();
   const { formatDate, formatTime, formatDistance, formatDuration } = useFormatters();
@@ -95,7 +95,12 @@ export function TripSheet({ trip, speciesById, isSaving, onSave, onExport, onClo
   }
 
   return (
-    <Sheet title={track.name} previewRatio={0.25} onDismiss={isModified && !isSubmitted ? saveChanges : onClose}>
+    <Sheet
+      title={track.name}
+      previewRatio={0.25}
+      tray={onReturn && !isModified && <Button icon="home-map-marker" label={t('guidance.start')} onPress={onReturn} />}
+      onDismiss={isModified && !isSubmitted ? saveChanges : onClose}
+    >
       <Text variant="caption" color="secondaryText">
         {`${formatDate(track.startedAt)}, ${formatTime(track.startedAt)}`} · {formatDistance(track.distanceM)} ·{' '}
         {formatDuration(track.durationMs / 1000)}
@@ -133,6 +138,7 @@ export function TripSheet({ trip, speciesById, isSaving, onSave, onExport, onClo
       )}
       <Button
         label={t(isModified ? 'common.save' : 'finds.showOnMap')}
+        variant={onReturn && !isModified ? 'secondary' : 'primary'}
         isBusy={isSaving}
         onPress={isModified ? saveChanges : onClose}
       />

@@ -32,7 +32,7 @@ function resolveTrack(context, { targetId }) {
       : { details: { isRecording: true }, readPoints: trackRecorder.listPoints };
   }
   return resolveRow(context, 'track', targetId, ({ name, isSecret }) => ({
-    details: { name },
+    details: { name, trackId: targetId },
     readPoints: () => (isSecret ? journal.readTrackPoints(targetId) : listTrackPoints(database, targetId))
   }));
 }
