@@ -8,11 +8,18 @@ const REPLACEMENTS = [
   // Zero-width and direction marks, which messengers and browsers add to copied text.
   [/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, ''],
   [/\s+/g, ' '],
+  [/[，_]/g, ','],
   [/[−–—]/g, '-'],
   [/[º˚]/g, '°'],
   [/[′’‘`´]/g, "'"],
   [/[″”“«»]|''/g, '"'],
   [matchWord('град|градус(?:а|ы|ов|аў)?|deg'), '°'],
+  [/(?<=\d) °/g, '°'],
+  [/(?<=° ?[\d.,]{1,9}) ?(?:мин|хв)[а-яі]*\.?/g, "'"],
+  [/(?<=' ?[\d.,]{1,9}) ?сек[а-я]*\.?/g, '"'],
+  // Latin look-alikes of the Cyrillic hemisphere letters.
+  [/(?<=\d['"] ?)c\b/g, 'n'],
+  [/(?<=\d['"] ?)b\b/g, 'e'],
   [matchWord('(?:с|пн)\\.? ?ш|северной широты|паўночнай шыраты|north'), 'n'],
   [matchWord('(?:ю|пд)\\.? ?ш|южной широты|паўднёвай шыраты|south'), 's'],
   [matchWord('(?:в|[уў]с?)\\.? ?д|восточной долготы|[уў]сходняй даўгаты|east|е'), 'e'],
@@ -43,6 +50,7 @@ const PAIR_PATTERNS = [
   matchPair(`(?:lat|lon)(?: - |[ :="]{0,5})${SIGNED_ANGLE}`, String.raw`\D{0,8}?`),
   matchPair(`${HEMISPHERE}:? ?${ANY_ANGLE}`, `${SEPARATOR}?`),
   matchPair(`${ANY_ANGLE} ?${HEMISPHERE}`, `${SEPARATOR}?`),
+  matchPair(`${DECIMAL_ANGLE} ?(?:lat|lon)`, SEPARATOR),
   matchPair(MARKED_ANGLE, SEPARATOR),
   matchPair(DECIMAL_ANGLE, SEPARATOR),
   matchPair(String.raw`${START}\d{2,3} \d\d?(?:${FRACTION}| \d\d?(?:${FRACTION})?)${END}`, SEPARATOR)
@@ -51,6 +59,9 @@ const PAIR_PATTERNS = [
 const SINGLE_ANGLE_PATTERN = new RegExp(
   String.raw`^(?:${HEMISPHERE} ?${ANY_ANGLE}|${ANY_ANGLE} ?${HEMISPHERE}|${MARKED_ANGLE}(?<!° [\d.,]+)|${DECIMAL_ANGLE}|[+-]?\d+)$`
 );
+
+/** Among other words, `53.6, 28.2` may be a position in Belarus or two prices. */
+const COARSE_LOCAL_PAIR_PATTERN = /(?<!\d)5\d[.,]\d\d?[,; ]+[23]\d[.,]\d/;
 
 export function normalizeAngleText(text) {
   return REPLACEMENTS.reduce((result, replacement) => result.replace(...replacement), text.toLowerCase()).replace(
@@ -138,5 +149,6 @@ export function readAnglePairs(text) {
   }
   // A third precise angle could belong to the position. `53 54.07` could be a pair, or degrees and minutes.
   const ambiguousPattern = results.length > 0 ? /(?<!\d|\d\.)\d\d[.,]\d{5}/ : /^-?[\d.]+°?[,;]? -?[\d.,]+$/;
-  return ambiguousPattern.test(remainingText) ? [...results, { error: 'ambiguous' }] : results;
+  const isAmbiguous = ambiguousPattern.test(remainingText) || COARSE_LOCAL_PAIR_PATTERN.test(remainingText);
+  return isAmbiguous ? [...results, { error: 'ambiguous' }] : results;
 }

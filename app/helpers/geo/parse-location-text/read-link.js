@@ -18,14 +18,17 @@ const ROUTE_PARAMETERS = ['saddr', 'daddr', 'origin', 'destination', 'from', 'to
 const VIEWPORT_PARAMETERS = ['ll', 'center', 'cp', 'm', 'map', 'sll'];
 
 function decodeComponent(text) {
-  return text.replace(/\+/g, ' ').replace(/(?:%[\da-f]{2})+/gi, escapes => {
-    try {
-      return decodeURIComponent(escapes);
-    } catch {
-      // A messenger may cut a place name in the middle of a character.
-      return '';
-    }
-  });
+  return text
+    .replace(/\+/g, ' ')
+    .replace(/%25(?=[\da-f]{2})/gi, '%')
+    .replace(/(?:%[\da-f]{2})+/gi, escapes => {
+      try {
+        return decodeURIComponent(escapes);
+      } catch {
+        // A messenger may cut a place name in the middle of a character.
+        return '';
+      }
+    });
 }
 
 /** React Native's `URL` reads neither other schemes nor parameters in the fragment. */
@@ -48,8 +51,8 @@ function readValue(text, isLonFirst) {
   if (first === undefined || hasDecimalCommas) {
     return readAnglePairs(normalizeAngleText(text));
   }
-  // `0,0` stands for "no position".
-  return Number(first) || Number(second)
+  // Whole numbers are identifiers, or the `0,0` that stands for "no position".
+  return `${first}${second}`.includes('.') && (Number(first) || Number(second))
     ? [isLonFirst ? createResult(second, first) : createResult(first, second)]
     : [];
 }
@@ -86,7 +89,10 @@ export function readLink(link) {
 
   const resultsByPriority = [
     readCode(/(?:osm|openstreetmap)\.org\/go\/([\w~@]{6,12})-*\/?$/i, decodeOsmCode),
-    readCode(/(?:omaps\.app|comaps\.at|ge0\.me|^(?:ge0|om):\/)\/([\w-]{10})(?:\/|$)/i, decodeOrganicMapsCode),
+    readCode(
+      /(?:omaps\.app|comaps\.at|ge0\.me|^(?:ge0|om):\/)\/(?![a-z-]{10})([\w-]{10})(?:\/|$)/,
+      decodeOrganicMapsCode
+    ),
     // Google lists the places that were viewed earlier before the shared one.
     readMatch(`^.*!3d(${NUMBER})!4d(${NUMBER})`, decodeComponent(link)),
     readNamedPair(/^(mlat|lat_to)$/, /^(mlon|lon_to)$/),
