@@ -7,7 +7,7 @@ import { selectViewport, viewportChanged } from 'redux-modules/map';
 import { waypointsLoaded } from 'redux-modules/waypoints';
 import { listVisibleWaypoints } from 'storage/waypoints';
 
-/** Farther out, the waypoints of a walk would cover one another. */
+/** Farther out, the waypoints of a walk would overlap. */
 const MIN_WAYPOINT_ZOOM = ZOOM_LEVELS.district - 1;
 
 const MAX_WAYPOINT_COUNT = 500;
@@ -21,7 +21,7 @@ function getAreaToLoad(viewport) {
   return { zoom: viewport.zoom, bounds: expandBounds(viewport.bounds, (east - west) / 2, (north - south) / 2) };
 }
 
-function isViewportCovered({ zoom, bounds: [west, south, east, north] }, area) {
+function isViewportLoaded({ zoom, bounds: [west, south, east, north] }, area) {
   return (
     Math.floor(zoom) === Math.floor(area?.zoom) &&
     isWithinBounds({ lat: south, lon: west }, area.bounds) &&
@@ -36,7 +36,7 @@ export function registerWaypointListeners(startListening) {
   startListening({
     predicate: action =>
       viewportChanged.match(action)
-        ? !isViewportCovered(action.payload, loadedArea)
+        ? !isViewportLoaded(action.payload, loadedArea)
         : isAnyOf(journalChanged, secretViewCleared)(action),
     effect(action, { dispatch, getState, extra }) {
       loadedArea = getAreaToLoad(selectViewport(getState()));

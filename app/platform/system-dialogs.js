@@ -50,8 +50,8 @@ export function trackSystemDialogs(platform, os) {
 
   function wrapMethods(methods, runMethod) {
     for (const [member, name] of methods) {
-      const wrapper = (...args) => runMethod(() => platform[member][name](...args));
-      trackedPlatform[member] = { ...trackedPlatform[member], [name]: wrapper };
+      const invokeMethod = (...args) => runMethod(() => platform[member][name](...args));
+      trackedPlatform[member] = { ...trackedPlatform[member], [name]: invokeMethod };
     }
   }
 

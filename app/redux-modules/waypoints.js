@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { secretsLocked } from 'redux-modules/events';
+import { secretViewCleared } from 'redux-modules/events';
 import { reportError } from 'redux-modules/messages';
 import { selectActiveTrack } from 'redux-modules/recording';
 
@@ -7,7 +7,7 @@ export const waypointsSlice = createSlice({
   name: 'waypoints',
   initialState: { items: [] },
   reducers: { waypointsLoaded: (state, { payload: items }) => ({ items }) },
-  extraReducers: builder => builder.addCase(secretsLocked, () => ({ items: [] }))
+  extraReducers: builder => builder.addCase(secretViewCleared, () => ({ items: [] }))
 });
 
 export const { waypointsLoaded } = waypointsSlice.actions;

@@ -8,7 +8,7 @@ function measureLevelDb(analyser) {
 
 /** Records from the browser's microphone and plays through its speakers. */
 export function createAudioStandIn({ files }) {
-  let releaseRecorder = null;
+  let releaseVoiceRecorder = null;
   let releasePlayer = null;
 
   return {
@@ -28,7 +28,7 @@ export function createAudioStandIn({ files }) {
         }
       }, PROGRESS_INTERVAL_MS);
 
-      releaseRecorder = async () => {
+      releaseVoiceRecorder = async () => {
         clearInterval(intervalId);
         recorder.stop();
         stream.getTracks().forEach(track => track.stop());
@@ -37,7 +37,7 @@ export function createAudioStandIn({ files }) {
       };
     },
 
-    stopRecording: async () => releaseRecorder?.(),
+    stopRecording: async () => releaseVoiceRecorder?.(),
 
     async startPlayback(path, { onProgress, onEnd }) {
       const player = new Audio(await files.getDisplayUri(path));

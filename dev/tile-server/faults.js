@@ -25,7 +25,7 @@ const restrictFault = (urlPattern, applyFault) => (url, options, fetch) =>
 /** Replacements for `fetch` by the state of the tile server or network. Their third argument is `fetch` itself. */
 export const TILE_SERVER_FAULTS = {
   offline: failRequest,
-  refusing: refuseRequest,
+  status403: refuseRequest,
   overloaded: sendRetryAfter,
   stalled: waitForAbort,
   captivePortal: sendLoginPage,

@@ -47,7 +47,7 @@ test('acceptance 8: region B replaces region A only when its download succeeds',
   await page.mouse.up();
   await expect(app.screen.getByText(/^1\skm²/)).toBeVisible();
 
-  await app.setDeviceValue('tileServer', 'refusing');
+  await app.setDeviceValue('tileServer', 'status403');
   await app.getButton('Download').click();
   await expect(app.screen.getByText(/refused the download.*Your old map is intact/)).toBeVisible();
   expect(await listRegions(app)).toMatchObject([{ id: REGION_A.id, status: 'ready' }, { status: 'failed' }]);

@@ -157,6 +157,6 @@ it('installs a demo region that contains the built-in walk', async () => {
   await installDemoRegion({ app });
   const { bbox } = selectReadyRegion(app.store.getState());
   expect(BUILT_IN_WALK.filter(fix => !isWithinBounds(fix, bbox))).toEqual([]);
-  tileSource.setInterceptor(() => 'refusing');
+  tileSource.setInterceptor(() => 'status403');
   await expect(installDemoRegion({ app })).rejects.toThrow('refused');
 });

@@ -27,7 +27,7 @@ async function expectFailure({ app, relaunchApp }, failureReason) {
 }
 
 it.each([
-  ['refusing', 'refused'],
+  ['status403', 'refused'],
   ['overloaded', 'serverBusy'],
   ['stalled', 'unreachable'],
   ['offline', 'unreachable'],
@@ -61,7 +61,7 @@ describe.each([
       { style: 'satellite', percent: 100 }
     ]
   ],
-  ['only the imagery fails', ({ z }) => z === 15 && 'refusing', 'refused', []]
+  ['only the imagery fails', ({ z }) => z === 15 && 'status403', 'refused', []]
 ])('when %s', (description, interceptor, failureReason, gaps) => {
   async function downloadPartialResult() {
     const context = await launchWithRegionA();
@@ -99,7 +99,7 @@ describe.each([
 it('shows a failure after a closed notice and across launches, until it has been seen', async () => {
   const { app, tileSource, relaunchApp } = await launchWithRegionA();
   app.store.dispatch(dismissRegionNotice());
-  tileSource.setInterceptor(() => 'refusing');
+  tileSource.setInterceptor(() => 'status403');
   await runRegionDownload(app.store, BBOX_B);
   expect(selectRegionNotice(app.store.getState())).toBe('failed');
   const { store } = await relaunchApp();

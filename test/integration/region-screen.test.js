@@ -76,7 +76,7 @@ it('marks a style without a URL as unavailable, and the whole screen when both a
 it('offers the scheme alone when the imagery fails, and has no bin beside a download', async () => {
   const app = await renderWithTileSource();
   await runStep(() => runRegionDownload(app.store, BBOX_A));
-  app.tileSource.setInterceptor(() => 'refusing');
+  app.tileSource.setInterceptor(() => 'status403');
   await runStep(() => runRegionDownload(app.store, BBOX_B));
   await pressText('The map download failed.');
   expect(screen.getByText(/^Your old map: /)).toBeTruthy();

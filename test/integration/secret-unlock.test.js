@@ -19,7 +19,7 @@ let app;
 let findId;
 
 const dispatch = action => app.store.dispatch(action);
-const select = selector => selector(app.store.getState());
+const selectState = selector => selector(app.store.getState());
 const listVisibleFinds = () => app.database.execute('SELECT id FROM visible_finds');
 
 beforeEach(async () => {
@@ -44,7 +44,7 @@ describe('unlock', () => {
     await expect(app.journal.runWithPrivateKey(() => {})).rejects.toBeInstanceOf(VaultClosedError);
     await dispatch(unlockWithBiometrics());
     backgroundAndReturn(app);
-    expect(select(selectIsLocked)).toBe(true);
+    expect(selectState(selectIsLocked)).toBe(true);
   });
 
   it.each([
@@ -74,13 +74,13 @@ describe('unlock', () => {
   it('does not check a passcode whose attempt cannot be stored', async () => {
     app.platform.faults.setFaultSelector(() => 'diskFull');
     await expect(dispatch(unlockWithPasscode(PASSCODE))).rejects.toThrow('disk is full');
-    expect(select(selectIsLocked)).toBe(true);
+    expect(selectState(selectIsLocked)).toBe(true);
   });
 
   it('accepts the passcode after a failed keychain read', async () => {
     app.platform.keychain.getItem = () => Promise.reject(new Error('Keystore operation failed'));
     await dispatch(checkPasscodeSlot());
-    expect(select(selectIsPasscodeMissing)).toBe(false);
+    expect(selectState(selectIsPasscodeMissing)).toBe(false);
     expect(await dispatch(unlockWithPasscode(PASSCODE))).toBe('unlocked');
   });
 
@@ -94,7 +94,7 @@ describe('unlock', () => {
     for (const [biometrics, expectedResult] of Object.entries(expectedResults)) {
       device.deviceState.set('biometrics', biometrics);
       expect(await dispatch(unlockWithBiometrics())).toBe(expectedResult);
-      expect(select(selectIsLocked)).toBe(true);
+      expect(selectState(selectIsLocked)).toBe(true);
     }
     expect(await dispatch(unlockWithPasscode(PASSCODE))).toBe('unlocked');
   });
@@ -104,7 +104,7 @@ describe('protection', () => {
   it('notices a lost keychain at launch and recovers with the recovery code', async () => {
     device.deviceState.set('keychain', {});
     app = await device.launchApp();
-    expect(select(selectIsPasscodeMissing)).toBe(true);
+    expect(selectState(selectIsPasscodeMissing)).toBe(true);
     expect(await dispatch(unlockWithRecoveryCode('1234'))).toBe('wrongRecoveryLength');
     expect(await dispatch(unlockWithRecoveryCode('1'.repeat(32)))).toBe('wrongRecoveryCode');
     expect(await dispatch(unlockWithRecoveryCode(RECOVERY_CODE.replace(/..../g, '$& ')))).toBe('unlocked');

@@ -6,10 +6,10 @@ import { lockSecrets } from 'redux-modules/secrets/session';
 import {
   playVoiceNote,
   recordVoiceNote,
-  releaseRecorder,
+  releaseVoiceRecorder,
   selectPlayer,
-  selectRecorder,
-  stopRecorder
+  selectVoiceRecorder,
+  stopVoiceRecorder
 } from 'redux-modules/voice-notes';
 import { MAP_RECORDER_OWNER_ID, recordVoiceWaypoint } from 'redux-modules/voice-notes/voice-waypoints';
 import { deleteWaypoint } from 'redux-modules/waypoints';
@@ -42,7 +42,7 @@ async function launchApp(device = createTestDevice()) {
 /** Records a waypoint for `positionMs`, calls `endRecording` and waits until the result has been stored. */
 async function recordWaypoint(
   app,
-  { positionMs = 4200, endRecording = () => app.store.dispatch(stopRecorder('manual')) } = {}
+  { positionMs = 4200, endRecording = () => app.store.dispatch(stopVoiceRecorder('manual')) } = {}
 ) {
   const completion = app.store.dispatch(recordVoiceWaypoint(POSITION));
   await flushPromises();
@@ -106,8 +106,8 @@ describe('voice recording', () => {
     await app.core.journal.saveFind(createFind({ ...findPosition, isSecret: true }));
     function lockAndStop() {
       app.store.dispatch(lockSecrets());
-      expect(selectRecorder(app.store.getState()).stopReason).toBeNull();
-      app.store.dispatch(stopRecorder('manual'));
+      expect(selectVoiceRecorder(app.store.getState()).stopReason).toBeNull();
+      app.store.dispatch(stopVoiceRecorder('manual'));
     }
     await recordWaypoint(app, { endRecording: lockAndStop });
     expect(app.listWaypoints()).toHaveLength(plaintextCount);
@@ -124,7 +124,7 @@ describe('voice recording', () => {
 
   it('keeps neither a discarded recording nor one under half a second', async () => {
     const app = await launchApp();
-    await recordWaypoint(app, { endRecording: () => app.store.dispatch(stopRecorder('discarded')) });
+    await recordWaypoint(app, { endRecording: () => app.store.dispatch(stopVoiceRecorder('discarded')) });
     await recordWaypoint(app, { positionMs: 250 });
     expect(app.getMessageKey()).toBe('voiceNotes.tooShort');
     expect(app.listWaypoints()).toEqual([]);
@@ -139,7 +139,7 @@ describe('voice recording', () => {
     app.store.dispatch(recordVoiceWaypoint(POSITION));
     app.setDeviceValue('isBackgrounded', true);
     app.store.dispatch(secretViewCleared());
-    app.store.dispatch(releaseRecorder(isUnmounted ? MAP_RECORDER_OWNER_ID : 'otherOwner'));
+    app.store.dispatch(releaseVoiceRecorder(isUnmounted ? MAP_RECORDER_OWNER_ID : 'otherOwner'));
     await flushPromises();
     expect(app.audio.isRecording()).toBe(false);
     app.setDeviceValue('isBackgrounded', false);
@@ -151,7 +151,7 @@ describe('voice recording', () => {
     const app = await launchApp();
     app.setDeviceValue('permission.microphone', 'denied');
     const deniedRecording = app.store.dispatch(recordVoiceNote('otherOwner'));
-    app.store.dispatch(releaseRecorder('otherOwner'));
+    app.store.dispatch(releaseVoiceRecorder('otherOwner'));
     await deniedRecording;
     app.setDeviceValue('permission.microphone', 'granted');
     await recordWaypoint(app);
@@ -182,7 +182,7 @@ describe('voice recording', () => {
       const app = await launchApp();
       function fillDiskAndStop() {
         app.faults.setFaultSelector(kind => (kind === writeKind ? 'diskFull' : null));
-        app.store.dispatch(stopRecorder('manual'));
+        app.store.dispatch(stopVoiceRecorder('manual'));
       }
       await recordWaypoint(app, { endRecording: fillDiskAndStop });
       expect(app.listWaypoints()).toMatchObject([{ filePath: null }]);

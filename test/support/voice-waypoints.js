@@ -1,4 +1,4 @@
-import { selectIsVoiceRecording, stopRecorder } from 'redux-modules/voice-notes';
+import { selectIsVoiceRecording, stopVoiceRecorder } from 'redux-modules/voice-notes';
 import { recordVoiceWaypoint } from 'redux-modules/voice-notes/voice-waypoints';
 import { waitForState } from './wait-for-state';
 
@@ -9,7 +9,7 @@ export async function saveVoiceWaypoint({ deviceState, platform, store }, positi
   await Promise.race([completion, waitForState(store, selectIsVoiceRecording)]);
   if (selectIsVoiceRecording(store.getState())) {
     platform.audio.emitProgress(3000);
-    store.dispatch(stopRecorder('manual'));
+    store.dispatch(stopVoiceRecorder('manual'));
   }
   await completion;
 }

@@ -26,9 +26,9 @@ export function createPointSampler(initialPoint, onPoint) {
   }
 
   /** Ends the line at the last fix, which the held position lags while walking. */
-  function flush() {
-    const hold = smoother?.hold;
-    if (hold?.isAfterStep && lastFix.timestamp - hold.startTimestamp <= WALKING_TIMEOUT_MS) {
+  function flushPendingPoint() {
+    const deadband = smoother?.deadband;
+    if (deadband?.isAfterStep && lastFix.timestamp - deadband.startTimestamp <= WALKING_TIMEOUT_MS) {
       emitPoint(lastFix);
     }
   }
@@ -52,16 +52,19 @@ export function createPointSampler(initialPoint, onPoint) {
   }
 
   return {
-    flush,
+    flushPendingPoint,
     addFix(fix) {
       const link = findBreak(fix);
       if (link) {
-        flush();
+        flushPendingPoint();
       }
       lastFix = fix;
       smoother = link ? createSmoother(fix) : applySmoother(smoother, fix);
-      if (smoother.hold.startTimestamp === fix.timestamp || fix.timestamp - lastPointTimestamp >= POINT_INTERVAL_MS) {
-        emitPoint(smoother.hold.position, link ?? {});
+      if (
+        smoother.deadband.startTimestamp === fix.timestamp ||
+        fix.timestamp - lastPointTimestamp >= POINT_INTERVAL_MS
+      ) {
+        emitPoint(smoother.deadband.position, link ?? {});
       }
     }
   };

@@ -17,53 +17,59 @@ const MAX_STEP_M = 50;
 const POOR_FIRST_FIX = { accuracyM: 20, ratio: 1.5 };
 
 /**
- * While the reported speed suggests standing, a hold that has lasted `durationMs` needs a step of `stepM`, and of
+ * While the reported speed suggests standing, a deadband that has lasted `durationMs` needs a step of `stepM`, and of
  * `accuracyRatio` times `accuracyM`. That absorbs an understated error.
  */
-const STANDING_HOLD = { durationMs: 40000, stepM: 30, accuracyRatio: 5 };
+const STANDING_DEADBAND = { durationMs: 40000, stepM: 30, accuracyRatio: 5 };
 
-function createHold(position, startTimestamp, isAfterStep) {
+function createDeadband(position, startTimestamp, isAfterStep) {
   return { position, startTimestamp, isAfterStep, mean: position, sampleCount: 1 };
 }
 
-/** Starts at `fix`, where the user is assumed to be standing. `hold.position` is the smoother's output. */
+/** Starts at `fix`, where the user is assumed to be standing. `deadband.position` is the smoother's output. */
 export function createSmoother({ lat, lon, accuracyM, timestamp }) {
   const estimate = { lat, lon };
-  const hold = createHold(estimate, timestamp, false);
+  const deadband = createDeadband(estimate, timestamp, false);
   return {
     timestamp,
     estimate,
     firstAccuracyM: accuracyM,
     varianceM2: accuracyM ** 2,
     speedEvidence: NO_SPEED_EVIDENCE,
-    hold
+    deadband
   };
 }
 
 /** Returns how far drift alone can move the estimate within `durationMs`. */
 function computeDriftRadiusM(accuracyM, durationMs, speedEvidence) {
   const radiusM = DRIFT_ACCURACY_RATIO * accuracyM * Math.sqrt(1 - Math.exp(-durationMs / DRIFT_TIME_CONSTANT_MS));
-  const isStanding = speedEvidence.isStanding && durationMs >= STANDING_HOLD.durationMs;
-  const standingRadiusM = Math.max(STANDING_HOLD.stepM, STANDING_HOLD.accuracyRatio * accuracyM);
+  const isStanding = speedEvidence.isStanding && durationMs >= STANDING_DEADBAND.durationMs;
+  const standingRadiusM = Math.max(STANDING_DEADBAND.stepM, STANDING_DEADBAND.accuracyRatio * accuracyM);
   return clamp(isStanding ? standingRadiusM : radiusM, MIN_STEP_M, MAX_STEP_M);
 }
 
-function updateHold(hold, { estimate, speedEvidence }, { accuracyM, timestamp }) {
-  const durationMs = timestamp - hold.startTimestamp;
-  const radiusM = computeDriftRadiusM(accuracyM, hold.isAfterStep ? durationMs : Infinity, speedEvidence);
-  // `hold.position` is one noisy sample, so `hold.mean` must agree. At constant speed it lags by half of `radiusM`.
+function updateDeadband(deadband, { estimate, speedEvidence }, { accuracyM, timestamp }) {
+  const durationMs = timestamp - deadband.startTimestamp;
+  const radiusM = computeDriftRadiusM(accuracyM, deadband.isAfterStep ? durationMs : Infinity, speedEvidence);
+  // `deadband.position` is one noisy sample, so `deadband.mean` must agree. At constant speed it lags by half of `radiusM`.
   const meanRadiusM = durationMs > DRIFT_TIME_CONSTANT_MS ? radiusM : radiusM / 2;
-  if (computeDistance(hold.position, estimate) >= radiusM && computeDistance(hold.mean, estimate) >= meanRadiusM) {
-    return createHold(estimate, timestamp, true);
+  if (
+    computeDistance(deadband.position, estimate) >= radiusM &&
+    computeDistance(deadband.mean, estimate) >= meanRadiusM
+  ) {
+    return createDeadband(estimate, timestamp, true);
   }
-  const sampleCount = hold.sampleCount + 1;
-  return { ...hold, sampleCount, mean: interpolatePosition(hold.mean, estimate, 1 / sampleCount) };
+  const sampleCount = deadband.sampleCount + 1;
+  return { ...deadband, sampleCount, mean: interpolatePosition(deadband.mean, estimate, 1 / sampleCount) };
 }
 
 /** Smooths jitter with a scalar Kalman filter, then holds the position until drift cannot explain the displacement. */
 export function applySmoother(smoother, fix) {
-  const { firstAccuracyM, hold } = smoother;
-  if (!hold.isAfterStep && firstAccuracyM > Math.max(POOR_FIRST_FIX.accuracyM, POOR_FIRST_FIX.ratio * fix.accuracyM)) {
+  const { firstAccuracyM, deadband } = smoother;
+  if (
+    !deadband.isAfterStep &&
+    firstAccuracyM > Math.max(POOR_FIRST_FIX.accuracyM, POOR_FIRST_FIX.ratio * fix.accuracyM)
+  ) {
     return createSmoother(fix);
   }
   const { timestamp } = fix;
@@ -73,7 +79,7 @@ export function applySmoother(smoother, fix) {
     timestamp,
     estimate: interpolatePosition(smoother.estimate, fix, gain),
     varianceM2: priorVarianceM2 * (1 - gain),
-    speedEvidence: updateSpeedEvidence(smoother.speedEvidence, fix, hold.position)
+    speedEvidence: updateSpeedEvidence(smoother.speedEvidence, fix, deadband.position)
   };
-  return { ...state, firstAccuracyM, hold: updateHold(hold, state, fix) };
+  return { ...state, firstAccuracyM, deadband: updateDeadband(deadband, state, fix) };
 }

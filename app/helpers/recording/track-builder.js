@@ -51,7 +51,7 @@ export function createTrackBuilder({ storedPoints = [], isSegmentClosed: isIniti
   }
 
   function endSegment() {
-    sampler.flush();
+    sampler.flushPendingPoint();
     isSegmentClosed = true;
     sampler = createPointSampler(null, appendPoint);
   }

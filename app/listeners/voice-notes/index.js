@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 import { appStarted, secretViewCleared } from 'redux-modules/events';
 import { showMessage } from 'redux-modules/messages';
-import { playerRequested, recorderRequested } from 'redux-modules/voice-notes';
+import { playerRequested, voiceRecorderRequested } from 'redux-modules/voice-notes';
 import { hasUnfinishedRecording, purgeAudioCache } from 'storage/voice-notes/audio-cache';
 import { runPlayer } from './run-player';
-import { runRecorder } from './run-recorder';
+import { runVoiceRecorder } from './run-voice-recorder';
 
 export function registerVoiceNoteListeners(startListening) {
   const runExclusive = pLimit(1);
@@ -36,10 +36,10 @@ export function registerVoiceNoteListeners(startListening) {
   });
 
   startListening({
-    actionCreator: recorderRequested,
+    actionCreator: voiceRecorderRequested,
     async effect({ payload: { resolve, reject } }, listenerApi) {
       try {
-        resolve(await runRecorder(listenerApi, runWithAudioCache));
+        resolve(await runVoiceRecorder(listenerApi, runWithAudioCache));
       } catch (error) {
         listenerApi.throwIfCancelled();
         reject(error);

@@ -6,17 +6,17 @@ import { appBackgrounded, secretViewCleared } from 'redux-modules/events';
 const LEVEL_SAMPLE_COUNT = 32;
 
 /**
- * `recorder.status` is 'starting', 'denied' or 'recording'. Setting `recorder.stopReason` ('manual', 'discarded',
+ * `voiceRecorder.status` is 'starting', 'denied' or 'recording'. Setting its `stopReason` ('manual', 'discarded',
  * 'limit' or 'interrupted') or clearing `player` makes the listeners stop the device.
  */
 export const voiceNotesSlice = createSlice({
   name: 'voiceNotes',
-  initialState: { recorder: null, player: null },
+  initialState: { voiceRecorder: null, player: null },
   reducers: {
     /** Payload: `{ ownerId, resolve, reject }`. */
-    recorderRequested: (state, { payload: { ownerId } }) => ({
+    voiceRecorderRequested: (state, { payload: { ownerId } }) => ({
       player: null,
-      recorder: {
+      voiceRecorder: {
         ownerId,
         status: 'starting',
         stopReason: null,
@@ -26,29 +26,29 @@ export const voiceNotesSlice = createSlice({
     }),
     /** A recorder that was stopped during the prompt has no sheet to dismiss, and would block every later one. */
     microphoneDenied(state) {
-      state.recorder = state.recorder.stopReason ? null : { ...state.recorder, status: 'denied' };
+      state.voiceRecorder = state.voiceRecorder.stopReason ? null : { ...state.voiceRecorder, status: 'denied' };
     },
-    recorderStarted({ recorder }) {
-      recorder.status = 'recording';
+    voiceRecorderStarted({ voiceRecorder }) {
+      voiceRecorder.status = 'recording';
     },
     /** A native callback that was already queued can arrive after the recorder has closed. */
-    recorderProgressed({ recorder }, { payload: { positionMs, levelDb } }) {
-      if (recorder?.status === 'recording') {
-        recorder.durationSec = getVoiceNoteDurationSec(positionMs);
-        recorder.levels = [...recorder.levels.slice(1), normalizeLevel(levelDb)];
-        recorder.stopReason ??= recorder.durationSec === MAX_VOICE_NOTE_SEC ? 'limit' : null;
+    voiceRecorderProgressed({ voiceRecorder }, { payload: { positionMs, levelDb } }) {
+      if (voiceRecorder?.status === 'recording') {
+        voiceRecorder.durationSec = getVoiceNoteDurationSec(positionMs);
+        voiceRecorder.levels = [...voiceRecorder.levels.slice(1), normalizeLevel(levelDb)];
+        voiceRecorder.stopReason ??= voiceRecorder.durationSec === MAX_VOICE_NOTE_SEC ? 'limit' : null;
       }
     },
     /** Payload: the stop reason. The first one wins. */
-    stopRecorder(state, { payload: stopReason }) {
-      if (state.recorder?.status === 'denied') {
-        state.recorder = null;
-      } else if (state.recorder) {
-        state.recorder.stopReason ??= stopReason;
+    stopVoiceRecorder(state, { payload: stopReason }) {
+      if (state.voiceRecorder?.status === 'denied') {
+        state.voiceRecorder = null;
+      } else if (state.voiceRecorder) {
+        state.voiceRecorder.stopReason ??= stopReason;
       }
     },
-    recorderClosed(state) {
-      state.recorder = null;
+    voiceRecorderClosed(state) {
+      state.voiceRecorder = null;
     },
     /** Payload: `{ requestId, voiceNoteId, readBytes }`. */
     playerRequested(state, { payload: { requestId, voiceNoteId } }) {
@@ -71,27 +71,27 @@ export const voiceNotesSlice = createSlice({
       .addCase(appBackgrounded, state => {
         state.player = null;
         // A recorder that is starting continues, because Android's permission prompt backgrounds the app.
-        if (state.recorder?.status === 'recording') {
-          state.recorder.stopReason ??= 'interrupted';
+        if (state.voiceRecorder?.status === 'recording') {
+          state.voiceRecorder.stopReason ??= 'interrupted';
         }
       })
 });
 
 export const {
-  recorderRequested,
+  voiceRecorderRequested,
   microphoneDenied,
-  recorderStarted,
-  recorderProgressed,
-  stopRecorder,
-  recorderClosed,
+  voiceRecorderStarted,
+  voiceRecorderProgressed,
+  stopVoiceRecorder,
+  voiceRecorderClosed,
   playerRequested,
   playerProgressed,
   stopPlayer
 } = voiceNotesSlice.actions;
 
-export const selectRecorder = state => state.voiceNotes.recorder;
+export const selectVoiceRecorder = state => state.voiceNotes.voiceRecorder;
 export const selectPlayer = state => state.voiceNotes.player;
-export const selectIsVoiceRecording = state => selectRecorder(state)?.status === 'recording';
+export const selectIsVoiceRecording = state => selectVoiceRecorder(state)?.status === 'recording';
 
 /**
  * Records until the recorder stops. Resolves to `{ bytes, durationSec, stopReason }`, or to null when there is nothing
@@ -99,16 +99,16 @@ export const selectIsVoiceRecording = state => selectRecorder(state)?.status ===
  */
 export function recordVoiceNote(ownerId) {
   return async (dispatch, getState) =>
-    selectRecorder(getState())
+    selectVoiceRecorder(getState())
       ? null
-      : new Promise((resolve, reject) => dispatch(recorderRequested({ ownerId, resolve, reject })));
+      : new Promise((resolve, reject) => dispatch(voiceRecorderRequested({ ownerId, resolve, reject })));
 }
 
 /** Stops the recorder if `ownerId` started it. What has been recorded is kept. */
-export function releaseRecorder(ownerId) {
+export function releaseVoiceRecorder(ownerId) {
   return (dispatch, getState) => {
-    if (selectRecorder(getState())?.ownerId === ownerId) {
-      dispatch(stopRecorder('interrupted'));
+    if (selectVoiceRecorder(getState())?.ownerId === ownerId) {
+      dispatch(stopVoiceRecorder('interrupted'));
     }
   };
 }

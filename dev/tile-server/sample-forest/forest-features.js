@@ -1,6 +1,6 @@
 import { mapCells, mapRotatedCells, rotatePoint, sampleCurve, splitLine } from './geometry';
 import { getNameAttributes } from './names';
-import { hashCell, interpolate, sampleNoise } from './noise';
+import { hashCell, interpolateNumber, sampleNoise } from './noise';
 import { sampleTerrain } from './terrain';
 
 const COMPARTMENT_SIZE_M = 1060;
@@ -49,8 +49,8 @@ function createPaths(column, row) {
     .filter((to, index) => hashCell(column, row, 52 + index) < 0.62)
     .flatMap(to => {
       const points = sampleCurve(30, fraction => {
-        const x = interpolate(from.x, to.x, fraction);
-        const y = interpolate(from.y, to.y, fraction);
+        const x = interpolateNumber(from.x, to.x, fraction);
+        const y = interpolateNumber(from.y, to.y, fraction);
         const getBendM = seed => 48 * sampleNoise(x / 260, y / 260, seed) + 7 * sampleNoise(x / 70, y / 70, seed);
         return { x: x + getBendM(54), y: y + getBendM(55) };
       });

@@ -6,7 +6,7 @@ export function hashCell(column, row, seed) {
   return ((hash ^ (hash >>> 16)) >>> 0) / 4294967296;
 }
 
-export const interpolate = (from, to, fraction) => from + (to - from) * fraction;
+export const interpolateNumber = (from, to, fraction) => from + (to - from) * fraction;
 
 const smoothFraction = fraction => fraction * fraction * (3 - 2 * fraction);
 
@@ -15,9 +15,9 @@ export function sampleNoise(x, y, seed) {
   const column = Math.floor(x);
   const row = Math.floor(y);
   const fractionX = smoothFraction(x - column);
-  const top = interpolate(hashCell(column, row, seed), hashCell(column + 1, row, seed), fractionX);
-  const bottom = interpolate(hashCell(column, row + 1, seed), hashCell(column + 1, row + 1, seed), fractionX);
-  return interpolate(top, bottom, smoothFraction(y - row)) * 2 - 1;
+  const top = interpolateNumber(hashCell(column, row, seed), hashCell(column + 1, row, seed), fractionX);
+  const bottom = interpolateNumber(hashCell(column, row + 1, seed), hashCell(column + 1, row + 1, seed), fractionX);
+  return interpolateNumber(top, bottom, smoothFraction(y - row)) * 2 - 1;
 }
 
 /** Returns four octaves of noise, in about -1..1. Each octave is rotated, which hides the lattice. */

@@ -1,4 +1,4 @@
-import { interpolate } from './noise';
+import { interpolateNumber } from './noise';
 
 export const TILE_SIZE = 256;
 
@@ -21,10 +21,10 @@ function upsampleField(values) {
   for (let y = 0; y < TILE_SIZE; y += 1) {
     const rowStart = Math.floor(y / CELL_SIZE) * SAMPLE_COUNT;
     const fractionY = (y % CELL_SIZE) / CELL_SIZE;
-    let right = interpolate(values[rowStart], values[rowStart + SAMPLE_COUNT], fractionY);
+    let right = interpolateNumber(values[rowStart], values[rowStart + SAMPLE_COUNT], fractionY);
     for (let column = 1; column < SAMPLE_COUNT; column += 1) {
       const left = right;
-      right = interpolate(values[rowStart + column], values[rowStart + column + SAMPLE_COUNT], fractionY);
+      right = interpolateNumber(values[rowStart + column], values[rowStart + column + SAMPLE_COUNT], fractionY);
       for (let step = 0; step < CELL_SIZE; step += 1) {
         field[y * TILE_SIZE + (column - 1) * CELL_SIZE + step] = left + ((right - left) * step) / CELL_SIZE;
       }

@@ -49,14 +49,14 @@ function getRectangleRing([from, to], widthM) {
 }
 
 function toTileFeature({ layer, kind, attributes, point, points, axis, widthM }, { left, top, size }) {
-  const project = ({ x, y }) => [x - left, y - top].map(offsetM => Math.round((offsetM * TILE_EXTENT) / size));
+  const projectPoint = ({ x, y }) => [x - left, y - top].map(offsetM => Math.round((offsetM * TILE_EXTENT) / size));
   const tags = { ...(kind && { kind }), ...attributes };
   if (point) {
-    return { layer, tags, type: GEOMETRY_TYPES.point, geometry: [project(point)] };
+    return { layer, tags, type: GEOMETRY_TYPES.point, geometry: [projectPoint(point)] };
   }
   return points
-    ? { layer, tags, type: GEOMETRY_TYPES.line, geometry: [points.map(project)] }
-    : { layer, tags, type: GEOMETRY_TYPES.polygon, geometry: [getRectangleRing(axis, widthM).map(project)] };
+    ? { layer, tags, type: GEOMETRY_TYPES.line, geometry: [points.map(projectPoint)] }
+    : { layer, tags, type: GEOMETRY_TYPES.polygon, geometry: [getRectangleRing(axis, widthM).map(projectPoint)] };
 }
 
 /** Returns the Shortbread vector tile `{ z, x, y }` of the sample forest. */

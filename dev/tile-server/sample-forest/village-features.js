@@ -1,6 +1,6 @@
 import { isNearExtent, mapCells, mapRotatedCells, rotatePoint, sampleCurve } from './geometry';
 import { getNameAttributes } from './names';
-import { hashCell, interpolate, sampleNoise } from './noise';
+import { hashCell, interpolateNumber, sampleNoise } from './noise';
 import { getVillageCenter, sampleTerrain, VILLAGE_SPACING_M } from './terrain';
 
 const FIELD_BLOCK_SIZE_M = 420;
@@ -8,8 +8,8 @@ const HOUSE_SPACING_M = 36;
 
 /** Returns the point at `fraction` of a winding road between two villages, `offsetM` to its side. */
 function getRoadPoint(from, to, fraction, offsetM = 0) {
-  const x = interpolate(from.x, to.x, fraction);
-  const y = interpolate(from.y, to.y, fraction);
+  const x = interpolateNumber(from.x, to.x, fraction);
+  const y = interpolateNumber(from.y, to.y, fraction);
   const bendM = 210 * Math.sin(Math.PI * fraction);
   const offset = offsetM / Math.hypot(to.x - from.x, to.y - from.y);
   return {

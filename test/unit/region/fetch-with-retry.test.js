@@ -69,7 +69,7 @@ it.each([
 
 it.each([
   ['Retry-After of an hour', () => createBusyResponse('3600'), 'serverBusy'],
-  ['status 403', () => 'refusing', 'refused'],
+  ['status 403', () => 'status403', 'refused'],
   ['status 511', () => new Response('Sign in', { status: 511 }), 'invalidTile']
 ])('does not retry after %s', async (description, interceptor, expectedReason) => {
   expect(await runFetch(interceptor)).toEqual({ result: expectedReason, attemptTimesMs: [0] });

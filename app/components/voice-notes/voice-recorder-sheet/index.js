@@ -14,7 +14,7 @@ import styles from './styles';
 const MAX_UNCONFIRMED_DISCARD_SEC = 3;
 
 /** Dismissing the sheet calls `onStop`, so a stray touch never loses a recording. */
-export function RecorderSheet({ isRecording, isStopping, durationSec, levels, onStop, onDiscard }) {
+export function VoiceRecorderSheet({ isRecording, isStopping, durationSec, levels, onStop, onDiscard }) {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestDiscard = () => (durationSec > MAX_UNCONFIRMED_DISCARD_SEC ? setIsConfirmingDiscard(true) : onDiscard());

@@ -3,11 +3,11 @@ import { appForegrounded } from 'redux-modules/events';
 import { showMessage } from 'redux-modules/messages';
 import {
   microphoneDenied,
-  recorderClosed,
-  recorderProgressed,
-  recorderStarted,
-  selectRecorder,
-  stopRecorder
+  voiceRecorderClosed,
+  voiceRecorderProgressed,
+  voiceRecorderStarted,
+  selectVoiceRecorder,
+  stopVoiceRecorder
 } from 'redux-modules/voice-notes';
 import { assertRecordingSpace, createAudioCachePath, readRecordedAudio } from 'storage/voice-notes/audio-cache';
 import { waitUntilStopped } from './wait-until-stopped';
@@ -15,12 +15,14 @@ import { waitUntilStopped } from './wait-until-stopped';
 /** Android delivers a permission result just before it resumes the activity. */
 const FOREGROUND_TIMEOUT_MS = 2000;
 
-const selectIsStopped = state => selectRecorder(state).stopReason !== null;
+const selectIsStopped = state => selectVoiceRecorder(state).stopReason !== null;
 
-async function startRecorder({ dispatch, extra }, path) {
-  dispatch(recorderStarted());
+async function startVoiceRecorder({ dispatch, extra }, path) {
+  dispatch(voiceRecorderStarted());
   try {
-    await extra.platform.audio.startRecording(path, { onProgress: progress => dispatch(recorderProgressed(progress)) });
+    await extra.platform.audio.startRecording(path, {
+      onProgress: progress => dispatch(voiceRecorderProgressed(progress))
+    });
     return true;
   } catch {
     dispatch(showMessage({ key: 'voiceNotes.microphoneBusy' }));
@@ -30,7 +32,7 @@ async function startRecorder({ dispatch, extra }, path) {
 
 async function finishRecording({ dispatch, getState, extra }, path) {
   const { audio, files } = extra.platform;
-  const { durationSec, stopReason } = selectRecorder(getState());
+  const { durationSec, stopReason } = selectVoiceRecorder(getState());
   if (stopReason === 'discarded' || durationSec === 0) {
     // Android rejects when it has encoded nothing yet, and releases the microphone either way.
     await Promise.allSettled([audio.stopRecording()]);
@@ -53,23 +55,23 @@ async function captureAudio(listenerApi) {
   const isForeground =
     selectIsForeground(getState()) || (await condition(appForegrounded.match, FOREGROUND_TIMEOUT_MS));
   const path = createAudioCachePath('recording');
-  if (!isForeground || selectIsStopped(getState()) || !(await startRecorder(listenerApi, path))) {
+  if (!isForeground || selectIsStopped(getState()) || !(await startVoiceRecorder(listenerApi, path))) {
     return null;
   }
-  await waitUntilStopped(listenerApi, { selectIsStopped, progressAction: recorderProgressed });
+  await waitUntilStopped(listenerApi, { selectIsStopped, progressAction: voiceRecorderProgressed });
   // Takes effect only after a stall, which leaves `stopReason` unset.
-  dispatch(stopRecorder('interrupted'));
+  dispatch(stopVoiceRecorder('interrupted'));
   return finishRecording(listenerApi, path);
 }
 
 /** Requests the microphone and records. Resolves to the result of `recordVoiceNote`. */
-export async function runRecorder(listenerApi, runWithAudioCache) {
+export async function runVoiceRecorder(listenerApi, runWithAudioCache) {
   const { dispatch, extra } = listenerApi;
   let isDenied = false;
   try {
     isDenied = (await extra.platform.permissions.requestPermission('microphone')) !== 'granted';
     return isDenied ? null : await runWithAudioCache(listenerApi, () => captureAudio(listenerApi));
   } finally {
-    dispatch(isDenied ? microphoneDenied() : recorderClosed());
+    dispatch(isDenied ? microphoneDenied() : voiceRecorderClosed());
   }
 }
