@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TransferError } from 'helpers/transfer/transfer-error';
 
 /**
- * Returns `[runTask, status]`; `status` is a prop of `TransferScreen`. `runTask(operation, step)` passes `operation` the
+ * Returns `[runTask, status]`; `status` is for `TransferScreen`. `runTask(operation, step)` passes `operation` the
  * task options `{ onProgress, signal }`, ignores calls while one runs, and cancels it on unmount. With a `step`,
  * `{ label, isCancellable }`, the screen shows its progress. An error other than a TransferError goes to `onError`.
  */

@@ -89,7 +89,7 @@ export async function createBackupReader({ files, snapshot }, { directory, key }
       return points ? { ...track, points: parseBackupValue('track-points', points) } : null;
     },
 
-    /** Authenticates each encrypted staged file of `record`, and gives it the `readBytes` that a write decrypts it with. */
+    /** Authenticates each encrypted staged file of `record`, and gives it a `readBytes` that decrypts it. */
     async loadAttachments(record) {
       const attachments = await collectSerially(record.attachments, async attachment => {
         if (!attachment.filePath?.startsWith(directory) || !isEncryptedPath(attachment.filePath)) {
