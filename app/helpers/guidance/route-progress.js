@@ -1,3 +1,4 @@
+import { clamp } from 'helpers/numbers/clamp';
 import { computePlanarDistance } from './compute-planar-distance';
 import { NO_VERTEX } from './route-trees';
 import { findNearestPass, listPasses, projectOntoSegment } from './track-graph';
@@ -56,11 +57,15 @@ export function followRoute(graph, tree, progress, point) {
   return advanceAim(graph, tree, best, point);
 }
 
-/** Returns the best `progress` for a user at `point`, whatever came before, and their `trackOffsetM` from the track. */
-export function joinRoute(graph, tree, point) {
-  const nearest = findNearestPass(graph, point);
+/**
+ * Returns the best `progress` for a user at `point`, whatever came before, and their `trackOffsetM` from the track.
+ * `routeOffsetM`, their distance from the current route, only narrows the search.
+ */
+export function joinRoute(graph, tree, point, routeOffsetM = Infinity) {
+  const passes = listPasses(graph, point, clamp(routeOffsetM + PASS_TOLERANCE_M, PASS_RADIUS_M, MAX_PASS_RADIUS_M));
+  const nearest = findNearestPass(graph, point, passes);
   const radiusM = nearest.offsetM <= PASS_RADIUS_M ? PASS_RADIUS_M : nearest.offsetM + PASS_TOLERANCE_M;
-  const best = [nearest, ...listPasses(graph, point, Math.min(radiusM, MAX_PASS_RADIUS_M))]
+  const best = [nearest, ...passes.filter(pass => pass.offsetM <= radiusM)]
     .flatMap(({ edgeId, ...match }) => {
       const forward = { match, nextId: edgeId + 1, aim: { fromId: edgeId, id: edgeId + 1 } };
       const backward = { match, nextId: edgeId, aim: { fromId: edgeId + 1, id: edgeId } };

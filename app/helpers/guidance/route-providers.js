@@ -69,7 +69,7 @@ export function createTrackProvider(graph, tree) {
       rerouteFixCount = 0;
       return offsetM;
     }
-    const { progress: joined, trackOffsetM } = joinRoute(graph, tree, point);
+    const { progress: joined, trackOffsetM } = joinRoute(graph, tree, point, offsetM);
     rerouteFixCount = isBetterRoute(joined) ? rerouteFixCount + 1 : 0;
     if (isConfirmed(rerouteFixCount, offsetM)) {
       progress = joined;

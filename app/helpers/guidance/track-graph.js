@@ -89,9 +89,11 @@ export function listPasses(graph, point, radiusM) {
   });
 }
 
-/** Returns the nearest point of the whole track, in the form of `listPasses`. */
-export function findNearestPass(graph, point) {
-  return projectOntoEdges(graph, graph.edgeIndex.neighbors(point.x, point.y, NEAREST_CANDIDATE_COUNT), point).reduce(
-    (nearest, match) => (match.offsetM < nearest.offsetM ? match : nearest)
-  );
+/** Returns the nearest of `nearbyPasses` or, when there is none, the nearest point of the whole track. */
+export function findNearestPass(graph, point, nearbyPasses) {
+  const matches =
+    nearbyPasses.length > 0
+      ? nearbyPasses
+      : projectOntoEdges(graph, graph.edgeIndex.neighbors(point.x, point.y, NEAREST_CANDIDATE_COUNT), point);
+  return matches.reduce((nearest, match) => (match.offsetM < nearest.offsetM ? match : nearest));
 }
