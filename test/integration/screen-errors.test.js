@@ -24,7 +24,7 @@ it('shows a message when the map screen throws, and keeps recording', async () =
   await runStep(() => app.router.selectTab(SCREENS.map));
   app.platform.mapComponents = mapComponents;
   await runStep(() => fireEvent.press(screen.getByText('Retry')));
-  expect(screen.getByText('Pause')).toBeTruthy();
+  expect(screen.getByLabelText('Pause')).toBeTruthy();
 });
 
 it('explains a journal from a newer version', async () => {

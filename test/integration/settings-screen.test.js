@@ -15,6 +15,7 @@ it('keeps the stop duration within 5..30 minutes and stores each setting', async
   }
   expect(screen.getByLabelText('Longer stop')).toBeDisabled();
   await pressText('Radiation zones on the map');
+  await pressText('Language');
   await pressText('Русский');
 
   const { store } = await device.launchApp();

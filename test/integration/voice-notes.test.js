@@ -11,7 +11,7 @@ import {
   selectVoiceRecorder,
   stopVoiceRecorder
 } from 'redux-modules/voice-notes';
-import { MAP_RECORDER_OWNER_ID, recordVoiceWaypoint } from 'redux-modules/voice-notes/voice-waypoints';
+import { MAP_VOICE_OWNER_ID, recordVoiceWaypoint } from 'redux-modules/voice-notes/voice-waypoints';
 import { deleteWaypoint } from 'redux-modules/waypoints';
 import { createFind } from '../support/finds';
 import { installProtection } from '../support/secrets';
@@ -139,7 +139,7 @@ describe('voice recording', () => {
     app.store.dispatch(recordVoiceWaypoint(POSITION));
     app.setDeviceValue('isBackgrounded', true);
     app.store.dispatch(secretViewCleared());
-    app.store.dispatch(releaseVoiceRecorder(isUnmounted ? MAP_RECORDER_OWNER_ID : 'otherOwner'));
+    app.store.dispatch(releaseVoiceRecorder(isUnmounted ? MAP_VOICE_OWNER_ID : 'otherOwner'));
     await flushPromises();
     expect(app.audio.isRecording()).toBe(false);
     app.setDeviceValue('isBackgrounded', false);

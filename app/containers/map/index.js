@@ -16,7 +16,7 @@ import { selectIsFilterOn } from 'redux-modules/find-list';
 import { selectIsGuidanceActive } from 'redux-modules/guidance';
 import { openMapSheet, selectIsCameraFollowing, selectMapViewKey } from 'redux-modules/map';
 import { selectActiveTrack } from 'redux-modules/recording';
-import { MAP_RECORDER_OWNER_ID } from 'redux-modules/voice-notes/voice-waypoints';
+import { MAP_VOICE_OWNER_ID } from 'redux-modules/voice-notes/voice-waypoints';
 import { AddFindButtonContainer } from './add-find-button';
 import { AttributionContainer } from './attribution';
 import { NorthButtonContainer, ZoomButtonsContainer } from './camera-buttons';
@@ -128,7 +128,7 @@ export function MapContainer() {
         />
       </PocketModeTimerContainer>
       <MapSheetContainer key={viewKey} />
-      <VoiceRecorderContainer ownerId={MAP_RECORDER_OWNER_ID} />
+      <VoiceRecorderContainer ownerId={MAP_VOICE_OWNER_ID} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { VoiceRecorderContainer } from 'containers/voice-recorder';
 import { reportError } from 'redux-modules/messages';
 import { recordVoiceNote } from 'redux-modules/voice-notes';
 
-const RECORDER_OWNER_ID = 'findEditor';
+const VOICE_OWNER_ID = 'findEditor';
 
 /**
  * The find editor's section of `voiceNotes`, each `{ id, durationSec, createdAt }`. `onAdd({ bytes, durationSec })`
@@ -31,7 +31,7 @@ export function VoiceNotesFieldContainer({ voiceNotes, readBytes, onAdd, onRemov
     Keyboard.dismiss();
     setIsRecording(true);
     try {
-      const recording = await dispatch(recordVoiceNote(RECORDER_OWNER_ID));
+      const recording = await dispatch(recordVoiceNote(VOICE_OWNER_ID));
       if (recording) {
         await onAdd({ bytes: recording.bytes, durationSec: recording.durationSec });
       }
@@ -62,7 +62,7 @@ export function VoiceNotesFieldContainer({ voiceNotes, readBytes, onAdd, onRemov
         label={t('voiceNotes.record')}
         onPress={() => !isRecordingRef.current && addVoiceNote()}
       />
-      <VoiceRecorderContainer ownerId={RECORDER_OWNER_ID} />
+      <VoiceRecorderContainer ownerId={VOICE_OWNER_ID} />
       {voiceNoteToRemove && (
         <ConfirmationSheet
           title={t('voiceNotes.deleteTitle')}

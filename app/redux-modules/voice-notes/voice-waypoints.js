@@ -7,12 +7,12 @@ import { createWaypoint } from 'redux-modules/waypoints';
 import { isStorageFullError } from 'storage/errors';
 import { readWaypoint } from 'storage/waypoints';
 
-export const MAP_RECORDER_OWNER_ID = 'map';
+export const MAP_VOICE_OWNER_ID = 'map';
 
 /** Resolves to the result of `recordVoiceNote`, which has no `bytes` when the storage is full. */
 function recordAudio() {
   return dispatch =>
-    dispatch(recordVoiceNote(MAP_RECORDER_OWNER_ID)).catch(error =>
+    dispatch(recordVoiceNote(MAP_VOICE_OWNER_ID)).catch(error =>
       isStorageFullError(error) ? {} : Promise.reject(error)
     );
 }
