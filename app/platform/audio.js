@@ -15,13 +15,13 @@ export function createAudioAdapter({ Sound, FileSystem }) {
       Sound.addRecordBackListener(event =>
         onProgress({ positionMs: event.currentPosition, levelDb: event.currentMetering })
       );
-      await Sound.startVoiceRecorder(getAbsolutePath(FileSystem, path), AUDIO_SETTINGS, true);
+      await Sound.startRecorder(getAbsolutePath(FileSystem, path), AUDIO_SETTINGS, true);
     },
 
     /** Resolves when the file is complete. Rejects on Android when no audio has been written. */
     async stopRecording() {
       Sound.removeRecordBackListener();
-      await Sound.stopVoiceRecorder();
+      await Sound.stopRecorder();
     },
 
     /** `onProgress` receives `{ positionMs }`. On Android a decoding error ends these calls without `onEnd`. */

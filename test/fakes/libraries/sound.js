@@ -2,7 +2,7 @@ import { accessSync, writeFileSync } from 'node:fs';
 
 /**
  * react-native-nitro-sound. It holds one listener of each kind, records only to a plain path in an existing directory,
- * and rejects `stopVoiceRecorder` when idle. A recording's content is the device value `microphoneBytes`.
+ * and rejects `stopRecorder` when idle. A recording's content is the device value `microphoneBytes`.
  */
 export function createFakeSound({ deviceState }) {
   let recordingPath = null;
@@ -13,7 +13,7 @@ export function createFakeSound({ deviceState }) {
     startPlayer: async filePath => accessSync(filePath),
     stopPlayer: async () => {},
 
-    async startVoiceRecorder(filePath) {
+    async startRecorder(filePath) {
       if (deviceState.get('isMicrophoneBusy')) {
         throw new Error('start failed');
       }
@@ -21,7 +21,7 @@ export function createFakeSound({ deviceState }) {
       recordingPath = filePath;
     },
 
-    async stopVoiceRecorder() {
+    async stopRecorder() {
       if (!recordingPath) {
         throw new Error('Recorder not started');
       }

@@ -5,7 +5,7 @@ it('records mono audio with metering into a new directory, and plays it to its e
   const libraries = createLibraries('android');
   const { Sound } = libraries;
   const audio = createAudioAdapter(libraries);
-  const startVoiceRecorder = jest.spyOn(Sound, 'startVoiceRecorder');
+  const startRecorder = jest.spyOn(Sound, 'startRecorder');
   const callbacks = { onProgress: jest.fn(), onEnd: jest.fn() };
 
   await audio.startRecording('audio-cache/note.m4a', callbacks);
@@ -16,7 +16,7 @@ it('records mono audio with metering into a new directory, and plays it to its e
   Sound.listeners.PlaybackEnd({ currentPosition: 900, duration: 900 });
   await audio.stopPlayback();
 
-  expect(startVoiceRecorder).toHaveBeenCalledWith(expect.stringMatching(/note\.m4a$/), { AudioQuality: 'low' }, true);
+  expect(startRecorder).toHaveBeenCalledWith(expect.stringMatching(/note\.m4a$/), { AudioQuality: 'low' }, true);
   expect(callbacks.onProgress.mock.calls).toEqual([[{ positionMs: 1250, levelDb: -18 }], [{ positionMs: 500 }]]);
   expect(callbacks.onEnd).toHaveBeenCalledTimes(1);
   expect(Sound.listeners).toEqual({});
