@@ -59,12 +59,55 @@ describe('parseLocationText', () => {
     'https://www.bing.com/maps?cp=53.90123~27.55678&lvl=16',
     'https://osmand.net/go?lon=27.55678&lat=53.90123&z=15',
     'https://nakarte.me/#m=15/53.90123/27.55678&l=O',
+    'https://nakarte.me/#m=13/53.95000/27.60000&nktp=53.90123/27.55678/Les',
+    'https://ya.ru/maps/?ll=27.55678,53.90123',
+    'https://yandex.by/maps/157/minsk/search/53.90123%2C27.55678/?ll=27.1%2C54.1',
+    'https://yandex.by/maps/?from=tabbar&ll=27.55678%2C53.90123',
+    'https://2gis.by/minsk/directions/points/%7C27.55678%2C53.90123%3B7003?m=27.1%2C54.1%2F16',
+    'https://www.google.com/maps/dir/Lida/53.90123,27.55678/@54.1,27.1,10z/data=!3e0',
+    'https://vk.com/away.php?to=https%3A%2F%2Fyandex.by%2Fmaps%2F%3Fll%3D27.55678%252C53.90123',
+    'https://example.com/?u=https%3A%2F%2Fosmand.net%2Fmap%3Fpin%3D53.90123%2C27.55678%2315%2F54.1%2F27.1',
+    '"53.90123","27.55678"',
+    `53*54'04.4"N+27*33'24.4"E`,
     'geo:53.90123,27.55678,210;u=35',
     'geo:54.1,27.1?q=53.90123,27.55678(Лес)'
   ])('reads %j', text => {
     const result = parseLocationText(text);
     expect(result).toEqual({ value: expect.any(Object) });
     expect(computeDistance(result.value, POSITION)).toBeLessThan(16);
+  });
+
+  it.each([
+    '53.90123, 27.55678',
+    '53.90123N 27.55678E',
+    '53.90123° N, 27.55678° E',
+    'N53.90123 E27.55678',
+    'N 53° 54.074 E 027° 33.407',
+    '53 54.074N 27 33.407E',
+    `53°54'04.4"С 27°33'24.4"В`,
+    'Широта: 53.90123, долгота: 27.55678',
+    'https://yandex.by/maps/?pt=27.55678,53.90123'
+  ])('reads %j between words and numbers that resemble its parts', positionText => {
+    const prefixes = [
+      '',
+      'я в ',
+      'иду с ',
+      'т.е. ',
+      'квартал 14 ',
+      'в 14:30 ',
+      'в 14.30 ',
+      'д. 5 ',
+      '9:31:22.123456 ',
+      '—'
+    ];
+    const suffixes = ['', ' в 15', ' с Петей', ' 14:30', ' 14.30', ' 2 км', ' +18°С', ' 8 029 123 45 67', '🍄'];
+    const texts = prefixes.flatMap(prefix => suffixes.map(suffix => prefix + positionText + suffix));
+    const isMisread = ({ value }) => !value || computeDistance(value, POSITION) > 16;
+    expect(texts.filter(text => isMisread(parseLocationText(text)))).toEqual([]);
+  });
+
+  it('keeps the signs of a position among words', () => {
+    expect(parseLocationText('тут -33.86882, -70.20929')).toEqual({ value: { lat: -33.86882, lon: -70.20929 } });
   });
 
   it.each([
@@ -81,6 +124,11 @@ describe('parseLocationText', () => {
     ['53.61373, 28.26831 или 53.63, 28.23', 'ambiguous'],
     ['https://example.com/item/12_14?id=12,14', 'shortLink'],
     ['https://omaps.app/contribute', 'shortLink'],
+    ['https://maps.google.com/?saddr=53.9,27.5&daddr=Lida', 'shortLink'],
+    ['https://www.google.com/maps/dir/53.9,27.5/Lida/@53.9,26.4,9z', 'shortLink'],
+    ['https://www.google.com/maps/dir/Minsk/Lida/@53.9,26.4,9z', 'shortLink'],
+    ['https://yandex.by/maps/?ll=27.1%2C54.1&rtext=53.9%2C27.5~', 'shortLink'],
+    ['тут -53.90123, 27.55678', 'ambiguous'],
     ['53, 90123', 'ambiguous'],
     ['53.61373 28.26831 53.63473', 'ambiguous'],
     ['53.9N 27.5N', 'wrongAxis'],

@@ -24,7 +24,7 @@ export function parseLocationText(text) {
   }
   const links = text.match(LINK_PATTERN) ?? [];
   const results = [
-    ...readAnglePairs(normalizeAngleText(text.replace(LINK_PATTERN, ' '))),
+    ...text.split(LINK_PATTERN).map(normalizeAngleText).flatMap(readAnglePairs),
     ...links.flatMap(readLink)
   ].map(result => (result.error ? result : checkRanges(result.value)));
   if (results.length === 0) {

@@ -7,12 +7,13 @@ const matchWord = source => new RegExp(`(?<![${LETTER}])(?:${source})(?![${LETTE
 const REPLACEMENTS = [
   // Zero-width and direction marks, which messengers and browsers add to copied text.
   [/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, ''],
+  [/—/g, ' - '],
   [/\s+/g, ' '],
   [/[，_]/g, ','],
-  [/[−–—]/g, '-'],
-  [/[º˚]/g, '°'],
-  [/[′’‘`´]/g, "'"],
-  [/[″”“«»]|''/g, '"'],
+  [/[−–]/g, '-'],
+  [/[º˚]|(?<=\d)\*(?=\d)/g, '°'],
+  [/[′ʹ’‘`´]/g, "'"],
+  [/[″ʺ”“«»]|''/g, '"'],
   [matchWord('град|градус(?:а|ы|ов|аў)?|deg'), '°'],
   [/(?<=\d) °/g, '°'],
   [/(?<=° ?[\d.,]{1,9}) ?(?:мин|хв)[а-яі]*\.?/g, "'"],
@@ -29,6 +30,7 @@ const REPLACEMENTS = [
 ];
 
 const AXIS_MARKS = { lat: ['n', 's', 'с', 'ю', 'lat'], lon: ['e', 'w', 'в', 'з', 'lon'] };
+const MARK_PATTERN = new RegExp(`[${LETTER}]+`, 'g');
 const NEGATIVE_PATTERN = /^-|[swюз]/;
 
 const HEMISPHERE = `(?<![${LETTER}])[nsewсювз](?![${LETTER}])`;
@@ -36,14 +38,17 @@ const HEMISPHERE = `(?<![${LETTER}])[nsewсювз](?![${LETTER}])`;
 const START = String.raw`(?:(?<![${LETTER}\d])[+-])?(?<!\d|\d[.:])`;
 const END = String.raw`(?!\d|[.:]\d)`;
 const FRACTION = String.raw`[.,]\d{1,20}`;
-const SEPARATOR = '(?: ?[,;/|] ?| [-иі] | )';
+const SEPARATOR = '(?: ?[,;/|+] ?|"[,;] ?"| [-иі] | )';
 
 const DECIMAL_ANGLE = String.raw`${START}\d{1,3}${FRACTION}${END}`;
 const MARKED_ANGLE = String.raw`(?:${DECIMAL_ANGLE} ?°|${START}\d{1,3} ?°(?: ?\d{1,2}(?: ?' ?\d{1,2})?(?:${FRACTION})?${END}(?! ?°)(?: ?['"])?)?)`;
 const ANY_ANGLE = String.raw`${START}\d{1,3}(?:[°' :-]{1,3}\d{1,2}){0,2}(?:${FRACTION})?${END}(?: ?[°'"])?`;
 const SIGNED_ANGLE = `(?:${HEMISPHERE} ?${ANY_ANGLE}|${ANY_ANGLE}(?: ?[nsew](?![${LETTER}]))?)`;
 
-const matchPair = (angle, separator) => new RegExp(`(?<!\\d[°'] ?)(${angle})${separator}(${angle})`, 'g');
+// A number after `53°` or `54'` continues that angle, unless it has its own degree sign.
+const PAIR_START = String.raw`(?:(?<!\d[°'] ?)|(?=\D|[\d.,]{1,24}°))`;
+
+const matchPair = (angle, separator) => new RegExp(`${PAIR_START}(${angle})${separator}(${angle})`, 'g');
 
 /** From the most explicit notation to the least. */
 const PAIR_PATTERNS = [
@@ -63,6 +68,9 @@ const SINGLE_ANGLE_PATTERN = new RegExp(
 /** Among other words, `53.6, 28.2` may be a position in Belarus or two prices. */
 const COARSE_LOCAL_PAIR_PATTERN = /(?<!\d)5\d[.,]\d\d?[,; ]+[23]\d[.,]\d/;
 
+/** Normalized text has no line break. */
+const CONSUMED_CHARACTER = '\n';
+
 export function normalizeAngleText(text) {
   return REPLACEMENTS.reduce((result, replacement) => result.replace(...replacement), text.toLowerCase()).replace(
     /^[ (["]{1,9}|[ )\],;.]{1,9}$/g,
@@ -72,13 +80,15 @@ export function normalizeAngleText(text) {
 
 /** Returns `{ degrees, axis, partCount, fractionDigitCount }`, or null. Only a hemisphere or a label sets `axis`. */
 function readAngle(text) {
-  const marks = text.match(new RegExp(`[${LETTER}]+`, 'g')) ?? [];
+  const marks = text.match(MARK_PATTERN) ?? [];
   const axes = Object.keys(AXIS_MARKS).filter(axis => marks.some(mark => AXIS_MARKS[axis].includes(mark)));
   const value = text.replace(/^(?:lat|lon)(?: - |[ :="]*)/, '');
   const partTexts = value.match(/\d+(?:[.,]\d+)?/g);
   const parts = partTexts.map(part => Number(part.replace(',', '.')));
   const hasTwoSigns = /^\D*-/.test(value) && /[nsewсювз]/.test(value);
-  if (axes.length > 1 || hasTwoSigns || parts.slice(1).some(part => part >= 60)) {
+  // In `14 53.9°` the first number belongs to the surrounding text.
+  const hasLateDegreeSign = /\d[^\d.,]+[\d.,]+°/.test(value);
+  if (axes.length > 1 || hasTwoSigns || hasLateDegreeSign || parts.slice(1).some(part => part >= 60)) {
     return null;
   }
   return {
@@ -94,28 +104,28 @@ export function readSingleAngle(text) {
   return SINGLE_ANGLE_PATTERN.test(text) ? readAngle(text) : null;
 }
 
+/** Returns the number of digits after the degrees. */
+const countDigits = angle => angle.fractionDigitCount + 2 * (angle.partCount - 1);
+
+const isLocal = (lat, lon) => isWithinBounds({ lat, lon }, BELARUS_BOUNDS);
+
 /** Tests that two numbers are a position, and not times, dates or weights. `с` and `в` are also prepositions. */
-function isEvidentPosition({ 0: pairText, input }, angles, position) {
-  const digitCounts = angles.map(angle => angle.fractionDigitCount + 2 * (angle.partCount - 1));
-  const isNearBelarus = [position, { lat: position.lon, lon: position.lat }].some(candidate =>
-    isWithinBounds(candidate, BELARUS_BOUNDS)
-  );
+function isEvidentPosition({ 0: pairText, input }, angles, { lat, lon }) {
+  const [minDigitCount, maxDigitCount] = angles.map(countDigits).sort((first, second) => first - second);
   if (/[a-z°]/.test(pairText)) {
-    return Math.max(...digitCounts) > 0 || pairText === input;
+    return (isLocal(lat, lon) ? maxDigitCount : minDigitCount) > 0 || pairText === input;
   }
   if (angles[0].partCount > 1) {
-    return isWithinBounds(position, BELARUS_BOUNDS);
+    return isLocal(lat, lon);
   }
   if (pairText === input) {
     return !angles.every(({ degrees, fractionDigitCount }) => fractionDigitCount === 2 && degrees > 0 && degrees < 32);
   }
-  return (
-    Math.min(...digitCounts) >= 4 || (isNearBelarus && Math.max(...digitCounts) >= 3 && position.lat > position.lon)
-  );
+  return minDigitCount >= 4 || (isLocal(lat, lon) && maxDigitCount >= 3);
 }
 
-/** Returns `{ value }` or `{ error }` for a match of one of PAIR_PATTERNS, or null when it is no position. */
-function readPair(match) {
+/** Returns `{ result, start, end, score }` for a match of one of PAIR_PATTERNS, or null when it is no position. */
+function readCandidate(match) {
   const angles = [readAngle(match[1]), readAngle(match[2])];
   const [first, second] = angles;
   // Without degree signs, angles of unequal form have taken a neighbouring number or lost one of their own.
@@ -123,32 +133,53 @@ function readPair(match) {
   if (!first || !second || (first.partCount !== second.partCount && !areBothMarked)) {
     return null;
   }
-  const isLonFirst =
-    first.axis === 'lon' || (!first.axis && /lon\W+lat\W*$/.test(match.input.slice(0, match.index).slice(-16)));
-  const [lat, lon] = isLonFirst ? [second, first] : angles;
-  const value = { lat: lat.degrees, lon: lon.degrees };
-  if (!isEvidentPosition(match, angles, value)) {
+  const start = match.index;
+  const precedingText = match.input.slice(Math.max(0, start - 16), start);
+  const isLonFirst = first.axis === 'lon' || (!first.axis && /lon\W+lat\W*$/.test(precedingText));
+  const [lat, lon] = (isLonFirst ? [second, first] : angles).map(angle => angle.degrees);
+  if (!isEvidentPosition(match, angles, { lat, lon })) {
     return null;
   }
-  return first.axis && first.axis === second.axis ? { error: 'wrongAxis' } : { value };
+  const end = start + match[0].length;
+  if (first.axis && first.axis === second.axis) {
+    return { result: { error: 'wrongAxis' }, start, end, score: -1 };
+  }
+  // In `тут -53.9, 27.5` the minus may be a dash.
+  const isSignAmbiguous = start > 0 && match[0].startsWith('-') && isLocal(-lat, lon);
+  const isPrecise = angles.every(angle => countDigits(angle) >= 3);
+  return {
+    result: isSignAmbiguous ? { error: 'ambiguous' } : { value: { lat, lon } },
+    start,
+    end,
+    score: 4 * isLocal(lat, lon) + 2 * !isLonFirst + isPrecise
+  };
+}
+
+/** Returns the candidates of every notation, best first. They overlap where a neighbouring number or word also fits. */
+function listCandidates(text) {
+  const candidates = [];
+  for (const pattern of PAIR_PATTERNS) {
+    for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+      candidates.push(readCandidate(match));
+      pattern.lastIndex = match.index + match[0].search(/\d/) + 1;
+    }
+  }
+  return candidates.filter(Boolean).sort((first, second) => second.score - first.score);
 }
 
 /** Returns a `{ value }` or `{ error }` for each pair of angles in the normalized `text`. */
 export function readAnglePairs(text) {
   const results = [];
-  let remainingText = text;
-  for (const pattern of PAIR_PATTERNS) {
-    for (let match = pattern.exec(remainingText); match; match = pattern.exec(remainingText)) {
-      const result = readPair(match);
-      if (result) {
-        results.push(result);
-        remainingText = `${remainingText.slice(0, match.index)}#${remainingText.slice(pattern.lastIndex)}`;
-      }
-      pattern.lastIndex = match.index + match[0].search(/\d/) + 1;
+  const characters = text.split('');
+  for (const { result, start, end } of listCandidates(text)) {
+    if (!characters.slice(start, end).includes(CONSUMED_CHARACTER)) {
+      results.push(result);
+      characters.fill(CONSUMED_CHARACTER, start, end);
     }
   }
+  const remainingText = characters.join('');
   // A third precise angle could belong to the position. `53 54.07` could be a pair, or degrees and minutes.
-  const ambiguousPattern = results.length > 0 ? /(?<!\d|\d\.)\d\d[.,]\d{5}/ : /^-?[\d.]+°?[,;]? -?[\d.,]+$/;
+  const ambiguousPattern = results.length > 0 ? /(?<!\d|\d:)\d\d[.,]\d{5}/ : /^-?[\d.]+°?[,;]? -?[\d.,]+$/;
   const isAmbiguous = ambiguousPattern.test(remainingText) || COARSE_LOCAL_PAIR_PATTERN.test(remainingText);
   return isAmbiguous ? [...results, { error: 'ambiguous' }] : results;
 }
