@@ -3,17 +3,24 @@ import { normalizeSearchText } from 'helpers/text/normalize-search-text';
 
 const MIN_COMPLETED_DIGIT_COUNT = 4;
 
+/** A contact may be stored under a local or short number, which only the user's network can judge. */
+const STORED_NUMBER_PATTERN = /^(?!\+?(?:375|80)\d{6})\+?\d{3,15}$/;
+
+function readStoredNumber(text) {
+  return parsePhoneNumber(text).phoneNumber ?? STORED_NUMBER_PATTERN.exec(removePhoneSeparators(text))?.[0];
+}
+
 /** Android lists a number once for each account and messenger that stores it. */
 function listDistinctPhones(phones) {
   return phones
-    .map(phone => ({ ...phone, phoneNumber: parsePhoneNumber(phone.number).phoneNumber }))
+    .map(phone => ({ ...phone, phoneNumber: readStoredNumber(phone.number) }))
     .filter(
       ({ phoneNumber }, index, parsedPhones) =>
         phoneNumber && index === parsedPhones.findIndex(phone => phone.phoneNumber === phoneNumber)
     );
 }
 
-/** Returns the `contacts` that have a valid number, sorted by name. Each of their `phones` gains its `phoneNumber`. */
+/** Returns the `contacts` that have a usable number, sorted by name. Each of their `phones` gains its `phoneNumber`. */
 export function createRecipients(contacts, language) {
   const collator = new Intl.Collator(language);
   return contacts

@@ -36,6 +36,7 @@ describe('parsePhoneNumber', () => {
     '+80291234567',
     '8 10 375 29 123 45 67',
     '(029) 123.45.67',
+    '+375 (029) 123-45-67',
     ' 29 123 45 67 ',
     '\u202a+375\u00a029\u00a0123\u201145\u201167\u202c'
   ])('reads %j as the international number', text => {
@@ -62,6 +63,7 @@ describe('parsePhoneNumber', () => {
     ['+8029123456', 'length'],
     ['+802912345678', 'length'],
     ['+7 900 000-00-0', 'length'],
+    ['+75 29 123-45-67', 'length'],
     ['+375 29 123-45-6', 'length'],
     ['8 029 12345678', 'length'],
     ['1'.repeat(16), 'length'],
@@ -101,6 +103,17 @@ describe('recipients', () => {
       ['лесничество', '+375007770003'],
       ['Тёща (дача)', '+375000000001', '+375000000002']
     ]);
+  });
+
+  it.each([
+    ['765-43-21', '7654321'],
+    ['375-43-21', '3754321'],
+    ['5554', '5554'],
+    ['7 900 000-00-00', '+79000000000'],
+    ['+352 123 456', '+352123456'],
+    ['+375 29 123-45-6', undefined]
+  ])('lists the stored number %j as %j', (number, phoneNumber) => {
+    expect(createRecipients([createContact('Сосед', number)], 'ru')[0]?.phones[0].phoneNumber).toBe(phoneNumber);
   });
 
   it.each([
