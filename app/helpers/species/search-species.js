@@ -10,8 +10,8 @@ function getListRank(speciesIds, { id }) {
   return speciesIds.includes(id) ? speciesIds.indexOf(id) : speciesIds.length;
 }
 
-/** Merges the vowels by which Russian and Belarusian spellings differ, for text that mixes them. */
-const foldVowels = text => text.replace(/о/g, 'а').replace(/ы/g, 'и').replace(/[эя]/g, 'е');
+/** Merges the vowels by which Russian and Belarusian spellings differ, and that sound alike when unstressed. */
+const foldVowels = text => text.replace(/о/g, 'а').replace(/[еыэя]/g, 'и');
 
 const parseTerms = text =>
   parseWords(text).map(({ word, stem }) => ({
@@ -21,7 +21,7 @@ const parseTerms = text =>
     foldedStem: foldVowels(stem)
   }));
 
-const GENERIC_STEMS = parseTerms('гриб грыб mushroom fungus').map(({ stem }) => stem);
+const GENERIC_STEMS = parseTerms('гриб грыб грибок грыбок mushroom fungus').map(({ stem }) => stem);
 const wordsByName = new Map();
 
 function getNameWords(name) {

@@ -8,6 +8,15 @@ const ALTERNATING_SUFFIX_PATTERN = /(енок|еночек|яток|ятк?(а|�
 /** The endings that Russian lacks, with і and ў folded. */
 const BELARUSIAN_ENDING_PATTERN = /^(.{3,}?)([аеоя]у|[иы]я|[аоя]га|[ая]му|[ая]й)$/;
 
+/** The vowel of «сморчок» and «лисичек», which their other forms lack, and diminutives such as «боровичок». */
+const STEM_REPLACEMENTS = [
+  [/^(.{3,})еньк$/, '$1'],
+  [/[аеоь]к$/, 'к'],
+  [/([иы])чк$/, '$1к'],
+  [/ечк$/, 'к'],
+  [/^(.{4,})(очк|ч[иы]к)$/, '$1']
+];
+
 /** Returns the stem that the forms of a lower-case Russian, Belarusian or English noun or adjective share. */
 function stemWord(word) {
   if (/^[a-z]/.test(word)) {
@@ -17,10 +26,7 @@ function stemWord(word) {
     .replace(ALTERNATING_SUFFIX_PATTERN, 'енк')
     .replace(BELARUSIAN_ENDING_PATTERN, '$1ы')
     .replace(/([жнчшь])цы$/, '$1ки');
-  // The vowel of «сморчок» and «лисичек» is absent from their other forms, and «боровичок» is a diminutive.
-  return stemRussianWord(regularWord)
-    .replace(/[аеоь]к$/, 'к')
-    .replace(/ичк$/, 'ик');
+  return STEM_REPLACEMENTS.reduce((stem, replacement) => stem.replace(...replacement), stemRussianWord(regularWord));
 }
 
 /** Returns `{ word, stem }` for each word of `text`, with і and ў folded to the letters of a Russian keyboard. */
