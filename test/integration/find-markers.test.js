@@ -155,6 +155,15 @@ describe('find markers', () => {
     expect(listCounts()).toEqual([5]);
   });
 
+  it('leaves the position and species of the one other find in a cell of an opened track', async () => {
+    const track = createTrack(POSITION);
+    const { dispatch, journal, getMarkers } = await launchMap([]);
+    const trackFinds = [POSITION, { lat: 53.99 }].map(position => createFind({ ...position, trackId: track.id }));
+    await journal.saveRecords({ tracks: [track], finds: [...trackFinds, createFind({ speciesId: 'suillus_luteus' })] });
+    await dispatch(openTrack(track.id));
+    expect(getMarkers()[0]).toMatchObject({ ...POSITION, findCount: 1, speciesId: 'suillus_luteus' });
+  });
+
   it('centres the map on a find with its card open', async () => {
     const find = createFind(POSITION);
     const { dispatch, getState } = await launchMap([find, createFind(POSITION)]);
