@@ -61,7 +61,10 @@ export const mapSlice = createSlice({
       viewKey: state.viewKey + 1,
       // The user may have left to copy a position. The sheet stays, without its text.
       sheet: state.sheet?.type === 'coordinates' ? { type: 'coordinates' } : null,
-      cameraTarget: { isFollowing: true, zoom: state.viewport?.zoom ?? ZOOM_LEVELS.district }
+      cameraTarget: {
+        isFollowing: true,
+        zoom: state.viewport?.zoom ?? state.cameraTarget?.zoom ?? ZOOM_LEVELS.district
+      }
     }))
 });
 

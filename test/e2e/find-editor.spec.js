@@ -28,9 +28,8 @@ test('acceptance 2: a find with a species, a photo and 450 g appears on the map 
     3600000
   );
   const row = app.screen.getByRole('button', { name: /450\sg/ });
-  await expect(row).toContainText(
-    new Date(foundAt).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'Europe/Minsk' })
-  );
+  const dateText = new Date(foundAt).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'Europe/Minsk' });
+  await expect(app.screen.getByRole('heading', { name: dateText })).toBeVisible();
   await expect(row.getByTestId('find-photo')).toBeVisible();
 
   await row.click();

@@ -57,6 +57,7 @@ test('acceptance 12: switching to Belarusian translates every screen at once', a
   await expectBelarusianScreen('tabs.finds');
   await app.openTab('Карта');
   await expectBelarusianScreen('map.addFind');
+  await pressButton('map.menu');
   await pressButton('sms.sendMyPosition');
   await expectBelarusianScreen('sms.title');
   await pressButton('common.back');

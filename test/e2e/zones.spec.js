@@ -67,6 +67,7 @@ test('labels the overview map in the selected language, and adds villages when z
       );
 
   await app.launch({ position: { lat: 53.9, lon: 30.34 } });
+  await app.waitForPosition();
   await expect.poll(getLabelTexts).toContain('Mogilev');
   await app.openTab('Settings');
   await app.screen.getByRole('button', { name: 'Language' }).click();

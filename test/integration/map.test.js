@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MAP_IMAGES } from 'assets/markers';
 import speciesList from 'assets/data/species.json';
+import { secretViewCleared } from 'redux-modules/events';
 import { editDraft } from 'redux-modules/find-editor/draft';
 import { selectIsGuidanceActive } from 'redux-modules/guidance';
 import { selectCameraTarget, selectMapSheet, viewportChanged } from 'redux-modules/map';
@@ -31,6 +32,15 @@ beforeEach(async () => {
 
 it('has a marker image for each species', () => {
   expect(speciesList.filter(({ id }) => !(`find-${id}` in MAP_IMAGES))).toEqual([]);
+});
+
+it('keeps its zoom when it is reset twice before the new view reports a viewport', async () => {
+  await runStep(() =>
+    [viewportChanged(createViewport(POSITION, 16)), secretViewCleared(), secretViewCleared()].forEach(
+      app.store.dispatch
+    )
+  );
+  expect(selectCameraTarget(app.store.getState())).toEqual({ isFollowing: true, zoom: 16 });
 });
 
 it('reaches each of two voice marks and the find above them', async () => {

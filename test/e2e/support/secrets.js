@@ -16,6 +16,8 @@ export async function completeProtectionSetup(app, biometricsChoice = 'Passcode 
   await app.screen.getByLabel('Last 8 digits').fill(recoveryCode.split('\n').at(-1));
   await app.getButton('Continue').click();
   await app.screen.getByRole('switch', { checked: true }).first().waitFor();
+  // A button of the screen underneath lies where Continue was, and would discard an immediate tap.
+  await app.screen.page().waitForTimeout(400);
   return recoveryCode;
 }
 
