@@ -4,7 +4,7 @@ import { useRef } from 'react';
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /**
- * Returns the props of a view that tracks one finger. Fabric touches the screen at several points, so a second touch
+ * Returns the props of a view that tracks one finger. Clothing touches the screen at several points, so a second touch
  * anywhere cancels the gesture, as does `onMove({ dx, dy })` returning false.
  * `onEnd(durationMs)` follows each `onStart`, with null for a cancelled gesture. The duration comes from the events' own
  * times, which a busy JavaScript thread does not stretch.
@@ -32,6 +32,7 @@ export function useSingleTouch({ onStart, onMove, onEnd, onActivate }) {
     role: 'button',
     accessibilityActions: ACCESSIBILITY_ACTIONS,
     onAccessibilityAction: () => onActivate(),
+    onAccessibilityTap: () => onActivate(),
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant({ nativeEvent: { pageX, pageY, timestamp } }) {

@@ -139,6 +139,13 @@ export function createTrackRecorder({ journal, clock, i18n }) {
       return () => eventListeners.delete(listener);
     },
 
+    /** Resolves once no track is being finished or reopened. */
+    async waitForWrites() {
+      while (pendingWrite) {
+        await Promise.allSettled([pendingWrite]);
+      }
+    },
+
     /** Returns a new array of the unfinished track's points, with those that a full disk has kept in memory. */
     listPoints: () => session?.listPoints() ?? [],
 
