@@ -113,6 +113,7 @@ describe('parseLocationText', () => {
   it.each([
     ['', 'invalid'],
     ['с 14.30 в 25.09', 'invalid'],
+    ['с 10 в 14.30', 'invalid'],
     ['собрал 1.200, 2.500 кг', 'invalid'],
     ['+375 29 123 45 67', 'invalid'],
     ['ночью 5°, 12° днём', 'invalid'],
@@ -138,6 +139,8 @@ describe('parseLocationText', () => {
     ['https://go.2gis.com/abcde', 'shortLink'],
     ['geo:0,0?q=Minsk', 'shortLink'],
     ['53.90123, 27.55678 geo:54.1,27.1', 'multiple'],
+    ['geo:54.1,27.1, 53.90123, 27.55678', 'multiple'],
+    ['54.1234°, 27.1234°\n53.9012, 27.5568', 'multiple'],
     ['https://yandex.ru/maps/?pt=27.5,53.9~27.1,54.1', 'multiple'],
     ['https://www.google.com/maps/dir/53.9,27.5/54.1,27.1/@54,27.3,9z', 'multiple']
   ])('refuses %j as %s', (text, error) => expect(parseLocationText(text)).toEqual({ error }));

@@ -46,7 +46,7 @@ const ANY_ANGLE = String.raw`${START}\d{1,3}(?:[°' :-]{1,3}\d{1,2}){0,2}(?:${FR
 const SIGNED_ANGLE = `(?:${HEMISPHERE} ?${ANY_ANGLE}|${ANY_ANGLE}(?: ?[nsew](?![${LETTER}]))?)`;
 
 // A number after `53°` or `54'` continues that angle, unless it has its own degree sign.
-const PAIR_START = String.raw`(?:(?<!\d[°'] ?)|(?=\D|[\d.,]{1,24}°))`;
+const PAIR_START = String.raw`(?:(?<!(?<!\d[.,]?)\d{1,3}[°'] ?)|(?=\D|[\d.,]{1,24}°))`;
 
 const matchPair = (angle, separator) => new RegExp(`${PAIR_START}(${angle})${separator}(${angle})`, 'g');
 
@@ -66,7 +66,7 @@ const SINGLE_ANGLE_PATTERN = new RegExp(
 );
 
 /** Among other words, `53.6, 28.2` may be a position in Belarus or two prices. */
-const COARSE_LOCAL_PAIR_PATTERN = /(?<!\d)5\d[.,]\d\d?[,; ]+[23]\d[.,]\d/;
+const COARSE_LOCAL_PAIR_PATTERN = /(?<!\d)5\d[.,]\d{1,4}[,; ]+[23]\d[.,]\d/;
 
 /** Normalized text has no line break. */
 const CONSUMED_CHARACTER = '\n';
@@ -119,7 +119,9 @@ function isEvidentPosition({ 0: pairText, input }, angles, { lat, lon }) {
     return isLocal(lat, lon);
   }
   if (pairText === input) {
-    return !angles.every(({ degrees, fractionDigitCount }) => fractionDigitCount === 2 && degrees > 0 && degrees < 32);
+    return !angles.every(
+      ({ degrees, fractionDigitCount }) => [0, 2].includes(fractionDigitCount) && degrees > 0 && degrees < 32
+    );
   }
   return minDigitCount >= 4 || (isLocal(lat, lon) && maxDigitCount >= 3);
 }

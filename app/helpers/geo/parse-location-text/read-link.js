@@ -3,7 +3,7 @@ import { normalizeAngleText, readAnglePairs } from './read-angles';
 
 /** A URL with or without its scheme, or a `geo:` URI. It continues over one space between two coordinates. */
 export const LINK_PATTERN =
-  /(?:\b[a-z][a-z\d.-]{1,30}:\/\/|\bgeo: ?|\b(?:[a-z\d-]{1,30}\.){1,4}[a-z]{2,6}(?=\/|\?\w))[^\s<>]+(?:(?<=\d,) -?\d+\.\d\S*)?/gi;
+  /(?:\b[a-z][a-z\d.-]{1,30}:\/\/|\bgeo: ?|\b(?:[a-z\d-]{1,30}\.){1,4}[a-z]{2,6}(?=\/|\?\w))[^\s<>]+(?:(?<=(?:[=:@ ]|\D\/)-?\d{1,3}\.\d{1,20},) -?\d+\.\d\S*)?/gi;
 
 const NUMBER = String.raw`-?\d{1,3}(?:\.\d+)?`;
 const PAIR_PATTERN = new RegExp(
