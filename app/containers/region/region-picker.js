@@ -7,13 +7,20 @@ import { PositionLayerContainer } from 'containers/map/position-layer';
 import { useJournalQuery } from 'containers/use-journal-query';
 import { toCoordinates } from 'helpers/geo/to-coordinates';
 import { getInitialSelection } from 'helpers/map/get-initial-selection';
+import { getFrameBbox } from 'helpers/map/selection-frame';
 import { usePlatform } from 'hooks/use-platform';
 import { selectIsForeground } from 'redux-modules/app';
+import { queryFindMarkers } from 'redux-modules/find-markers';
 import { selectLastPosition, selectRoughPosition } from 'redux-modules/location';
 import { selectViewport } from 'redux-modules/map';
 import { reportError } from 'redux-modules/messages';
-import { readFindMarkers } from 'redux-modules/region-markers';
 import { selectIsProtected } from 'redux-modules/secrets';
+
+/** Finds are loaded this many points around the centre, which exceeds the view. */
+const MARKER_FRAME = { left: -400, top: -600, right: 400, bottom: 600 };
+
+const queryNearbyMarkers = viewport =>
+  queryFindMarkers({ zoom: viewport.zoom, bounds: getFrameBbox(MARKER_FRAME, viewport) });
 
 /** An area is mostly chosen indoors, where a rough position is the only one. */
 const selectOwnPosition = state => selectRoughPosition(state) ?? selectLastPosition(state);
@@ -34,7 +41,7 @@ export function RegionPickerContainer({ initialBbox, ...props }) {
   const [initialSelection] = useState(() => getInitialSelection(initialBbox, selectInitialCenter(store.getState())));
   const [freeBytes, setFreeBytes] = useState(Infinity);
   const [markerViewport, setMarkerViewport] = useState(initialSelection.viewport);
-  const markers = useJournalQuery(readFindMarkers, markerViewport);
+  const markers = useJournalQuery(queryNearbyMarkers, markerViewport);
 
   // Measured again on each return to the app, because the user may have left to free some space.
   useEffect(() => {
