@@ -27,7 +27,10 @@ const restrictedZones = [
     target: `./app/${layer}`,
     from: toDirectories(LAYERS.slice(0, index + 1))
   })),
-  { target: toDirectories(['components', 'hooks']), from: toDirectories(['listeners', 'redux-modules', 'services', 'storage']) },
+  {
+    target: toDirectories(['components', 'hooks']),
+    from: toDirectories(['listeners', 'redux-modules', 'services', 'storage'])
+  },
   { target: './app/containers', from: './app/storage' },
   { target: toDirectories(LAYERS.filter(layer => layer !== 'platform')), from: './app/platform' },
   { target: './app', from: ['./dev', './test', './tools'] },

@@ -8,7 +8,8 @@ function toSqliteValue(value) {
   if (value !== null && !['boolean', 'number', 'string'].includes(typeof value)) {
     throw new TypeError(`a parameter must be null, a boolean, a number, a string or an ArrayBuffer, got ${value}`);
   }
-  return value;
+  // The library binds every whole number as INTEGER; node-sqlite3-wasm binds one beyond 32 bits as REAL.
+  return Number.isSafeInteger(value) ? BigInt(value) : value;
 }
 
 const toResultEntry = ([column, value]) => [column, ArrayBuffer.isView(value) ? new Uint8Array(value).buffer : value];
