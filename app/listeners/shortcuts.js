@@ -12,6 +12,7 @@ import {
   finishRecording,
   resumeRecording,
   selectActiveTrack,
+  selectAutoFinish,
   selectIsRecording,
   startRecording
 } from 'redux-modules/recording';
@@ -25,11 +26,11 @@ const shortcutReceived = createAction('shortcuts/shortcutReceived');
 
 /** Each resolves to whether it succeeded, and shows the message of its own failure. */
 const COMMANDS = {
-  async startTrack({ dispatch, getState }) {
-    if (selectActiveTrack(getState())?.state === 'paused') {
-      await dispatch(resumeRecording());
-    }
-    await dispatch(startRecording());
+  async startTrack({ dispatch, getState, extra }) {
+    // Resuming a track that has timed out finishes it instead.
+    dispatch(resumeRecording());
+    await extra.trackRecorder.waitForWrites();
+    dispatch(startRecording());
     return selectIsRecording(getState());
   },
   stopTrack: ({ dispatch }) => dispatch(finishRecording()),
@@ -48,6 +49,15 @@ function selectResponse(state, shortcutId) {
   });
 }
 
+/** A first position far from the continued track finishes it, after the user has been told that recording is on. */
+async function restartTrackAfterRelocation({ condition, dispatch, getState, pause, extra }) {
+  await condition((action, state) => selectCurrentPosition(state) !== null || !selectIsForeground(state));
+  await pause(extra.trackRecorder.waitForWrites());
+  if (selectAutoFinish(getState()) && selectIsForeground(getState())) {
+    dispatch(startRecording());
+  }
+}
+
 async function handleShortcut(shortcutId, listenerApi) {
   const { condition, dispatch, getState, pause, extra } = listenerApi;
   const { permissions, vibration } = extra.platform;
@@ -60,6 +70,8 @@ async function handleShortcut(shortcutId, listenerApi) {
   }
   // The stored permission is unknown at launch, and may have changed in the background.
   dispatch(locationPermissionChecked(await pause(permissions.checkPermission('location'))));
+  // Appearing finishes a track that has timed out, which stays in the store until it is written.
+  await pause(extra.trackRecorder.waitForWrites());
   if (TAB_SCREENS.includes(selectActiveScreenName(getState()))) {
     extra.router.selectTab(SCREENS.map);
   }
@@ -76,9 +88,14 @@ async function handleShortcut(shortcutId, listenerApi) {
   }
   if (response.outcome !== 'accepted' || !(await COMMANDS[shortcutId](listenerApi))) {
     vibration.vibrate('warning');
-  } else if (shortcutId !== 'markFind') {
-    // `saveQuickFind` vibrates by itself.
+    return;
+  }
+  // `saveQuickFind` vibrates by itself.
+  if (shortcutId !== 'markFind') {
     vibration.vibrate('confirmation');
+  }
+  if (shortcutId === 'startTrack' && !selectCurrentPosition(getState())) {
+    await restartTrackAfterRelocation(listenerApi);
   }
 }
 

@@ -8,19 +8,22 @@ import { createStraightRoute } from '../support/routes';
 import { createTestDevice, flushPromises } from '../support/test-device';
 
 const POSITION = { lat: 55.2, lon: 28.5 };
+const DISTANT_POSITION = { lat: 54.7, lon: 28.5 };
 
 async function launchApp({ device = createTestDevice(), isOnboarded = true, shortcutId, ...deviceValues } = {}) {
   device.killApp();
   await flushPromises();
   sendToApp(device.deviceState, 'shortcut', shortcutId);
   Object.entries(deviceValues).forEach(entry => device.deviceState.set(...entry));
-  const { database, store, platform, router } = await device.launchApp({ isOnboarded });
+  const { database, journal, store, platform, router } = await device.launchApp({ isOnboarded });
   const withFlush = operation => value => {
     operation(value);
     return flushPromises();
   };
   const app = {
     device,
+    clock: platform.clock,
+    journal,
     store,
     router,
     runShortcut: withFlush(shortcutId => sendToApp(device.deviceState, 'shortcut', shortcutId)),
@@ -59,6 +62,57 @@ describe('Start track', () => {
     app.device.deviceState.set('isBackgrounded', true);
     await app.runShortcut('startTrack');
     expect(app.getTrack()).toMatchObject({ id, state: 'recording' });
+  });
+
+  describe('after a walk that was never stopped', () => {
+    async function leaveTrackUnfinished(hourCount) {
+      const app = await launchApp({ shortcutId: 'startTrack' });
+      await app.feedRoute(createStraightRoute(POSITION, { northM: 100 }));
+      app.device.deviceState.set('isBackgrounded', true);
+      app.clock.advanceWallTime(hourCount * 3600000);
+      return app;
+    }
+
+    function expectNewTrack(app) {
+      expect(app.listTracks()).toMatchObject([{ distanceM: expect.closeTo(100, -1.5) }]);
+      expect(app.getTrack()).toMatchObject({ state: 'recording' });
+    }
+
+    it('starts a new track on the next day, on a cold launch', async () => {
+      const { device } = await leaveTrackUnfinished(20);
+      expectNewTrack(await launchApp({ device, shortcutId: 'startTrack', isBackgrounded: false }));
+    });
+
+    it('starts a new track on the next day, while the old one is still being stored', async () => {
+      const app = await leaveTrackUnfinished(20);
+      let releaseJournal;
+      app.journal.runExclusive(() => new Promise(resolve => (releaseJournal = resolve)));
+      await app.runShortcut('startTrack');
+      releaseJournal();
+      await flushPromises();
+      expectNewTrack(app);
+      expect(app.getMessageKey()).toBe('shortcuts.recordingWithoutPosition');
+      expect(app.getVibrations()[1]).toBe('confirmation');
+    });
+
+    it('starts a new track when the first position is in another forest', async () => {
+      const app = await leaveTrackUnfinished(2);
+      await app.runShortcut('startTrack');
+      expect(app.getVibrations()[1]).toBe('confirmation');
+      await app.feedRoute(createStraightRoute(DISTANT_POSITION, { northM: 100 }));
+      expectNewTrack(app);
+    });
+
+    it('starts nothing there when the app is opened without the shortcut', async () => {
+      const app = await leaveTrackUnfinished(2);
+      await app.runShortcut('startTrack');
+      for (const isBackgrounded of [true, false]) {
+        app.device.deviceState.set('isBackgrounded', isBackgrounded);
+        await flushPromises();
+      }
+      await app.feedRoute(createStraightRoute(DISTANT_POSITION, { northM: 100 }));
+      expect(app.getTrack()).toBeNull();
+    });
   });
 
   it('is dropped before the disclaimer is accepted', async () => {

@@ -8,7 +8,10 @@ function resolveStartTrack({ trackState, locationStatus, hasPosition }) {
   if (trackState === 'recording') {
     return { outcome: 'accepted', messageKey: 'shortcuts.alreadyRecording' };
   }
-  return { outcome: 'accepted', messageKey: hasPosition ? 'shortcuts.recording' : 'shortcuts.recordingWithoutPosition' };
+  return {
+    outcome: 'accepted',
+    messageKey: hasPosition ? 'shortcuts.recording' : 'shortcuts.recordingWithoutPosition'
+  };
 }
 
 function resolveStopTrack({ trackState }) {
@@ -32,5 +35,7 @@ export const SHORTCUT_IDS = Object.keys(RESOLVERS);
  * A pending shortcut is resolved again when `context` changes.
  */
 export function resolveShortcut(shortcutId, context) {
-  return context.isOnboarded ? RESOLVERS[shortcutId](context) : { outcome: 'refused', messageKey: 'shortcuts.finishOnboarding' };
+  return context.isOnboarded
+    ? RESOLVERS[shortcutId](context)
+    : { outcome: 'refused', messageKey: 'shortcuts.finishOnboarding' };
 }
