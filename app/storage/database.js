@@ -1,5 +1,8 @@
-/** Keeps a statement of 9 columns under SQLite's historical limit of 999 parameters. */
-const INSERT_BATCH_SIZE = 100;
+/** Keeps a statement under SQLite's limit of 32,766 parameters. */
+const INSERT_BATCH_SIZE = 500;
+
+/** A list for `IN` whose one parameter is a JSON array, so that it may have any length. */
+export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
 export const createPlaceholders = values => `(${values.map(() => '?')})`;
 
@@ -15,7 +18,7 @@ function rethrowError(error) {
  *   If it returns, that statement or transaction runs once more.
  */
 export function createDatabase(connection, recoverFromError = rethrowError) {
-  const columnNamesByTable = new Map();
+  const defaultRowsByTable = new Map();
   let isInTransaction = false;
 
   function runWithRecovery(operation) {
@@ -52,33 +55,41 @@ export function createDatabase(connection, recoverFromError = rethrowError) {
     }
   }
 
-  function listColumnNames(table) {
-    if (!columnNamesByTable.has(table)) {
-      const columns = execute('SELECT name FROM pragma_table_info(?)', [table.split('.').at(-1)]);
-      columnNamesByTable.set(
-        table,
-        columns.map(column => column.name)
-      );
+  /** Returns the default value of each column of `table`. */
+  function getDefaultRow(table) {
+    if (!defaultRowsByTable.has(table)) {
+      const columns = execute(`PRAGMA table_info(${table.split('.').at(-1)})`);
+      const [row] = execute(`SELECT ${columns.map(({ name, dflt_value }) => `${dflt_value} AS ${name}`)}`);
+      defaultRowsByTable.set(table, row);
     }
-    return columnNamesByTable.get(table);
+    return defaultRowsByTable.get(table);
   }
 
-  /** Every row has the keys of the first. */
-  function insertRows(table, rows, conflictClause = '') {
-    const columns = Object.keys(rows[0] ?? {});
-    for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-      const batch = rows.slice(start, start + INSERT_BATCH_SIZE);
-      execute(
-        `INSERT INTO ${table} (${columns}) VALUES ${batch.map(() => createPlaceholders(columns))} ${conflictClause}`,
-        batch.flatMap(row => columns.map(column => row[column]))
-      );
+  /** Stores the members of `records` that are columns of `table`. The other columns get their defaults. */
+  function insertRows(table, records, conflictClause = '') {
+    for (let start = 0; start < records.length; start += INSERT_BATCH_SIZE) {
+      const batch = records.slice(start, start + INSERT_BATCH_SIZE);
+      const defaultRow = getDefaultRow(table);
+      const columns = Object.keys(defaultRow);
+      const parameters = [];
+      batch.forEach(record => columns.forEach(column => parameters.push(record[column] ?? defaultRow[column])));
+      const tuples = Array(batch.length).fill(createPlaceholders(columns));
+      execute(`INSERT INTO ${table} (${columns}) VALUES ${tuples} ${conflictClause}`, parameters);
     }
+  }
+
+  /** Replaces each row by its `id`. Unlike INSERT OR REPLACE, it does not cascade to the rows that reference it. */
+  function upsertRows(table, records) {
+    const columns = Object.keys(getDefaultRow(table)).filter(column => column !== 'id');
+    insertRows(table, records, `ON CONFLICT (id) DO UPDATE SET ${columns.map(name => `${name} = excluded.${name}`)}`);
   }
 
   return {
     execute,
     insertRows,
-    insertRow: (table, row) => insertRows(table, [row]),
+    upsertRows,
+    insertRow: (table, record) => insertRows(table, [record]),
+    upsertRow: (table, record) => upsertRows(table, [record]),
     close: () => connection.close(),
     queryRow: (sql, parameters) => execute(sql, parameters)[0] ?? null,
 
@@ -86,17 +97,6 @@ export function createDatabase(connection, recoverFromError = rethrowError) {
     updateRow(table, id, changes) {
       const assignments = Object.keys(changes).map(column => `${column} = ?`);
       execute(`UPDATE ${table} SET ${assignments} WHERE id = ?`, [...Object.values(changes), id]);
-    },
-
-    /**
-     * Stores the members of `record` that are columns of `table` as the row with its `id`. The other columns get their
-     * defaults. Unlike INSERT OR REPLACE, it does not cascade to the rows that reference this one.
-     */
-    upsertRow(table, record) {
-      const columns = listColumnNames(table);
-      const entries = columns.filter(column => record[column] !== undefined).map(column => [column, record[column]]);
-      const assignments = columns.filter(column => column !== 'id').map(column => `${column} = excluded.${column}`);
-      insertRows(table, [Object.fromEntries(entries)], `ON CONFLICT (id) DO UPDATE SET ${assignments}`);
     },
 
     /** Runs the synchronous `operation` atomically. A nested call joins the outer transaction. */

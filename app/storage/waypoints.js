@@ -1,5 +1,4 @@
-import { deleteSecretAttachments, insertAttachments, readAttachments } from 'storage/attachments/attachment-repository';
-import { deleteRows, getTableName } from 'storage/secrets/secret-tables';
+import { readAttachments } from 'storage/attachments/attachment-repository';
 
 /** Returns the waypoints of `SELECT * FROM <source>`, each with its attachments. */
 export function queryWaypoints(database, source, parameters) {
@@ -28,16 +27,4 @@ export function listVisibleWaypoints(database, { bounds: [west, south, east, nor
     WHERE lat BETWEEN ? AND ? AND lon BETWEEN ? AND ? AND NOT dismissed ORDER BY createdAt DESC LIMIT ?`,
     [south, north, west, east, limit]
   );
-}
-
-export function deleteWaypointRows(database, { id, isSecret }) {
-  deleteRows(database, { table: 'waypoints', isSecret }, id);
-  if (isSecret) {
-    deleteSecretAttachments(database, 'waypointId', id);
-  }
-}
-
-export function insertWaypointRows(database, waypoint) {
-  database.upsertRow(getTableName('waypoints', waypoint.isSecret), waypoint);
-  insertAttachments(database, 'waypointId', waypoint);
 }

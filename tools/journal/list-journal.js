@@ -1,16 +1,9 @@
 import { createHash } from 'node:crypto';
 import { DamagedCiphertextError, NewerFormatError } from 'helpers/encryption/errors';
+import { collectSerially } from 'storage/collect-serially';
 import { readFind } from 'storage/finds/find-repository';
 import { listFinishedTracks } from 'storage/tracks/track-repository';
 import { queryWaypoints } from 'storage/waypoints';
-
-async function mapSerially(values, mapValue) {
-  const results = [];
-  for (const value of values) {
-    results.push(await mapValue(value));
-  }
-  return results;
-}
 
 /** Resolves to the records that the app would show. What it could not show is reported on standard error. */
 export async function listJournal({ database, journal }) {
@@ -23,29 +16,31 @@ export async function listJournal({ database, journal }) {
         throw error;
       }
       console.error(`${attachment.kind} ${attachment.id} is unreadable: ${error.message}`);
-      return [];
+      return null;
     }
   }
 
-  const hashMedia = async ({ id, attachments }) =>
-    (await mapSerially(attachments, attachment => hashAttachment(id, attachment))).flat();
+  const hashMedia = ({ id, attachments }) => collectSerially(attachments, attachment => hashAttachment(id, attachment));
 
   for (const { kind, id, isDamaged } of journal.listUnreadableRecords()) {
     console.error(`secret ${kind} ${id} ${isDamaged ? 'is damaged' : 'is from a newer release'}`);
   }
   return {
-    finds: await mapSerially(database.execute('SELECT id FROM visible_finds ORDER BY foundAt DESC, id'), async row => {
-      const find = readFind(database, row.id);
-      const { id, speciesId, customSpeciesName, notes, lat, lon, isSecret } = find;
-      return { id, speciesId, customSpeciesName, notes, lat, lon, isSecret, mediaSha256: await hashMedia(find) };
-    }),
-    tracks: await mapSerially(listFinishedTracks(database, { limit: -1 }), async ({ id, name, distanceM }) => ({
+    finds: await collectSerially(
+      database.execute('SELECT id FROM visible_finds ORDER BY foundAt DESC, id'),
+      async row => {
+        const find = readFind(database, row.id);
+        const { id, speciesId, customSpeciesName, notes, lat, lon, isSecret } = find;
+        return { id, speciesId, customSpeciesName, notes, lat, lon, isSecret, mediaSha256: await hashMedia(find) };
+      }
+    ),
+    tracks: await collectSerially(listFinishedTracks(database, { limit: -1 }), async ({ id, name, distanceM }) => ({
       id,
       name,
       distanceM,
       pointCount: (await journal.readTrackPoints(id)).length
     })),
-    waypoints: await mapSerially(
+    waypoints: await collectSerially(
       queryWaypoints(database, 'visible_waypoints WHERE NOT dismissed ORDER BY createdAt DESC, id'),
       async waypoint => {
         const { id, kind, lat, lon } = waypoint;

@@ -17,6 +17,7 @@ const allowNull = schema => v.nullish(schema, null);
 const id = v.pipe(v.string(), v.nonEmpty());
 const number = v.pipe(v.number(), v.finite());
 const time = createRangeSchema(-8e15, 8e15);
+const isSecret = v.boolean();
 const base64 = v.pipe(v.string(), v.base64());
 const position = { lat: createRangeSchema(-90, 90), lon: createRangeSchema(-180, 180) };
 const file = { id, filePath: allowNull(v.string()) };
@@ -51,19 +52,19 @@ const SCHEMAS = {
     v.object({
       ...{ id, ...position, accuracyM: allowNull(number), trackId: allowNull(id), attachments },
       ...{ speciesId: allowNull(id), customSpeciesName: allowNull(v.string()), scannerConfidence: allowNull(number) },
-      ...{ weightGrams: allowNull(createRangeSchema(0, 50000)), notes: v.string(), isSecret: v.boolean() },
+      ...{ weightGrams: allowNull(createRangeSchema(0, 50000)), notes: v.string(), isSecret },
       ...{ foundAt: time, utcOffsetMinutes: createRangeSchema(-1440, 1440), createdAt: time, updatedAt: time }
     }),
     v.check(find => find.speciesId !== null || find.customSpeciesName !== null, 'speciesId is missing')
   ),
   track: v.object({
     ...{ id, name: v.string(), startedAt: time, endedAt: allowNull(time), updatedAt: time },
-    ...{ distanceM: number, durationMs: number, movingSec: number }
+    ...{ distanceM: number, durationMs: number, movingSec: number, isSecret }
   }),
   'track-points': v.custom(points => points.every(isTrackPoint), 'a point is out of range or out of order'),
   waypoint: v.object({
     ...{ id, ...position, kind: v.picklist(['voice', 'promising']), trackId: allowNull(id), attachments },
-    ...{ createdAt: time, dismissed: v.optional(v.picklist([0, 1]), 0) }
+    ...{ createdAt: time, dismissed: v.optional(v.picklist([0, 1]), 0), isSecret }
   })
 };
 

@@ -1,4 +1,5 @@
-import { deleteRows, getTableName } from 'storage/secrets/secret-tables';
+import { JSON_LIST } from 'storage/database';
+import { upsertBySecrecy } from 'storage/secrets/secret-tables';
 
 const KINDS = {
   photo: { table: 'photos', columns: 'width, height, takenAt' },
@@ -19,15 +20,23 @@ export function readAttachments(database, ownerColumn, ownerId) {
   );
 }
 
-export function insertAttachments(database, ownerColumn, { id, isSecret, attachments }) {
-  attachments.forEach(attachment =>
-    database.upsertRow(getTableName(KINDS[attachment.kind].table, isSecret), { ...attachment, [ownerColumn]: id })
+export function insertAttachments(database, ownerColumn, owners) {
+  const rows = owners.flatMap(({ id, isSecret, attachments }) =>
+    attachments.map(attachment => ({ ...attachment, [ownerColumn]: id, isSecret }))
   );
+  for (const kind of listKinds(ownerColumn)) {
+    upsertBySecrecy(
+      database,
+      KINDS[kind].table,
+      rows.filter(row => row.kind === kind)
+    );
+  }
 }
 
 /** The rows of an ordinary owner are deleted by their foreign keys. */
-export function deleteSecretAttachments(database, ownerColumn, ownerId) {
-  listKinds(ownerColumn).forEach(kind =>
-    deleteRows(database, { table: KINDS[kind].table, isSecret: true, column: ownerColumn }, ownerId)
-  );
+export function deleteSecretAttachments(database, ownerColumn, ownerIds) {
+  for (const kind of listKinds(ownerColumn)) {
+    const sql = `DELETE FROM temp.secret_${KINDS[kind].table} WHERE ${ownerColumn} IN ${JSON_LIST}`;
+    database.execute(sql, [JSON.stringify(ownerIds)]);
+  }
 }

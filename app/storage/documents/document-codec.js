@@ -10,7 +10,11 @@ export const encodeJson = value => new Uint8Array(Buffer.from(JSON.stringify(val
 export const decodeJson = bytes => JSON.parse(Buffer.from(bytes).toString());
 
 function encodePoints(points) {
-  return new Uint8Array(Float64Array.from(points.flatMap(point => POINT_FIELDS.map(name => point[name] ?? 0))).buffer);
+  const values = new Float64Array(points.length * POINT_FIELDS.length);
+  points.forEach((point, pointIndex) =>
+    POINT_FIELDS.forEach((name, index) => (values[pointIndex * POINT_FIELDS.length + index] = point[name] ?? 0))
+  );
+  return new Uint8Array(values.buffer);
 }
 
 function decodePoints(bytes) {
@@ -45,6 +49,11 @@ export async function encodeDocument(kind, value, { publicKey, isSecret = true }
     content: publicKey ? await encryptRecord(publicKey, `${kind}:${value.id}`, plaintext) : plaintext,
     filePaths: value.attachments?.map(attachment => attachment.filePath) ?? []
   };
+}
+
+/** Returns a row like those of `encodeDocument` that fails authentication under every key. */
+export function createDamagedDocument(kind, id) {
+  return { kind, id, isSecret: true, isEncrypted: true, content: Uint8Array.of(0), filePaths: [] };
 }
 
 /** Resolves to the value in a `documents` row. The row's `trackId` wins, because deleting a track clears it. */

@@ -1,8 +1,15 @@
-import { resolveTrackId } from 'storage/tracks/track-repository';
+import { JSON_LIST } from 'storage/database';
+import { resolveTrackIds } from 'storage/tracks/track-repository';
 import { decodeDocument } from './document-codec';
 
 export function hasDocument(database, kind, id) {
   return database.queryRow('SELECT 1 FROM documents WHERE kind = ? AND id = ?', [kind, id]) !== null;
+}
+
+/** Returns those of `ids` that have a document of `kind`. */
+export function filterDocumentIds(database, kind, ids) {
+  const sql = `SELECT id FROM documents WHERE kind = ? AND id IN ${JSON_LIST}`;
+  return ids.length > 0 ? database.execute(sql, [kind, JSON.stringify(ids)]).map(row => row.id) : [];
 }
 
 /** Resolves to the value of a document, or to null when there is none. */
@@ -11,26 +18,22 @@ export async function loadDocument(context, kind, id) {
   return row && decodeDocument(context, row);
 }
 
-/** Returns up to `limit` rows of `kind`, in `id` order after `afterId`. */
-export function listDocuments(database, kind, { afterId = '', limit = -1 } = {}) {
-  return database.execute('SELECT * FROM documents WHERE kind = ? AND id > ? ORDER BY id LIMIT ?', [
-    kind,
-    afterId,
-    limit
-  ]);
-}
-
 /** Queues the document's files for deletion. */
 export function deleteDocument(database, kind, id) {
   database.execute('DELETE FROM documents WHERE kind = ? AND id = ?', [kind, id]);
 }
 
+/** Inserts rows from `encodeDocument`. */
+export function insertDocuments(database, rows) {
+  const fileRows = rows.flatMap(({ kind, id, filePaths }) => filePaths.map(filePath => ({ kind, id, filePath })));
+  database.insertRows('documents', resolveTrackIds(database, rows));
+  database.insertRows('document_files', fileRows);
+}
+
 /** Inserts or replaces a row from `encodeDocument`. */
-export function writeDocument(database, { filePaths, ...row }) {
-  const { kind, id } = row;
+export function writeDocument(database, row) {
   database.runTransaction(() => {
-    deleteDocument(database, kind, id);
-    database.insertRow('documents', { ...row, trackId: resolveTrackId(database, row.trackId) });
-    filePaths.forEach(filePath => database.insertRow('document_files', { kind, id, filePath }));
+    deleteDocument(database, row.kind, row.id);
+    insertDocuments(database, [row]);
   });
 }

@@ -1,8 +1,8 @@
 import { DamagedCiphertextError, NewerFormatError } from 'helpers/encryption/errors';
 import { decodeDocument } from './document-codec';
-import { listDocuments } from './document-repository';
 
 const BATCH_SIZE = 25;
+const BATCH_SQL = `SELECT * FROM documents WHERE kind = ? AND id > ? ORDER BY id LIMIT ${BATCH_SIZE}`;
 
 const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
 
@@ -26,7 +26,7 @@ export async function loadDocuments(context, kind, onUnreadable) {
   }
 
   for (let afterId = ''; ; await yieldToEventLoop()) {
-    const rows = listDocuments(context.database, kind, { afterId, limit: BATCH_SIZE });
+    const rows = context.database.execute(BATCH_SQL, [kind, afterId]);
     await Promise.all(rows.map(loadRow));
     if (rows.length < BATCH_SIZE) {
       return values;

@@ -1,8 +1,8 @@
 import { getLocalTimeFields, getMonthDay } from 'helpers/dates/local-time';
 import { findOblastId } from 'helpers/geo/find-oblast';
 import { getCustomNameKey, isUnknownSpeciesName, UNKNOWN_SPECIES } from 'helpers/species/find-species';
-import { deleteSecretAttachments, insertAttachments, readAttachments } from 'storage/attachments/attachment-repository';
-import { deleteRows, getTableName } from 'storage/secrets/secret-tables';
+import { insertAttachments, readAttachments } from 'storage/attachments/attachment-repository';
+import { upsertBySecrecy } from 'storage/secrets/secret-tables';
 
 const FIND_COLUMNS = `id, speciesId, customSpeciesName, weightGrams, notes, foundAt, utcOffsetMinutes, lat, lon, accuracyM,
   trackId, scannerConfidence, createdAt, updatedAt, isSecret`;
@@ -21,32 +21,34 @@ export function readLastWrittenFind(database, isSecret) {
   );
 }
 
-export function deleteFindRows(database, { id, isSecret }) {
-  deleteRows(database, { table: 'finds', isSecret }, id);
-  if (isSecret) {
-    deleteSecretAttachments(database, 'findId', id);
-  }
-}
-
-/** Returns the species columns of a custom `name`, in the spelling that the journal already has. */
-function resolveCustomName(database, name) {
+/** Returns the species columns of a custom `name`. `namesByKey` caches the first spelling of each key. */
+function resolveCustomName(database, name, namesByKey) {
   if (isUnknownSpeciesName(name)) {
     return UNKNOWN_SPECIES;
   }
   const customNameKey = getCustomNameKey(name);
-  return {
-    customNameKey,
-    ...database.queryRow('SELECT customSpeciesName FROM visible_finds WHERE customNameKey = ? LIMIT 1', [customNameKey])
-  };
+  if (!namesByKey.has(customNameKey)) {
+    const sql = 'SELECT customSpeciesName FROM visible_finds WHERE customNameKey = ? LIMIT 1';
+    namesByKey.set(customNameKey, database.queryRow(sql, [customNameKey])?.customSpeciesName ?? name);
+  }
+  return { customNameKey, customSpeciesName: namesByKey.get(customNameKey) };
 }
 
-export function insertFindRows(database, find) {
-  database.upsertRow(getTableName('finds', find.isSecret), {
+/** Returns `finds` with their derived columns. A custom name takes the spelling that the journal already has. */
+export function createFindRows(database, finds) {
+  const namesByKey = new Map();
+  return finds.map(find => ({
     ...find,
-    ...(find.customSpeciesName && resolveCustomName(database, find.customSpeciesName)),
+    ...(find.customSpeciesName && resolveCustomName(database, find.customSpeciesName, namesByKey)),
     oblastId: findOblastId(find),
     monthDay: getMonthDay(find.foundAt, find.utcOffsetMinutes),
     year: getLocalTimeFields(find.foundAt, find.utcOffsetMinutes).year
-  });
-  insertAttachments(database, 'findId', find);
+  }));
 }
+
+export function insertFindRows(database, find) {
+  upsertBySecrecy(database, 'finds', createFindRows(database, [find]));
+  insertAttachments(database, 'findId', [find]);
+}
+
+export const deleteFindRows = (database, { id }) => database.execute('DELETE FROM finds WHERE id = ?', [id]);

@@ -1,133 +1,120 @@
 import { computeTrackBounds } from 'helpers/tracks/compute-track-bounds';
 import { createThumbnailPath } from 'helpers/tracks/create-thumbnail-path';
 import { stageAttachments } from 'storage/attachments/attachment-files';
-import { encodeDocument } from 'storage/documents/document-codec';
-import { deleteDocument, hasDocument, writeDocument } from 'storage/documents/document-repository';
-import { deleteFindRows, insertFindRows } from 'storage/finds/find-repository';
+import { collectSerially } from 'storage/collect-serially';
+import { createDamagedDocument, encodeDocument } from 'storage/documents/document-codec';
+import { insertDocuments } from 'storage/documents/document-repository';
 import { readPublicKey, updateProtection } from 'storage/secrets/protection-repository';
-import { deleteRows, getTableName } from 'storage/secrets/secret-tables';
 import { replaceTrackPoints } from 'storage/tracks/track-points';
-import { resolveTrackId } from 'storage/tracks/track-repository';
-import { deleteWaypointRows, insertWaypointRows } from 'storage/waypoints';
+import { resolveTrackIds } from 'storage/tracks/track-repository';
+import { computeSecretPositions } from './compute-secret-positions';
+import { deleteRecords, insertRecordRows, listIds } from './record-rows';
 import { sortRecords } from './sort-records';
 
-/** How each kind of record is written to its ordinary or secret tables, by the kind of its document. */
-export const RECORD_KINDS = {
-  find: { insertRows: insertFindRows, deleteRows: deleteFindRows },
-  waypoint: { insertRows: insertWaypointRows, deleteRows: deleteWaypointRows },
-  track: {
-    insertRows: (database, track) => database.upsertRow(getTableName('tracks', track.isSecret), track),
-    deleteRows(database, { id, isSecret }) {
-      // The row of `tracks` is only ever updated, because finds and waypoints reference it.
-      if (isSecret) {
-        deleteRows(database, { table: 'tracks', isSecret }, id);
-        deleteDocument(database, 'track-points', id);
-      }
-    }
-  }
-};
+/**
+ * @typedef {object} Changes
+ * @property {import('types').Find[]} finds
+ * @property {import('types').Track[]} tracks Finished, each with its `points`.
+ * @property {import('types').Waypoint[]} waypoints
+ * @property {string[]} deletedFindIds
+ * @property {string[]} damagedFindIds New secret finds that could not be decrypted. They are stored as damaged.
+ * @property {boolean} [isFullSort] Also makes records ordinary again. The secret tables must be loaded.
+ * @property {?Uint8Array} publicKey The key after the transaction; null with protection off.
+ * @property {() => void} [writeOtherRows] Runs first in the transaction.
+ */
 
-/** Deletes a record in whichever form it is stored, and queues its files. */
-export function deleteRecord(database, kind, id) {
-  const isSecret = hasDocument(database, kind, id);
-  RECORD_KINDS[kind].deleteRows(database, { id, isSecret });
-  if (isSecret) {
-    deleteDocument(database, kind, id);
-  }
+const NO_CHANGES = { finds: [], tracks: [], waypoints: [], deletedFindIds: [], damagedFindIds: [] };
+
+/** Returns the secret records that are unreadable after `changes`. */
+function listUnreadableRecords({ session }, { finds, tracks, waypoints, deletedFindIds, damagedFindIds }) {
+  const replacedIds = new Set([...listIds([...finds, ...tracks, ...waypoints]), ...deletedFindIds]);
+  return [
+    ...session.unreadableRecords.filter(({ id }) => !replacedIds.has(id)),
+    ...damagedFindIds.map(id => ({ kind: 'find', id, isDamaged: true }))
+  ];
 }
 
-/** Writes the files of `record` and encrypts it. Resolves to a function that replaces its rows. */
-async function stageRecord(context, kind, record, publicKey) {
-  const { database, session } = context;
-  const value = { ...record, trackId: record.trackId ?? null };
-  if (record.attachments) {
-    const attachments = await stageAttachments(context, record, { publicKey: record.isSecret ? publicKey : null });
-    value.attachments = attachments.map(({ isUnsaved, ...attachment }) => attachment);
-  }
-  const document = record.isSecret && (await encodeDocument(kind, value, { publicKey }));
-  return () => {
-    deleteRecord(database, kind, value.id);
-    if (document) {
-      writeDocument(database, document);
-    }
-    if (!document || !session.isLocked) {
-      RECORD_KINDS[kind].insertRows(database, { ...value, trackId: resolveTrackId(database, value.trackId) });
-    }
-    return value;
-  };
+/** Writes the files of a find or waypoint. Resolves to it as it will be stored, and to its documents if it is secret. */
+async function stageRecord(context, kind, source, publicKey) {
+  const attachments = await stageAttachments(context, source, { publicKey: source.isSecret ? publicKey : null });
+  const record = { trackId: null, ...source, attachments: attachments.map(({ isUnsaved, ...fields }) => fields) };
+  return { record, documents: record.isSecret ? [await encodeDocument(kind, record, { publicKey })] : [] };
 }
 
-async function stageTrack(context, { points, hasStoredPoints, seq, ...fields }, publicKey) {
-  const { database } = context;
-  const track = { ...fields, state: 'finished' };
+/** Like `stageRecord`. `pointRows` replace the track's rows of `track_points`, unless they are null. */
+async function stageTrack({ points, hasStoredPoints, seq, ...fields }, publicKey) {
+  const record = { ...fields, state: 'finished' };
   if (points.length > 0) {
-    [track.west, track.south, track.east, track.north] = computeTrackBounds(points);
-    track.thumbnailPath = createThumbnailPath(points);
+    [record.west, record.south, record.east, record.north] = computeTrackBounds(points);
+    record.thumbnailPath = createThumbnailPath(points);
   }
-  const { id, isSecret } = track;
-  const writeRows = await stageRecord(context, 'track', track, publicKey);
-  const pointsDocument = isSecret && (await encodeDocument('track-points', { id, points }, { publicKey }));
-  return () => {
-    writeRows();
-    if (isSecret) {
-      database.upsertRow('tracks', { id, isSecret, name: '', state: 'finished', startedAt: 0 });
-      writeDocument(database, pointsDocument);
-    }
-    if (isSecret || !hasStoredPoints) {
-      replaceTrackPoints(database, id, isSecret ? [] : points);
-    }
-    return track;
-  };
+  if (!record.isSecret) {
+    return { record, documents: [], pointRows: hasStoredPoints ? null : points };
+  }
+  const documents = [
+    await encodeDocument('track', record, { publicKey }),
+    await encodeDocument('track-points', { id: record.id, points }, { publicKey })
+  ];
+  return { record, documents, pointRows: [] };
+}
+
+/** Replaces the stored form of `stagedRecords`, and returns their records. */
+function writeRecords({ database, session }, kind, stagedRecords) {
+  const records = stagedRecords.map(staged => staged.record);
+  const documents = stagedRecords.flatMap(staged => staged.documents);
+  const visibleRecords = records.filter(record => !(record.isSecret && session.isLocked));
+  deleteRecords(database, kind, listIds(records));
+  insertDocuments(database, documents);
+  insertRecordRows(database, kind, resolveTrackIds(database, visibleRecords));
+  return records;
+}
+
+function writeTracks(context, stagedTracks) {
+  const { database } = context;
+  const tracks = writeRecords(context, 'track', stagedTracks);
+  const createEmptyRow = ({ id }) => ({ id, isSecret: true, name: '', state: 'finished', startedAt: 0 });
+  database.upsertRows('tracks', tracks.filter(track => track.isSecret).map(createEmptyRow));
+  stagedTracks.forEach(({ record, pointRows }) => pointRows && replaceTrackPoints(database, record.id, pointRows));
+  return tracks;
 }
 
 /**
  * Stores records, and every track and waypoint whose secrecy changes with them, in one transaction. New files are
  * written beside the old ones first, so a kill leaves one state or the other. Resolves to the stored `{ finds, tracks,
  * waypoints }`.
- * @param {object} changes `finds`, `waypoints`, finished `tracks` with their `points`, and `deletedFindIds`.
- * @param {boolean} [changes.isFullSort] Also makes records ordinary again. The secret tables must be loaded.
- * @param {?Uint8Array} [changes.publicKey] The key after the transaction, when `writeOtherRows` changes it.
- * @param {() => void} [changes.writeOtherRows] Runs first in the transaction.
+ * @param {Partial<Changes>} partialChanges
  */
-export async function commitRecords(context, changes) {
+export async function commitRecords(context, partialChanges) {
   const { database, secretPositions, session } = context;
-  const { finds = [], deletedFindIds = [], publicKey = readPublicKey(database), writeOtherRows } = changes;
-  const givenIds = new Set([finds, changes.tracks ?? [], changes.waypoints ?? []].flat().map(({ id }) => id));
-  const unreadableRecords = session.unreadableRecords.filter(
-    ({ id }) => !givenIds.has(id) && !deletedFindIds.includes(id)
-  );
-  const unreadableFindIds = unreadableRecords.filter(({ kind }) => kind === 'find').map(({ id }) => id);
-  const { tracks, waypoints, positions } = await sortRecords(context, {
-    tracks: [],
-    waypoints: [],
-    ...changes,
-    ...{ finds, deletedFindIds, unreadableFindIds, publicKey }
-  });
+  const changes = { ...NO_CHANGES, publicKey: readPublicKey(database), ...partialChanges };
+  const { publicKey } = changes;
+  const unreadableRecords = listUnreadableRecords(context, changes);
+  const secrets = computeSecretPositions(context, changes, unreadableRecords);
+  const { tracks, waypoints } = await sortRecords(context, changes, secrets);
 
-  async function stageEach(records, stage) {
-    const writes = [];
-    for (const record of records) {
-      writes.push(await stage(record));
-    }
-    return () => writes.map(write => write());
-  }
+  const stageRecords = (kind, records) =>
+    collectSerially(records, record => stageRecord(context, kind, record, publicKey));
+  const stagedTracks = await collectSerially(tracks, track => stageTrack(track, publicKey));
+  const stagedFinds = await stageRecords('find', changes.finds);
+  const stagedWaypoints = await stageRecords('waypoint', waypoints);
+  const damagedDocuments = changes.damagedFindIds.map(id => createDamagedDocument('find', id));
+  const positions = publicKey && secrets.isComplete ? secrets.positions : null;
+  const encryptedPositions = secrets.isChanged && (await secretPositions.encryptPositions(positions));
 
-  const writeTracks = await stageEach(tracks, track => stageTrack(context, track, publicKey));
-  const writeFinds = await stageEach(finds, find => stageRecord(context, 'find', find, publicKey));
-  const writeWaypoints = await stageEach(waypoints, record => stageRecord(context, 'waypoint', record, publicKey));
-  const arePositionsChanged = positions !== undefined;
-  const positionsRecord = arePositionsChanged && (await secretPositions.encryptPositions(positions));
   const records = database.runTransaction(() => {
-    writeOtherRows?.();
-    deletedFindIds.forEach(id => deleteRecord(database, 'find', id));
-    if (arePositionsChanged && publicKey) {
-      updateProtection(database, { secretPositions: positionsRecord });
+    changes.writeOtherRows?.();
+    deleteRecords(database, 'find', changes.deletedFindIds);
+    insertDocuments(database, damagedDocuments);
+    if (secrets.isChanged) {
+      updateProtection(database, { secretPositions: encryptedPositions });
     }
-    return { tracks: writeTracks(), finds: writeFinds(), waypoints: writeWaypoints() };
+    return {
+      tracks: writeTracks(context, stagedTracks),
+      finds: writeRecords(context, 'find', stagedFinds),
+      waypoints: writeRecords(context, 'waypoint', stagedWaypoints)
+    };
   });
-  if (arePositionsChanged) {
-    secretPositions.setPositions(positions);
-  }
+  secretPositions.setPositions(positions);
   session.unreadableRecords = session.isLocked ? [] : unreadableRecords;
   return records;
 }

@@ -8,9 +8,10 @@ import { createSecretTables } from 'storage/secrets/secret-tables';
 import { createVault } from 'storage/secrets/vault';
 import { listTrackPoints } from 'storage/tracks/track-points';
 import { createDraftSession } from './draft-session';
+import { createLockOperations } from './lock-operations';
 import { openDatabase } from './open-database';
+import { createProtectionOperations } from './protection-operations';
 import { createRecordOperations } from './record-operations';
-import { createSecretOperations } from './secret-operations';
 
 /**
  * Opens the journal: the owner of the database, the media files, the write queue and all secret plaintext. Finds,
@@ -40,7 +41,7 @@ export async function openJournal(platform) {
   };
   const { mediaCache, runExclusive, secretPositions, session, vault } = context;
   const draftSession = createDraftSession(context);
-  const { loadProtection, ...secretOperations } = createSecretOperations(context, draftSession);
+  const { loadProtection, lock, unlock } = createLockOperations(context);
   createSecretTables(database);
   const [protectionResult] = await Promise.allSettled([runExclusive(loadProtection)]);
 
@@ -48,7 +49,9 @@ export async function openJournal(platform) {
     database,
     drafts: draftSession.drafts,
     ...createRecordOperations(context, draftSession),
-    ...secretOperations,
+    ...createProtectionOperations(context, { draftSession, lock }),
+    lock,
+    unlock,
 
     /** What kept the journal from loading or upgrading its secret records, which then stay hidden; or undefined. */
     openError: protectionResult.reason,

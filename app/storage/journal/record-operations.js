@@ -1,5 +1,5 @@
 import { encodeDocument } from 'storage/documents/document-codec';
-import { deleteDocument, hasDocument, loadDocument, writeDocument } from 'storage/documents/document-repository';
+import { deleteDocument, filterDocumentIds, loadDocument, writeDocument } from 'storage/documents/document-repository';
 import { readFind } from 'storage/finds/find-repository';
 import { readPublicKey } from 'storage/secrets/protection-repository';
 import { getTableName } from 'storage/secrets/secret-tables';
@@ -7,7 +7,8 @@ import { VaultClosedError } from 'storage/secrets/vault';
 import { listTrackPoints } from 'storage/tracks/track-points';
 import { readActiveTrack } from 'storage/tracks/track-repository';
 import { readWaypoint } from 'storage/waypoints';
-import { commitRecords, deleteRecord } from './commit-records';
+import { commitRecords } from './commit-records';
+import { deleteRecords, listIds } from './record-rows';
 
 /** Returns the visible marks that `finds` were made from, as dismissed. */
 export function listMarksToDismiss(database, finds) {
@@ -30,24 +31,24 @@ export function createRecordOperations(context, draftSession) {
         return result;
       });
 
-  /** Returns whether the stored record is secret. */
-  function assertWritable(kind, id) {
-    const isSecret = hasDocument(database, kind, id);
-    if (isSecret && session.isLocked) {
-      throw new VaultClosedError(`secret ${kind} ${id} cannot be replaced or deleted while locked`);
+  /** Returns whether any of the stored records is secret. */
+  function assertWritable(kind, ids) {
+    const [secretId] = filterDocumentIds(database, kind, ids);
+    if (secretId && session.isLocked) {
+      throw new VaultClosedError(`secret ${kind} ${secretId} cannot be replaced or deleted while locked`);
     }
-    return isSecret;
+    return Boolean(secretId);
   }
 
-  function saveRecords({ finds = [], tracks = [], waypoints = [], writeOtherRows }) {
-    tracks.forEach(({ id }) => assertWritable('track', id));
-    waypoints.forEach(({ id }) => assertWritable('waypoint', id));
+  function saveRecords({ finds = [], tracks = [], waypoints = [], ...otherChanges }) {
+    assertWritable('track', listIds(tracks));
+    assertWritable('waypoint', listIds(waypoints));
     return commitRecords(context, {
+      ...otherChanges,
       finds,
       tracks,
       waypoints: [...waypoints, ...listMarksToDismiss(database, finds)],
-      isFullSort: finds.some(({ id }) => assertWritable('find', id)),
-      writeOtherRows
+      isFullSort: assertWritable('find', listIds(finds))
     });
   }
 
@@ -73,7 +74,7 @@ export function createRecordOperations(context, draftSession) {
     deleteFind: defineWrite(async id => {
       await commitRecords(context, {
         deletedFindIds: [id],
-        isFullSort: assertWritable('find', id),
+        isFullSort: assertWritable('find', [id]),
         writeOtherRows: () => deleteDocument(database, 'draft', id)
       });
       draftSession.releaseDraft(id);
@@ -89,13 +90,13 @@ export function createRecordOperations(context, draftSession) {
 
     /** Its record stays, so that the same stop creates no second mark. */
     dismissWaypoint: defineWrite(async markId => {
-      assertWritable('waypoint', markId);
+      assertWritable('waypoint', [markId]);
       await saveRecords({ waypoints: listMarksToDismiss(database, [{ markId }]) });
     }),
 
     deleteWaypoint: defineWrite(id => {
-      assertWritable('waypoint', id);
-      database.runTransaction(() => deleteRecord(database, 'waypoint', id));
+      assertWritable('waypoint', [id]);
+      database.runTransaction(() => deleteRecords(database, 'waypoint', [id]));
     }),
 
     /** Finishes the unfinished track with its stored points and the columns in `fields`. Resolves to the track. */
@@ -106,7 +107,7 @@ export function createRecordOperations(context, draftSession) {
 
     /** Sets columns, such as `name` and `updatedAt`, of a finished track. */
     updateTrack: defineWrite(async (id, fields) => {
-      const isSecret = assertWritable('track', id);
+      const isSecret = assertWritable('track', [id]);
       if (isSecret) {
         const track = { ...(await loadDocument(context, 'track', id)), ...fields };
         writeDocument(database, await encodeDocument('track', track, { publicKey: readPublicKey(database) }));
@@ -116,16 +117,30 @@ export function createRecordOperations(context, draftSession) {
 
     /** Deletes a track with its visible waypoints. Its finds and its hidden waypoints are only unlinked. */
     deleteTrack: defineWrite(id => {
-      assertWritable('track', id);
+      assertWritable('track', [id]);
       database.runTransaction(() => {
-        database
-          .execute('SELECT id FROM secret_waypoints WHERE trackId = ?', [id])
-          .forEach(waypoint => deleteRecord(database, 'waypoint', waypoint.id));
+        const secretWaypoints = database.execute('SELECT id FROM secret_waypoints WHERE trackId = ?', [id]);
+        deleteRecords(database, 'waypoint', listIds(secretWaypoints));
         database.execute('UPDATE waypoints SET trackId = NULL WHERE trackId = ? AND isSecret', [id]);
         database.execute('UPDATE temp.secret_finds SET trackId = NULL WHERE trackId = ?', [id]);
-        deleteRecord(database, 'track', id);
+        deleteRecords(database, 'track', [id]);
         database.execute('DELETE FROM tracks WHERE id = ?', [id]);
       });
+    }),
+
+    deleteDamagedRecords: defineWrite(async () => {
+      const damagedRecords = session.unreadableRecords.filter(record => record.isDamaged);
+      await commitRecords(context, {
+        deletedFindIds: listIds(damagedRecords.filter(({ kind }) => kind === 'find')),
+        isFullSort: !session.isLocked,
+        writeOtherRows: () =>
+          damagedRecords.forEach(({ kind, id }) => {
+            deleteRecords(database, kind, [id]);
+            deleteDocument(database, 'draft', id);
+            database.execute('DELETE FROM tracks WHERE id = ?', [id]);
+          })
+      });
+      session.unreadableRecords = session.unreadableRecords.filter(record => !record.isDamaged);
     })
   };
 }

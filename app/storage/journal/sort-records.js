@@ -1,71 +1,32 @@
 import { DamagedCiphertextError } from 'helpers/encryption/errors';
 import { computeSecretBounds, findNearbyPosition } from 'helpers/secrets/find-nearby-position';
+import { collectSerially } from 'storage/collect-serially';
 import { loadDocument } from 'storage/documents/document-repository';
 import { listTrackPoints } from 'storage/tracks/track-points';
 import { queryWaypoints } from 'storage/waypoints';
+import { listIds } from './record-rows';
 
-const UNSAVED_SECRET_DRAFTS_SQL =
-  "SELECT id FROM documents WHERE kind = 'draft' AND isSecret AND id NOT IN (SELECT id FROM secret_finds)";
+// The parameter of both is a JSON array of `[west, south, east, north]`.
+const TRACKS_IN_BOUNDS = `tracks WHERE rowid IN (SELECT tracks.rowid FROM json_each(?) CROSS JOIN tracks
+  ON east >= value ->> 0 AND north >= value ->> 1 AND west <= value ->> 2 AND south <= value ->> 3)`;
+const WAYPOINTS_IN_BOUNDS = `waypoints WHERE rowid IN (SELECT waypoints.rowid FROM json_each(?) CROSS JOIN waypoints
+  ON lon >= value ->> 0 AND lat >= value ->> 1 AND lon <= value ->> 2 AND lat <= value ->> 3)`;
 
-/** Also keeps what another find of the same species needs in order to become secret while locked. */
-function toSecretPosition({ id, lat, lon, foundAt, speciesId, customSpeciesName, scannerConfidence }) {
-  return { id, lat, lon, foundAt, speciesId, customSpeciesName, scannerConfidence };
-}
+const encodeBounds = positions => JSON.stringify(positions.map(position => computeSecretBounds([position])));
 
 const getPositionKey = ({ lat, lon }) => `${lat},${lon}`;
 
-/** Keeps the last record of each `id`. */
-const listDistinct = records => [...new Map(records.map(record => [record.id, record])).values()];
-
-/** Returns the secret positions after `changes`: all of them if `isComplete`, and those that are not stored yet. */
-function computePositions({ database, secretPositions }, { finds, deletedFindIds, isFullSort, unreadableFindIds }) {
-  const storedPositions = secretPositions.getPositions();
-  const draftIds = isFullSort ? database.execute(UNSAVED_SECRET_DRAFTS_SQL).map(({ id }) => id) : [];
-  const previousPositions = isFullSort
-    ? [
-        ...database.execute('SELECT * FROM secret_finds').map(toSecretPosition),
-        ...(storedPositions ?? []).filter(({ id }) => unreadableFindIds.includes(id) || draftIds.includes(id))
-      ]
-    : storedPositions;
-  const changedIds = new Set([...finds.map(find => find.id), ...deletedFindIds]);
-  const positions = [
-    ...(previousPositions ?? []).filter(({ id }) => !changedIds.has(id)),
-    ...finds.filter(find => find.isSecret).map(toSecretPosition)
-  ];
-  const storedById = new Map(storedPositions?.map(position => [position.id, position]));
-  const newPositions = positions.filter(position => {
-    const storedPosition = storedById.get(position.id);
-    return position !== storedPosition && JSON.stringify(position) !== JSON.stringify(storedPosition);
-  });
-  return {
-    positions,
-    newPositions,
-    isComplete: previousPositions !== null,
-    isChanged: newPositions.length > 0 || positions.length !== storedPositions?.length
-  };
+/** Returns `storedRecords` without repeats, and without those that `newRecords` replace. */
+function listRemaining(storedRecords, newRecords) {
+  const seenIds = new Set(listIds(newRecords));
+  return storedRecords.filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
 }
 
-/** Returns the stored records, without track points, whose secrecy may change. */
-function listAffectedRecords(database, { positions, newPositions }, { isFullSort, unreadableFindIds, publicKey }) {
-  const queryAround = (centers, runQuery) =>
-    publicKey ? centers.flatMap(center => runQuery(computeSecretBounds([center]))) : [];
-  const tracks = queryAround(newPositions, bounds =>
-    database.execute('SELECT * FROM tracks WHERE east >= ? AND north >= ? AND west <= ? AND south <= ?', bounds)
-  );
-  // A waypoint at a point pressed while locked has never been compared with the older positions.
-  const waypoints = queryAround(isFullSort ? positions : newPositions, bounds =>
-    queryWaypoints(database, 'waypoints WHERE lon >= ? AND lat >= ? AND lon <= ? AND lat <= ?', bounds)
-  );
-  // An unreadable find may lie anywhere, so nothing becomes ordinary while there is one.
-  if (isFullSort && (!publicKey || unreadableFindIds.length === 0)) {
-    const keys = new Set(publicKey ? positions.map(getPositionKey) : []);
-    tracks.push(...database.execute('SELECT * FROM secret_tracks').filter(row => !keys.has(row.secretPositionKey)));
-    waypoints.push(...queryWaypoints(database, 'visible_waypoints WHERE isSecret'));
-  }
-  return { tracks: listDistinct(tracks), waypoints };
-}
+/** Tests whether `record` must be secret wherever it lies, because some secret position is unknown. */
+const isSecretByDefault = (record, { isComplete, hasUnreadableFind }) =>
+  !isComplete || (hasUnreadableFind && Boolean(record.isSecret));
 
-/** Resolves to null when the points are damaged, which leaves the track as it is. */
+/** Resolves to null when the points are damaged. */
 async function loadPoints(context, track) {
   try {
     const document = track.isSecret && (await loadDocument(context, 'track-points', track.id));
@@ -78,48 +39,84 @@ async function loadPoints(context, track) {
   }
 }
 
-/**
- * Applies the rule that, with protection on, a finished track or a waypoint is secret when it lies within
- * `SECRET_FIND_RADIUS_M` of a secret find, and a waypoint also when its track is secret. While the secret positions are
- * unknown, the tracks and waypoints of `changes` are secret.
- *
- * Resolves to `{ tracks, waypoints, positions }`: the records of `changes` and each stored one whose `isSecret`
- * changes, and the secret positions to store, which are null if unknown and undefined if unchanged.
- */
-export async function sortRecords(context, changes) {
-  const { database } = context;
-  const { publicKey } = changes;
-  const secrecy = computePositions(context, changes);
-  // Read before the first await, because a lock empties the secret tables.
-  const affected = listAffectedRecords(database, secrecy, changes);
-  const givenRecords = new Set([...changes.tracks, ...changes.waypoints]);
-  const findSecretPosition = points => (publicKey ? findNearbyPosition(points, secrecy.positions) : undefined);
-  const isUnsorted = record => publicKey !== null && !secrecy.isComplete && givenRecords.has(record);
+/** Returns the secret tracks, without points, and the secret waypoints that may become ordinary. */
+function listRevealCandidates(database, { isFullSort }, { positions, hasUnreadableFind }) {
+  if (!isFullSort || hasUnreadableFind) {
+    return { tracks: [], waypoints: [] };
+  }
+  const positionKeys = new Set(positions.map(getPositionKey));
+  return {
+    tracks: database.execute('SELECT * FROM secret_tracks').filter(row => !positionKeys.has(row.secretPositionKey)),
+    waypoints: queryWaypoints(database, 'visible_waypoints WHERE isSecret')
+  };
+}
 
-  const tracks = [];
-  for (const track of listDistinct([...affected.tracks, ...changes.tracks])) {
-    const points = track.points ?? (await loadPoints(context, track));
-    const position = points && findSecretPosition(points);
-    if (points && (position || track.isSecret || givenRecords.has(track))) {
-      const secretPositionKey = position ? getPositionKey(position) : null;
-      tracks.push({ ...track, points, secretPositionKey, isSecret: Boolean(position) || isUnsorted(track) });
-    }
+async function sortTracks(context, changes, secrets, secretTracks) {
+  const { positions, newPositions } = secrets;
+  const nearbyTracks =
+    newPositions.length > 0
+      ? context.database.execute(`SELECT * FROM ${TRACKS_IN_BOUNDS}`, [encodeBounds(newPositions)])
+      : [];
+
+  function sortTrack(track, isAlwaysSecret) {
+    const position = findNearbyPosition(track.points, positions);
+    const secretPositionKey = position ? getPositionKey(position) : null;
+    return { ...track, secretPositionKey, isSecret: Boolean(position) || isAlwaysSecret };
   }
 
-  const isTrackSecret = trackId =>
-    (
-      tracks.find(({ id }) => id === trackId) ??
-      database.queryRow('SELECT isSecret FROM tracks WHERE id = ?', [trackId])
-    )?.isSecret;
-  const trackWaypoints = tracks.flatMap(({ id, isSecret }) =>
-    isSecret ? queryWaypoints(database, 'waypoints WHERE trackId = ?', [id]) : []
+  const storedTracks = await collectSerially(
+    listRemaining([...secretTracks, ...nearbyTracks], changes.tracks),
+    async track => {
+      const points = await loadPoints(context, track);
+      const sortedTrack = points && sortTrack({ ...track, points }, false);
+      return track.isSecret || sortedTrack.isSecret ? sortedTrack : null;
+    }
   );
-  const waypoints = listDistinct([...affected.waypoints, ...trackWaypoints, ...changes.waypoints]).flatMap(record => {
-    const { isAtSecretPosition = findSecretPosition([record]), ...waypoint } = record;
-    const isSecret = Boolean(publicKey && (isAtSecretPosition || isUnsorted(record) || isTrackSecret(record.trackId)));
-    return givenRecords.has(record) || isSecret !== Boolean(record.isSecret) ? { ...waypoint, isSecret } : [];
-  });
+  return [...changes.tracks.map(track => sortTrack(track, isSecretByDefault(track, secrets))), ...storedTracks];
+}
 
-  const positions = publicKey && secrecy.isComplete ? secrecy.positions : null;
-  return { tracks, waypoints, positions: !publicKey || secrecy.isChanged ? positions : undefined };
+function sortWaypoints(database, changes, secrets, { secretWaypoints, tracks }) {
+  // A stored waypoint may be at a point pressed while locked, so only an unlock compares it with earlier positions.
+  const comparedPositions = changes.isFullSort ? secrets.positions : secrets.newPositions;
+  const nearbyWaypoints =
+    comparedPositions.length > 0
+      ? queryWaypoints(database, WAYPOINTS_IN_BOUNDS, [encodeBounds(comparedPositions)])
+      : [];
+  const trackWaypoints = tracks
+    .filter(track => track.isSecret)
+    .flatMap(({ id }) => queryWaypoints(database, 'waypoints WHERE trackId = ?', [id]));
+  const tracksById = new Map(tracks.map(track => [track.id, track]));
+
+  function sortWaypoint(waypoint, isAlwaysSecret) {
+    const { trackId } = waypoint;
+    const readTrack = () =>
+      tracksById.get(trackId) ?? database.queryRow('SELECT * FROM tracks WHERE id = ?', [trackId]);
+    return { ...waypoint, isSecret: Boolean(changes.publicKey && (isAlwaysSecret || readTrack()?.isSecret)) };
+  }
+
+  const storedWaypoints = listRemaining([...secretWaypoints, ...nearbyWaypoints, ...trackWaypoints], changes.waypoints);
+  return [
+    ...changes.waypoints.map(({ isAtSecretPosition, ...waypoint }) => {
+      const isNearFind = isAtSecretPosition ?? findNearbyPosition([waypoint], secrets.positions);
+      return sortWaypoint(waypoint, isNearFind || isSecretByDefault(waypoint, secrets));
+    }),
+    ...storedWaypoints.flatMap(waypoint => {
+      const sortedWaypoint = sortWaypoint(waypoint, findNearbyPosition([waypoint], comparedPositions));
+      return sortedWaypoint.isSecret === Boolean(waypoint.isSecret) ? [] : sortedWaypoint;
+    })
+  ];
+}
+
+/**
+ * Applies the rule that, with protection on, a finished track or a waypoint is secret when it lies within
+ * `SECRET_FIND_RADIUS_M` of a secret find, and a waypoint also when its track is secret. Resolves to `{ tracks,
+ * waypoints }`: the records of `changes`, then each stored one that must be written again.
+ * @param {import('./commit-records').Changes} changes
+ * @param {import('./compute-secret-positions').SecretPositions} secrets
+ */
+export async function sortRecords(context, changes, secrets) {
+  // Read before the first await, because a lock empties the secret tables.
+  const { tracks: secretTracks, waypoints: secretWaypoints } = listRevealCandidates(context.database, changes, secrets);
+  const tracks = await sortTracks(context, changes, secrets, secretTracks);
+  return { tracks, waypoints: sortWaypoints(context.database, changes, secrets, { secretWaypoints, tracks }) };
 }

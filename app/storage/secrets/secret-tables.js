@@ -31,7 +31,12 @@ export function clearSecretTables(database) {
   TABLES.forEach(table => database.execute(`DELETE FROM ${getTableName(table, true)}`));
 }
 
-/** Deletes the rows whose `column` equals `value` from the ordinary or the secret `table`. */
-export function deleteRows(database, { table, isSecret, column = 'id' }, value) {
-  database.execute(`DELETE FROM ${getTableName(table, isSecret)} WHERE ${column} = ?`, [value]);
+/** Stores each of `rows` in `table` or in its twin, by its `isSecret`. */
+export function upsertBySecrecy(database, table, rows) {
+  for (const isSecret of [false, true]) {
+    database.upsertRows(
+      getTableName(table, isSecret),
+      rows.filter(row => Boolean(row.isSecret) === isSecret)
+    );
+  }
 }

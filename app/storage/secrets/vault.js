@@ -15,7 +15,14 @@ export function createVault() {
     return session;
   }
 
+  function close() {
+    session?.privateKey.fill(0);
+    session = null;
+    closeCount += 1;
+  }
+
   return {
+    close,
     isOpen: () => session !== null,
     assertOpen: () => void getSession(),
     /** Counts every call of `close`, so that an unlock in progress can detect a lock. */
@@ -31,14 +38,12 @@ export function createVault() {
       }
     },
 
-    async open(keyPair) {
+    /** Stays closed when `close` has been called since `getCloseCount` returned `expectedCloseCount`. */
+    async open(keyPair, expectedCloseCount) {
       session = { privateKey: keyPair.privateKey, decryptRecord: await createDecryptor(keyPair) };
-    },
-
-    close() {
-      session?.privateKey.fill(0);
-      session = null;
-      closeCount += 1;
+      if (closeCount !== expectedCloseCount) {
+        close();
+      }
     },
 
     /** Also rejects when the vault closes during decryption, so no plaintext is returned after a lock. */

@@ -13,15 +13,8 @@ export function insertTrackPoint(database, trackId, point) {
 
 export function replaceTrackPoints(database, trackId, points) {
   database.execute('DELETE FROM track_points WHERE trackId = ?', [trackId]);
-  const toRow = ({ seq, lat, lon, accuracyM, t, segment, isAfterGap = 0 }) => ({
-    trackId,
-    seq,
-    lat,
-    lon,
-    accuracyM,
-    t,
-    segment,
-    isAfterGap
-  });
-  database.insertRows('track_points', points.map(toRow));
+  database.insertRows(
+    'track_points',
+    points.map(point => ({ trackId, ...point }))
+  );
 }

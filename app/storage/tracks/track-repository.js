@@ -1,3 +1,5 @@
+import { JSON_LIST } from 'storage/database';
+
 const FINISHED_TRACKS_SQL = "SELECT * FROM visible_tracks WHERE state = 'finished'";
 
 /** For an unfinished track; `journal.finishTrack` and `journal.saveRecords` store finished ones. */
@@ -10,9 +12,16 @@ export function updateTrack(database, { id, ...fields }) {
   database.updateRow('tracks', id, fields);
 }
 
-/** Returns `trackId`, or null when that track has been deleted. */
-export function resolveTrackId(database, trackId) {
-  return (trackId && database.queryRow('SELECT id FROM tracks WHERE id = ?', [trackId])?.id) ?? null;
+/** Returns `records`, with a null `trackId` where that track has been deleted. */
+export function resolveTrackIds(database, records) {
+  const trackIds = [...new Set(records.map(record => record.trackId).filter(Boolean))];
+  const sql = `SELECT id FROM tracks WHERE id IN ${JSON_LIST}`;
+  const storedIds = new Set(
+    trackIds.length > 0 ? database.execute(sql, [JSON.stringify(trackIds)]).map(row => row.id) : []
+  );
+  return records.map(record =>
+    !record.trackId || storedIds.has(record.trackId) ? record : { ...record, trackId: null }
+  );
 }
 
 /** @returns {?import('types').Track} The one recording or paused track. */

@@ -3,20 +3,12 @@ import { createDecryptor } from 'helpers/encryption/hpke';
 import { createDamageError, parseBackupValue } from 'helpers/transfer/backup-format';
 import { TransferError } from 'helpers/transfer/transfer-error';
 import { isEncryptedPath, readAttachmentBytes } from 'storage/attachments/attachment-files';
+import { collectSerially } from 'storage/collect-serially';
 import { decodeDocument } from 'storage/documents/document-codec';
 import { listTrackPoints } from 'storage/tracks/track-points';
 import { readSnapshotRows } from './read-snapshot';
 
 const MEDIA_PATH_PATTERN = /^media\/([\w-]+\.(?:jpg|m4a|enc))$/;
-
-/** Resolves to the results of `mapValue` that are not null, with one call in progress at a time. */
-export async function collectSerially(values, mapValue) {
-  const results = [];
-  for (const value of values) {
-    results.push(await mapValue(value));
-  }
-  return results.filter(result => result !== null);
-}
 
 /**
  * Resolves to a reader of the validated records of a staged backup. What is encrypted is left out when `keyPair` is
@@ -79,7 +71,10 @@ export async function createBackupReader({ files, snapshot }, { directory, key }
 
     async readRecords() {
       const { find, track, waypoint } = readSnapshotRows(snapshot);
-      return { finds: await readKind(find), tracks: await readKind(track), waypoints: await readKind(waypoint) };
+      const finds = await readKind(find);
+      const findIds = new Set(finds.map(({ id }) => id));
+      const damagedFindIds = vault ? find.documents.map(({ id }) => id).filter(id => !findIds.has(id)) : [];
+      return { finds, tracks: await readKind(track), waypoints: await readKind(waypoint), damagedFindIds };
     },
 
     /** Resolves to `track` with its `points`, or to null when they are left out. */

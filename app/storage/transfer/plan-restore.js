@@ -1,72 +1,101 @@
+import { readAttachments } from 'storage/attachments/attachment-repository';
+import { MEDIA_DIRECTORY } from 'storage/attachments/media-store';
+import { collectSerially } from 'storage/collect-serially';
+import { hasDocument } from 'storage/documents/document-repository';
 import { readFind } from 'storage/finds/find-repository';
 import { VaultClosedError } from 'storage/secrets/vault';
-import { readActiveTrack, readFinishedTrack } from 'storage/tracks/track-repository';
-import { readWaypoint } from 'storage/waypoints';
-import { collectSerially, createBackupReader } from './backup-reader';
+import { createBackupReader } from './backup-reader';
 import { runWithSnapshot } from './read-snapshot';
 
-const MERGE_RULES = {
-  find: {
-    readStored: readFind,
-    isNewer: (find, stored) =>
-      find.updatedAt === stored.updatedAt ? find.isSecret && !stored.isSecret : find.updatedAt > stored.updatedAt
-  },
-  track: { readStored: readFinishedTrack, isNewer: (track, stored) => track.updatedAt > stored.updatedAt },
+/** Each tests whether a record of the backup replaces the `stored` row with its id. */
+const REPLACEMENT_RULES = {
+  find: (find, stored) =>
+    find.updatedAt === stored.updatedAt ? find.isSecret && !stored.isSecret : find.updatedAt > stored.updatedAt,
+  track: (track, stored) => stored.state === 'finished' && track.updatedAt > stored.updatedAt,
   // Dismissal is the only change that a waypoint has.
-  waypoint: { readStored: readWaypoint, isNewer: (waypoint, stored) => waypoint.dismissed > stored.dismissed }
+  waypoint: (waypoint, stored) => waypoint.dismissed > stored.dismissed
 };
 
-/** Returns the records to write so that the journal holds the newer version of each of `backupRecords`. */
-function mergeRecords(journal, backupRecords) {
+/** `mediaFiles` are the journal's. */
+function createAttachmentMerger(database, mediaFiles) {
+  const mediaPaths = new Set(mediaFiles.map(file => file.path));
+  const rows = database.execute(
+    'SELECT id, filePath FROM visible_photos UNION ALL SELECT id, filePath FROM visible_voice_notes'
+  );
+  const usedIds = new Set(rows.map(row => row.id));
+  const lostIds = new Set(rows.filter(row => !mediaPaths.has(row.filePath)).map(row => row.id));
+  const isLost = ({ id }) => lostIds.has(id);
+
+  function assignUnusedId(attachment) {
+    const id = usedIds.has(attachment.id) ? crypto.randomUUID() : attachment.id;
+    usedIds.add(id);
+    return { ...attachment, id };
+  }
+
+  return {
+    /** Tests whether the journal has the row of an attachment without its file. */
+    isLost,
+
+    /** A stored attachment stays, because it may have been added on this phone. */
+    mergeAttachments(storedAttachments, backupAttachments) {
+      const findCopy = (attachment, attachments) => attachments.find(({ id }) => id === attachment.id);
+      return [
+        ...storedAttachments.map(stored => (isLost(stored) && findCopy(stored, backupAttachments)) || stored),
+        ...backupAttachments.filter(attachment => !findCopy(attachment, storedAttachments)).map(assignUnusedId)
+      ];
+    }
+  };
+}
+
+/** Returns the changes after which the journal holds the newer version of each of `backupRecords`. */
+function mergeRecords(journal, backupRecords, mediaFiles) {
   const { database } = journal;
   if (journal.isLocked()) {
     throw new VaultClosedError('a backup cannot be compared with the secret records while locked');
   }
-  const attachmentIds = new Set(
-    database.execute('SELECT id FROM visible_photos UNION ALL SELECT id FROM visible_voice_notes').map(row => row.id)
-  );
+  const { isLost, mergeAttachments } = createAttachmentMerger(database, mediaFiles);
 
-  /** A stored attachment stays, because it may have been added on this phone. An id in use elsewhere is replaced. */
-  function mergeAttachments(storedAttachments, backupAttachments) {
-    const newAttachments = backupAttachments
-      .filter(attachment => !storedAttachments.some(({ id }) => id === attachment.id))
-      .map(attachment => {
-        const id = attachmentIds.has(attachment.id) ? crypto.randomUUID() : attachment.id;
-        attachmentIds.add(id);
-        return { ...attachment, id };
-      });
-    return [...storedAttachments, ...newAttachments];
-  }
+  function mergeKind(kind, restoredTrackIds) {
+    const storedById = new Map(database.execute(`SELECT * FROM visible_${kind}s`).map(row => [row.id, row]));
 
-  function mergeKind(kind, records, restoredTrackIds) {
-    const { readStored, isNewer } = MERGE_RULES[kind];
-    return records.flatMap(record => {
-      const stored = readStored(database, record.id);
+    /** Returns null when nothing needs to be written. */
+    function selectVersion(record, stored) {
       const unreadable = journal.listUnreadableRecords().find(entry => entry.kind === kind && entry.id === record.id);
-      if (unreadable && !unreadable.isDamaged) {
-        return [];
+      if (unreadable) {
+        return unreadable.isDamaged ? { ...record, isSecret: true } : null;
       }
-      if (stored && !isNewer(record, stored)) {
-        // The link was lost when its track was deleted, or left out for want of the recovery code.
-        const isRelinked = stored.trackId === null && restoredTrackIds?.has(record.trackId);
-        return isRelinked ? { ...stored, trackId: record.trackId } : [];
+      if (!stored || REPLACEMENT_RULES[kind](record, stored)) {
+        return record;
       }
-      return {
-        ...record,
-        ...(unreadable && { isSecret: true }),
-        ...(record.attachments && { attachments: mergeAttachments(stored?.attachments ?? [], record.attachments) })
-      };
+      // The link was lost when its track was deleted, or left out for want of the recovery code.
+      const isRelinked = stored.trackId === null && restoredTrackIds.has(record.trackId);
+      if (!isRelinked && !record.attachments?.some(isLost)) {
+        return null;
+      }
+      const storedFields = Object.fromEntries(Object.keys(record).map(name => [name, stored[name]]));
+      return { ...storedFields, isSecret: Boolean(stored.isSecret), ...(isRelinked && { trackId: record.trackId }) };
+    }
+
+    return backupRecords[`${kind}s`].flatMap(record => {
+      const stored = storedById.get(record.id);
+      const version = selectVersion(record, stored);
+      if (!version || !record.attachments) {
+        return version ?? [];
+      }
+      const storedAttachments = stored ? readAttachments(database, `${kind}Id`, record.id) : [];
+      return { ...version, attachments: mergeAttachments(storedAttachments, record.attachments) };
     });
   }
 
-  const activeTrackId = readActiveTrack(database)?.id;
-  const finishedTracks = backupRecords.tracks.filter(track => track.id !== activeTrackId);
-  const tracks = mergeKind('track', finishedTracks);
+  const tracks = mergeKind('track');
   const trackIds = new Set(tracks.map(track => track.id));
   return {
     tracks,
-    finds: mergeKind('find', backupRecords.finds, trackIds),
-    waypoints: mergeKind('waypoint', backupRecords.waypoints, trackIds)
+    finds: mergeKind('find', trackIds),
+    waypoints: mergeKind('waypoint', trackIds),
+    damagedFindIds: backupRecords.damagedFindIds.filter(
+      id => !readFind(database, id) && !hasDocument(database, 'find', id)
+    )
   };
 }
 
@@ -79,8 +108,10 @@ function mergeRecords(journal, backupRecords) {
 export function planRestore({ journal, platform }, backup, keyPair) {
   return runWithSnapshot(platform, backup.directory, async snapshot => {
     const reader = await createBackupReader({ files: platform.files, snapshot }, backup, keyPair);
-    const { finds, tracks, waypoints } = mergeRecords(journal, await reader.readRecords());
+    const mediaFiles = await platform.files.listFiles(MEDIA_DIRECTORY);
+    const { finds, tracks, waypoints, damagedFindIds } = mergeRecords(journal, await reader.readRecords(), mediaFiles);
     const records = {
+      damagedFindIds,
       finds: await collectSerially(finds, reader.loadAttachments),
       tracks: await collectSerially(tracks, reader.loadPoints),
       waypoints: await collectSerially(waypoints, reader.loadAttachments)

@@ -44,10 +44,6 @@ function indexAttachments(attachments, ownerColumn) {
 
 /** Returns, by kind, the validated ordinary `records`, and the `documents` that hold the secret ones. */
 export function readSnapshotRows(snapshot) {
-  const { quick_check: checkResult } = snapshot.queryRow('PRAGMA quick_check(1)');
-  if (checkResult !== 'ok') {
-    throw createDamageError(checkResult);
-  }
   const attachments = [
     ...snapshot.execute("SELECT *, 'photo' AS kind FROM photos ORDER BY rowid"),
     ...snapshot.execute("SELECT *, 'voice' AS kind FROM voice_notes ORDER BY rowid")

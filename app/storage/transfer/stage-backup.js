@@ -38,7 +38,13 @@ async function inspectBackup(platform, directory) {
   if (wrongName !== undefined) {
     throw createDamageError(`${wrongName} is missing or does not have ${fileSizes[wrongName]} bytes`);
   }
-  const rowsByKind = await runWithSnapshot(platform, directory, readSnapshotRows);
+  const rowsByKind = await runWithSnapshot(platform, directory, snapshot => {
+    const { quick_check: checkResult } = snapshot.queryRow('PRAGMA quick_check(1)');
+    if (checkResult !== 'ok') {
+      throw createDamageError(checkResult);
+    }
+    return readSnapshotRows(snapshot);
+  });
   const counts = { mediaCount: names.length - 1, encryptedCount: 0 };
   for (const [kind, { records, documents }] of Object.entries(rowsByKind)) {
     counts[`${kind}Count`] = records.length + documents.length;
