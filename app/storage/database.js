@@ -6,6 +6,11 @@ export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
 export const createPlaceholders = values => `(${values.map(() => '?')})`;
 
+function createUpsertClause(columns) {
+  const assignments = columns.filter(column => column !== 'id').map(column => `${column} = excluded.${column}`);
+  return `ON CONFLICT (id) DO UPDATE SET ${assignments}`;
+}
+
 function rethrowError(error) {
   throw error;
 }
@@ -66,7 +71,7 @@ export function createDatabase(connection, recoverFromError = rethrowError) {
   }
 
   /** Stores the members of `records` that are columns of `table`. The other columns get their defaults. */
-  function insertRows(table, records, conflictClause = '') {
+  function insertRows(table, records, createConflictClause = () => '') {
     for (let start = 0; start < records.length; start += INSERT_BATCH_SIZE) {
       const batch = records.slice(start, start + INSERT_BATCH_SIZE);
       const defaultRow = getDefaultRow(table);
@@ -74,15 +79,12 @@ export function createDatabase(connection, recoverFromError = rethrowError) {
       const parameters = [];
       batch.forEach(record => columns.forEach(column => parameters.push(record[column] ?? defaultRow[column])));
       const tuples = Array(batch.length).fill(createPlaceholders(columns));
-      execute(`INSERT INTO ${table} (${columns}) VALUES ${tuples} ${conflictClause}`, parameters);
+      execute(`INSERT INTO ${table} VALUES ${tuples} ${createConflictClause(columns)}`, parameters);
     }
   }
 
   /** Replaces each row by its `id`. Unlike INSERT OR REPLACE, it does not cascade to the rows that reference it. */
-  function upsertRows(table, records) {
-    const columns = Object.keys(getDefaultRow(table)).filter(column => column !== 'id');
-    insertRows(table, records, `ON CONFLICT (id) DO UPDATE SET ${columns.map(name => `${name} = excluded.${name}`)}`);
-  }
+  const upsertRows = (table, records) => insertRows(table, records, createUpsertClause);
 
   return {
     execute,

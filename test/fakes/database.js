@@ -15,10 +15,15 @@ export function createFakeDatabaseDriver({ directory, faults }) {
       const sqlite = new Database(filePath);
       const closeSqlite = () => sqlite.isOpen && sqlite.close();
       faults.addExitHandler(closeSqlite);
-      // node-sqlite3-wasm locks by creating a directory, which would dominate the time of every query.
-      sqlite.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
-      // A killed process loses nothing that it has handed to the OS, so fsync would only cost time here.
-      sqlite.exec('PRAGMA synchronous = OFF');
+      try {
+        // node-sqlite3-wasm locks by creating a directory, which would dominate the time of every query.
+        sqlite.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
+        // A killed process loses nothing that it has handed to the OS, so fsync would only cost time here.
+        sqlite.exec('PRAGMA synchronous = OFF');
+      } catch (error) {
+        closeSqlite();
+        throw error;
+      }
       return {
         execute(sql, parameters) {
           const writeKind = WRITE_PATTERN.exec(sql)?.[1];

@@ -12,6 +12,7 @@ import { replaceTrackPoints } from 'storage/tracks/track-points';
 import { insertTrack, readActiveTrack } from 'storage/tracks/track-repository';
 import { listJournal } from '../../tools/journal/list-journal';
 import { attachPhoto, createFind, openNewFind, readStoredFind } from '../support/finds';
+import { describeJournal } from '../support/journal-contents';
 import { expectJournalIntegrity } from '../support/journal-integrity';
 import { createAttachment, createTrack, createVoiceWaypoint } from '../support/records';
 import { installProtection, PASSCODE, protectSecrets, readDiskBytes, RECOVERY_CODE } from '../support/secrets';
@@ -190,6 +191,34 @@ describe('restore', () => {
     expect(await restoreFile(app, await saveToHostFile(app))).toMatchObject({ findCount: 0, unreadableCount: 1 });
     await restoreFile(app, archivePath);
     expect([await listJournal(app), app.journal.listUnreadableRecords()]).toEqual([expectedJournal, []]);
+  });
+
+  it('keeps the track and waypoint of a find that is damaged in the backup secret, until that find is deleted', async () => {
+    const { archivePath } = await createSource();
+    const sql = "UPDATE documents SET content = SUBSTR(content, 1, 99) WHERE kind = 'find'";
+    const device = createTestDevice();
+    await restoreFile(await device.launchApp(), editBackup(archivePath, { sql }), CREDENTIALS);
+    const app = await device.launchApp();
+    await app.store.dispatch(unlockWithRecoveryCode(RECOVERY_CODE));
+    expect(containsSecret(readDiskBytes(device))).toBe(false);
+    expect(await describeJournal(app)).toMatchObject({
+      tracks: ['SECRET track: 21 points', 'ordinary track: 21 points'],
+      waypoints: ['voice, SECRET mark', 'voice, ordinary mark']
+    });
+    await app.journal.deleteDamagedRecords();
+    expect(containsSecret(readDiskBytes(device))).toBe(true);
+  });
+
+  it('brings back lost media files and damaged track points, and keeps later edits', async () => {
+    const { app, ordinary, archivePath } = await createSource();
+    const [find] = ordinary.finds;
+    await app.journal.saveFind({ ...find, notes: 'newer', updatedAt: find.updatedAt + 1 });
+    const expectedJournal = await listJournal(app);
+    await app.platform.files.deleteDirectory('media');
+    app.database.execute("UPDATE documents SET content = SUBSTR(content, 1, 99) WHERE kind = 'track-points'");
+    await restoreFile(app, archivePath);
+    expect(await listJournal(app)).toEqual(expectedJournal);
+    await expectJournalIntegrity(app);
   });
 
   it('leaves the unfinished track and the photos of other finds alone when ids collide', async () => {

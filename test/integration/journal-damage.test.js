@@ -8,8 +8,10 @@ import { disableProtection } from 'redux-modules/secrets/protection';
 import { unlockWithBiometrics, unlockWithRecoveryCode } from 'redux-modules/secrets/unlock';
 import { countUnreadableRecords, deleteDamagedRecords } from 'redux-modules/secrets/unreadable-records';
 import { JournalDamagedError } from 'storage/errors';
+import { createFind } from '../support/finds';
 import { describeJournal } from '../support/journal-contents';
 import { expectJournalIntegrity } from '../support/journal-integrity';
+import { createAttachment } from '../support/records';
 import { createFormat1Device } from '../support/released-journal';
 import { RECOVERY_CODE } from '../support/secrets';
 import { createTestDevice } from '../support/test-device';
@@ -39,10 +41,15 @@ beforeEach(async () => {
 });
 
 describe('a damaged database', () => {
-  it('is refused when it is empty beside media, and nothing is deleted', async () => {
+  it.each([
+    ['it is empty beside media', () => ''],
+    ['its header is zeroed', bytes => bytes.fill(0, 0, PAGE_SIZE)],
+    ['its last pages are missing', bytes => bytes.subarray(0, -2 * PAGE_SIZE)],
+    ['its last page is incomplete', bytes => bytes.subarray(0, -100)]
+  ])('is refused when %s, and nothing is deleted', async (description, damageBytes) => {
     const expectedMediaAndKeys = listMediaAndKeys();
     device.killApp();
-    writeFileSync(getDatabasePath(), '');
+    writeFileSync(getDatabasePath(), damageBytes(readFileSync(getDatabasePath())));
     await expect(device.launchApp()).rejects.toBeInstanceOf(JournalDamagedError);
     await expect(device.launchApp()).rejects.toBeInstanceOf(JournalDamagedError);
     expect(listMediaAndKeys()).toEqual(expectedMediaAndKeys);
@@ -75,6 +82,13 @@ describe('a damaged database', () => {
     expect(isDamageShown()).toBe(true);
     expect(listMediaAndKeys()).toEqual(expectedMediaAndKeys);
     expect(app.database.execute('SELECT id FROM tracks')).toHaveLength(4);
+  });
+
+  it('is not taken for a full disk when a photo is saved', async () => {
+    zeroRootPage('file_deletion_queue');
+    app = await device.launchApp();
+    const find = createFind({ attachments: [{ ...createAttachment('photo', 'photo'), isUnsaved: true }] });
+    await expect(app.journal.saveFind(find)).rejects.toBeInstanceOf(JournalDamagedError);
   });
 
   it('stays locked and keeps its key slots when the protection table is unreadable', async () => {

@@ -149,6 +149,8 @@ describe('while locked', () => {
     await saveVoiceWaypoint(app, SECRET_POSITION, 'pressed-voice');
     openNewFind(app, SECRET_POSITION);
     expect(selectDraft(app.store.getState())).toMatchObject({ isSecret: false, isAtSecretPosition: false });
+    // 127 m away, so the waypoint is within the bounds of this find and outside its radius.
+    await saveSecretFind(moveEast(90, 90));
     expect(listPlaintext('pressed-voice')).toHaveLength(1);
     await unlockJournal();
     expect(listPlaintext('pressed-voice')).toEqual([]);

@@ -1,23 +1,29 @@
 import { createHash } from 'node:crypto';
 import { DamagedCiphertextError, NewerFormatError } from 'helpers/encryption/errors';
-import { collectSerially } from 'storage/collect-serially';
+import { collectSerially } from 'storage/collect-results';
 import { readFind } from 'storage/finds/find-repository';
 import { listFinishedTracks } from 'storage/tracks/track-repository';
 import { queryWaypoints } from 'storage/waypoints';
 
+/** Resolves to null, with a line on standard error, when `read` rejects because its data is missing or unreadable. */
+function skipUnreadable(name, read) {
+  return read.catch(error => {
+    if (!(error.code === 'ENOENT' || error instanceof DamagedCiphertextError || error instanceof NewerFormatError)) {
+      throw error;
+    }
+    console.error(`${name} is unreadable: ${error.message}`);
+    return null;
+  });
+}
+
 /** Resolves to the records that the app would show. What it could not show is reported on standard error. */
 export async function listJournal({ database, journal }) {
   async function hashAttachment(ownerId, attachment) {
-    try {
-      const bytes = await journal.readAttachment(ownerId, attachment);
-      return createHash('sha256').update(bytes).digest('hex');
-    } catch (error) {
-      if (!(error.code === 'ENOENT' || error instanceof DamagedCiphertextError || error instanceof NewerFormatError)) {
-        throw error;
-      }
-      console.error(`${attachment.kind} ${attachment.id} is unreadable: ${error.message}`);
-      return null;
-    }
+    const bytes = await skipUnreadable(
+      `${attachment.kind} ${attachment.id}`,
+      journal.readAttachment(ownerId, attachment)
+    );
+    return bytes && createHash('sha256').update(bytes).digest('hex');
   }
 
   const hashMedia = ({ id, attachments }) => collectSerially(attachments, attachment => hashAttachment(id, attachment));
@@ -38,7 +44,7 @@ export async function listJournal({ database, journal }) {
       id,
       name,
       distanceM,
-      pointCount: (await journal.readTrackPoints(id)).length
+      pointCount: (await skipUnreadable(`track ${id}`, journal.readTrackPoints(id)))?.length ?? 0
     })),
     waypoints: await collectSerially(
       queryWaypoints(database, 'visible_waypoints WHERE NOT dismissed ORDER BY createdAt DESC, id'),

@@ -1,6 +1,14 @@
 /** A ciphertext failed authentication. */
 export class DamagedCiphertextError extends Error {}
 
+/** A rejection handler that returns null for a DamagedCiphertextError, and rethrows any other `error`. */
+export function ignoreDamagedCiphertext(error) {
+  if (!(error instanceof DamagedCiphertextError)) {
+    throw error;
+  }
+  return null;
+}
+
 /** A schema, record or key slot has a format version that only a later release can read. */
 export class NewerFormatError extends Error {}
 

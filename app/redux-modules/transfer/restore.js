@@ -51,10 +51,11 @@ export function restoreBackup(backup, { recoveryCode, passcode = null } = {}) {
   return createTask(async (dispatch, getState, { database, journal, platform }) => {
     const { key } = backup;
     const lockCount = journal.getLockCount();
+    const waitForUnlock = () => dispatch(unlockOrCancel());
 
     async function mergeBackup({ privateKey, recoverySlot }) {
       const keyPair = privateKey ? { publicKey: decodeBase64(key.publicKey), privateKey } : null;
-      const { records, omissions } = await planRestore({ journal, platform }, backup, keyPair);
+      const { records, omissions } = await planRestore({ journal, platform, waitForUnlock }, backup, keyPair);
       await (keyPair && !journal.isProtected()
         ? dispatch(adoptKeyPair({ ...keyPair, recoverySlot, passcode, records, lockCount }))
         : journal.saveRecords(records));
@@ -63,7 +64,7 @@ export function restoreBackup(backup, { recoveryCode, passcode = null } = {}) {
     }
 
     try {
-      await dispatch(unlockOrCancel());
+      await waitForUnlock();
       if (key && key.publicKey === readEncodedPublicKey(database)) {
         return await journal.runWithPrivateKey(privateKey => mergeBackup({ privateKey }));
       }

@@ -1,4 +1,5 @@
-import { MediaWriteError } from 'storage/errors';
+import { JSON_LIST } from 'storage/database';
+import { JournalDamagedError, MediaWriteError } from 'storage/errors';
 
 export const MEDIA_DIRECTORY = 'media';
 
@@ -22,7 +23,7 @@ export async function createMediaFile({ database, files }, extension, createFile
   } catch (cause) {
     // Frees the partial file now, so that the row can still be committed without it.
     await Promise.allSettled([files.deleteFile(filePath)]);
-    throw new MediaWriteError(`cannot write ${filePath}`, { cause });
+    throw cause instanceof JournalDamagedError ? cause : new MediaWriteError(`cannot write ${filePath}`, { cause });
   }
 }
 
@@ -32,7 +33,8 @@ export async function drainDeletionQueue({ database, files }) {
     const queuedFiles = database.execute(QUEUED_FILES_SQL);
     await Promise.all(queuedFiles.filter(file => !file.isReferenced).map(file => files.deleteFile(file.filePath)));
     if (queuedFiles.length > 0) {
-      database.execute('DELETE FROM file_deletion_queue');
+      const paths = queuedFiles.map(file => file.filePath);
+      database.execute(`DELETE FROM file_deletion_queue WHERE filePath IN ${JSON_LIST}`, [JSON.stringify(paths)]);
     }
   } catch {
     // The paths stay queued for the next drain; the write that preceded this one has already committed.

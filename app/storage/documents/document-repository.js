@@ -1,4 +1,5 @@
 import { JSON_LIST } from 'storage/database';
+import { listTrackPoints } from 'storage/tracks/track-points';
 import { resolveTrackIds } from 'storage/tracks/track-repository';
 import { decodeDocument } from './document-codec';
 
@@ -16,6 +17,11 @@ export function filterDocumentIds(database, kind, ids) {
 export async function loadDocument(context, kind, id) {
   const row = context.database.queryRow('SELECT * FROM documents WHERE kind = ? AND id = ?', [kind, id]);
   return row && decodeDocument(context, row);
+}
+
+/** Resolves to the points of a track, from its document if it is secret. */
+export async function loadTrackPoints(context, id) {
+  return (await loadDocument(context, 'track-points', id))?.points ?? listTrackPoints(context.database, id);
 }
 
 /** Queues the document's files for deletion. */

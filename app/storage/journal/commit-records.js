@@ -1,7 +1,7 @@
 import { computeTrackBounds } from 'helpers/tracks/compute-track-bounds';
 import { createThumbnailPath } from 'helpers/tracks/create-thumbnail-path';
 import { stageAttachments } from 'storage/attachments/attachment-files';
-import { collectSerially } from 'storage/collect-serially';
+import { collectConcurrently, collectSerially } from 'storage/collect-results';
 import { createDamagedDocument, encodeDocument } from 'storage/documents/document-codec';
 import { insertDocuments } from 'storage/documents/document-repository';
 import { readPublicKey, updateProtection } from 'storage/secrets/protection-repository';
@@ -34,14 +34,19 @@ function listUnreadableRecords({ session }, { finds, tracks, waypoints, deletedF
   ];
 }
 
-/** Writes the files of a find or waypoint. Resolves to it as it will be stored, and to its documents if it is secret. */
-async function stageRecord(context, kind, source, publicKey) {
-  const attachments = await stageAttachments(context, source, { publicKey: source.isSecret ? publicKey : null });
-  const record = { trackId: null, ...source, attachments: attachments.map(({ isUnsaved, ...fields }) => fields) };
-  return { record, documents: record.isSecret ? [await encodeDocument(kind, record, { publicKey })] : [] };
+/** Writes the files of finds or waypoints. Resolves to each `record` as it will be stored, with its `documents`. */
+async function stageRecords(context, kind, sources, publicKey) {
+  const records = await collectSerially(sources, async source => {
+    const attachments = await stageAttachments(context, source, { publicKey: source.isSecret ? publicKey : null });
+    return { trackId: null, ...source, attachments: attachments.map(({ isUnsaved, ...fields }) => fields) };
+  });
+  return collectConcurrently(records, async record => ({
+    record,
+    documents: record.isSecret ? [await encodeDocument(kind, record, { publicKey })] : []
+  }));
 }
 
-/** Like `stageRecord`. `pointRows` replace the track's rows of `track_points`, unless they are null. */
+/** Like `stageRecords`. `pointRows` replace the track's rows of `track_points`, unless they are null. */
 async function stageTrack({ points, hasStoredPoints, seq, ...fields }, publicKey) {
   const record = { ...fields, state: 'finished' };
   if (points.length > 0) {
@@ -92,11 +97,9 @@ export async function commitRecords(context, partialChanges) {
   const secrets = computeSecretPositions(context, changes, unreadableRecords);
   const { tracks, waypoints } = await sortRecords(context, changes, secrets);
 
-  const stageRecords = (kind, records) =>
-    collectSerially(records, record => stageRecord(context, kind, record, publicKey));
   const stagedTracks = await collectSerially(tracks, track => stageTrack(track, publicKey));
-  const stagedFinds = await stageRecords('find', changes.finds);
-  const stagedWaypoints = await stageRecords('waypoint', waypoints);
+  const stagedFinds = await stageRecords(context, 'find', changes.finds, publicKey);
+  const stagedWaypoints = await stageRecords(context, 'waypoint', waypoints, publicKey);
   const damagedDocuments = changes.damagedFindIds.map(id => createDamagedDocument('find', id));
   const positions = publicKey && secrets.isComplete ? secrets.positions : null;
   const encryptedPositions = secrets.isChanged && (await secretPositions.encryptPositions(positions));

@@ -2,11 +2,10 @@ import pLimit from 'p-limit';
 import { findNearbyPosition } from 'helpers/secrets/find-nearby-position';
 import { isEncryptedPath, readAttachmentBytes } from 'storage/attachments/attachment-files';
 import { drainDeletionQueue } from 'storage/attachments/media-store';
-import { loadDocument } from 'storage/documents/document-repository';
+import { loadDocument, loadTrackPoints } from 'storage/documents/document-repository';
 import { createSecretPositions } from 'storage/secrets/secret-positions';
 import { createSecretTables } from 'storage/secrets/secret-tables';
 import { createVault } from 'storage/secrets/vault';
-import { listTrackPoints } from 'storage/tracks/track-points';
 import { createDraftSession } from './draft-session';
 import { createLockOperations } from './lock-operations';
 import { openDatabase } from './open-database';
@@ -92,8 +91,7 @@ export async function openJournal(platform) {
     loadDocument: (kind, id) => loadDocument(context, kind, id),
 
     /** Resolves to the points of any track. Rejects with VaultClosedError for a secret one while locked. */
-    readTrackPoints: async id =>
-      (await loadDocument(context, 'track-points', id))?.points ?? listTrackPoints(database, id),
+    readTrackPoints: id => loadTrackPoints(context, id),
 
     /** Resolves to the plaintext of an attachment of the find or waypoint `ownerId`. */
     readAttachment: (ownerId, attachment) => readAttachmentBytes(context, ownerId, attachment),

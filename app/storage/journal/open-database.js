@@ -10,6 +10,9 @@ import { rebuildIndexes } from './rebuild-indexes';
 
 const readSchemaVersion = database => database.queryRow('PRAGMA user_version').user_version;
 
+const createDamageError = (reason, cause) =>
+  new JournalDamagedError(`${DATABASE_PATH} is damaged: ${reason}`, { cause });
+
 /**
  * Applies each missing element of `migrations` in a transaction of its own, and leaves foreign keys on.
  * @throws {NewerFormatError}
@@ -49,7 +52,7 @@ function createCorruptionHandler(connection) {
       if (!isCorruptionError(cause)) {
         throw cause;
       }
-      damageError = new JournalDamagedError(`${DATABASE_PATH} is damaged: ${cause.message}`, { cause });
+      damageError = createDamageError(cause.message, cause);
     }
     if (damageError) {
       throw damageError;
@@ -61,14 +64,24 @@ function createCorruptionHandler(connection) {
 async function assertJournalIsNew({ files, keyValueStorage }, isFilePresent) {
   const otherFiles = (await Promise.all([MEDIA_DIRECTORY, ARCHIVE_DIRECTORY].map(files.listFiles))).flat();
   if (otherFiles.length > 0 || (isFilePresent && (await readFlag(keyValueStorage, DISCLAIMER_FLAG)))) {
-    throw new JournalDamagedError(`${DATABASE_PATH} is damaged: it is empty, beside ${otherFiles.length} other files`);
+    throw createDamageError(`it is empty, beside ${otherFiles.length} other files`);
+  }
+}
+
+/** SQLite reads the missing end of a last page as zeros, with no error. */
+async function assertWholePages(files, database) {
+  const sizeBytes = await files.getFileSize(DATABASE_PATH);
+  if (sizeBytes % database.queryRow('PRAGMA page_size').page_size > 0) {
+    throw createDamageError(`it is truncated at ${sizeBytes} bytes`);
   }
 }
 
 /** Opens and migrates the journal's database. On failure the file is closed, and nothing is deleted. */
 export async function openDatabase(platform) {
   const isFilePresent = (await platform.files.getFileSize(DATABASE_PATH)) !== null;
-  const connection = await platform.databaseDriver.openDatabase(DATABASE_PATH);
+  const connection = await platform.databaseDriver.openDatabase(DATABASE_PATH).catch(error => {
+    throw isCorruptionError(error) ? createDamageError(error.message, error) : error;
+  });
   const database = createDatabase(connection, createCorruptionHandler(connection));
   try {
     // Zeroes freed cells, so a record that becomes secret leaves no plaintext in the file.
@@ -78,6 +91,7 @@ export async function openDatabase(platform) {
     if (readSchemaVersion(database) === 0) {
       await assertJournalIsNew(platform, isFilePresent);
     }
+    await assertWholePages(platform.files, database);
     applyMigrations(database);
     return database;
   } catch (error) {

@@ -1,8 +1,7 @@
-import { DamagedCiphertextError } from 'helpers/encryption/errors';
+import { ignoreDamagedCiphertext } from 'helpers/encryption/errors';
 import { computeSecretBounds, findNearbyPosition } from 'helpers/secrets/find-nearby-position';
-import { collectSerially } from 'storage/collect-serially';
-import { loadDocument } from 'storage/documents/document-repository';
-import { listTrackPoints } from 'storage/tracks/track-points';
+import { collectSerially } from 'storage/collect-results';
+import { loadTrackPoints } from 'storage/documents/document-repository';
 import { queryWaypoints } from 'storage/waypoints';
 import { listIds } from './record-rows';
 
@@ -25,19 +24,6 @@ function listRemaining(storedRecords, newRecords) {
 /** Tests whether `record` must be secret wherever it lies, because some secret position is unknown. */
 const isSecretByDefault = (record, { isComplete, hasUnreadableFind }) =>
   !isComplete || (hasUnreadableFind && Boolean(record.isSecret));
-
-/** Resolves to null when the points are damaged. */
-async function loadPoints(context, track) {
-  try {
-    const document = track.isSecret && (await loadDocument(context, 'track-points', track.id));
-    return document ? document.points : listTrackPoints(context.database, track.id);
-  } catch (error) {
-    if (error instanceof DamagedCiphertextError) {
-      return null;
-    }
-    throw error;
-  }
-}
 
 /** Returns the secret tracks, without points, and the secret waypoints that may become ordinary. */
 function listRevealCandidates(database, { isFullSort }, { positions, hasUnreadableFind }) {
@@ -64,14 +50,15 @@ async function sortTracks(context, changes, secrets, secretTracks) {
     return { ...track, secretPositionKey, isSecret: Boolean(position) || isAlwaysSecret };
   }
 
-  const storedTracks = await collectSerially(
-    listRemaining([...secretTracks, ...nearbyTracks], changes.tracks),
-    async track => {
-      const points = await loadPoints(context, track);
-      const sortedTrack = points && sortTrack({ ...track, points }, false);
-      return track.isSecret || sortedTrack.isSecret ? sortedTrack : null;
-    }
-  );
+  /** Resolves to null for a track that stays ordinary, or whose points are damaged. */
+  async function sortStoredTrack(track) {
+    const points = await loadTrackPoints(context, track.id).catch(ignoreDamagedCiphertext);
+    const sortedTrack = points && sortTrack({ ...track, points }, false);
+    return track.isSecret || sortedTrack.isSecret ? sortedTrack : null;
+  }
+
+  const candidates = listRemaining([...secretTracks, ...nearbyTracks], changes.tracks);
+  const storedTracks = await collectSerially(candidates, sortStoredTrack);
   return [...changes.tracks.map(track => sortTrack(track, isSecretByDefault(track, secrets))), ...storedTracks];
 }
 

@@ -6,8 +6,9 @@ export const getTableName = (table, isSecret) => (isSecret ? `temp.secret_${tabl
 
 /** A twin has its table's columns and indexes. Each view also has `isSecret`, and `seq`, the rowid within either table. */
 export function createSecretTables(database) {
+  const indexes = database.execute("SELECT tbl_name, sql FROM sqlite_schema WHERE sql LIKE 'CREATE INDEX %'");
   for (const table of TABLES) {
-    const columns = database.execute('SELECT name, type, dflt_value FROM pragma_table_info(?)', [table]);
+    const columns = database.execute(`PRAGMA table_info(${table})`);
     const definitions = columns.map(({ name, type, dflt_value }) => `${name} ${type} DEFAULT ${dflt_value}`);
     const names = columns.map(column => column.name).filter(name => name !== 'isSecret');
     const ordinaryCondition = names.length < columns.length ? 'WHERE NOT isSecret' : '';
@@ -18,8 +19,8 @@ export function createSecretTables(database) {
       SELECT ${names}, 0 AS isSecret, rowid AS seq FROM main.${table} ${ordinaryCondition}
       UNION ALL SELECT ${names}, 1, rowid FROM secret_${table}`
     );
-    database
-      .execute("SELECT sql FROM sqlite_schema WHERE tbl_name = ? AND sql LIKE 'CREATE INDEX %'", [table])
+    indexes
+      .filter(index => index.tbl_name === table)
       .forEach(({ sql }) =>
         database.execute(sql.replace(/INDEX (\w+)\s+ON "?(\w+)"?/, 'INDEX temp.secret_$1 ON secret_$2'))
       );

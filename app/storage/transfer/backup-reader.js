@@ -3,7 +3,7 @@ import { createDecryptor } from 'helpers/encryption/hpke';
 import { createDamageError, parseBackupValue } from 'helpers/transfer/backup-format';
 import { TransferError } from 'helpers/transfer/transfer-error';
 import { isEncryptedPath, readAttachmentBytes } from 'storage/attachments/attachment-files';
-import { collectSerially } from 'storage/collect-serially';
+import { collectConcurrently, collectSerially } from 'storage/collect-results';
 import { decodeDocument } from 'storage/documents/document-codec';
 import { listTrackPoints } from 'storage/tracks/track-points';
 import { readSnapshotRows } from './read-snapshot';
@@ -55,7 +55,7 @@ export async function createBackupReader({ files, snapshot }, { directory, key }
   }
 
   async function readKind({ records, documents }) {
-    const secretRecords = await collectSerially(documents, async row => {
+    const secretRecords = await collectConcurrently(documents, async row => {
       const value = await readDocument(row);
       return value && parseBackupValue(row.kind, { ...value, id: row.id, isSecret: true });
     });

@@ -1,6 +1,7 @@
+import { ignoreDamagedCiphertext } from 'helpers/encryption/errors';
 import { readAttachments } from 'storage/attachments/attachment-repository';
 import { MEDIA_DIRECTORY } from 'storage/attachments/media-store';
-import { collectSerially } from 'storage/collect-serially';
+import { collectSerially } from 'storage/collect-results';
 import { hasDocument } from 'storage/documents/document-repository';
 import { readFind } from 'storage/finds/find-repository';
 import { VaultClosedError } from 'storage/secrets/vault';
@@ -47,8 +48,17 @@ function createAttachmentMerger(database, mediaFiles) {
   };
 }
 
+/** Resolves to the journal's unreadable records, and to its tracks with damaged points, which an unlock does not read. */
+async function listUnreadableRecords(journal) {
+  const tracks = await collectSerially(journal.database.execute('SELECT id FROM secret_tracks'), async ({ id }) => {
+    const points = await journal.readTrackPoints(id).catch(ignoreDamagedCiphertext);
+    return points ? null : { kind: 'track', id, isDamaged: true };
+  });
+  return [...journal.listUnreadableRecords(), ...tracks];
+}
+
 /** Returns the changes after which the journal holds the newer version of each of `backupRecords`. */
-function mergeRecords(journal, backupRecords, mediaFiles) {
+function mergeRecords(journal, backupRecords, { mediaFiles, unreadableRecords }) {
   const { database } = journal;
   if (journal.isLocked()) {
     throw new VaultClosedError('a backup cannot be compared with the secret records while locked');
@@ -60,7 +70,7 @@ function mergeRecords(journal, backupRecords, mediaFiles) {
 
     /** Returns null when nothing needs to be written. */
     function selectVersion(record, stored) {
-      const unreadable = journal.listUnreadableRecords().find(entry => entry.kind === kind && entry.id === record.id);
+      const unreadable = unreadableRecords.find(entry => entry.kind === kind && entry.id === record.id);
       if (unreadable) {
         return unreadable.isDamaged ? { ...record, isSecret: true } : null;
       }
@@ -100,21 +110,25 @@ function mergeRecords(journal, backupRecords, mediaFiles) {
 }
 
 /**
- * Resolves to `{ records, omissions }`: the argument of `journal.saveRecords` that merges `backup` into the unlocked
+ * Resolves to `{ records, omissions }`: the argument of `journal.saveRecords` that merges `backup` into the
  * journal, and the counts of what it leaves out. Writes nothing.
  * @param {import('./stage-backup').StagedBackup} backup
  * @param {?{ publicKey: Uint8Array, privateKey: Uint8Array }} keyPair The backup's; null omits its encrypted records.
  */
-export function planRestore({ journal, platform }, backup, keyPair) {
+export function planRestore({ journal, platform, waitForUnlock }, backup, keyPair) {
   return runWithSnapshot(platform, backup.directory, async snapshot => {
     const reader = await createBackupReader({ files: platform.files, snapshot }, backup, keyPair);
+    const backupRecords = await reader.readRecords();
+    // Decrypting a large backup may outlast an unlock.
+    await waitForUnlock();
     const mediaFiles = await platform.files.listFiles(MEDIA_DIRECTORY);
-    const { finds, tracks, waypoints, damagedFindIds } = mergeRecords(journal, await reader.readRecords(), mediaFiles);
+    const unreadableRecords = await listUnreadableRecords(journal);
+    const changes = mergeRecords(journal, backupRecords, { mediaFiles, unreadableRecords });
     const records = {
-      damagedFindIds,
-      finds: await collectSerially(finds, reader.loadAttachments),
-      tracks: await collectSerially(tracks, reader.loadPoints),
-      waypoints: await collectSerially(waypoints, reader.loadAttachments)
+      ...changes,
+      finds: await collectSerially(changes.finds, reader.loadAttachments),
+      tracks: await collectSerially(changes.tracks, reader.loadPoints),
+      waypoints: await collectSerially(changes.waypoints, reader.loadAttachments)
     };
     return { records, omissions: reader.omissions };
   });

@@ -5,9 +5,13 @@ import { Screen } from 'components/common/screen';
 import { Section } from 'components/common/section';
 import { Text } from 'components/common/text';
 import { TextField } from 'components/common/text-field';
+import { MAX_FONT_SCALE, spacing, typography } from 'config/theme';
 import { formatRecoveryCode, normalizeRecoveryCode, RECOVERY_CODE_LENGTH } from 'helpers/secrets/recovery-code';
 
 const MAX_TEXT_LENGTH = 100;
+
+/** A multiline field grows by itself only on a phone. */
+const computeMinHeight = text => text.split('\n').length * typography.body.lineHeight * MAX_FONT_SCALE + spacing.lg;
 
 /** Asks for the recovery code or a part of it. */
 export function RecoveryCodeForm({ body, label, error, isBusy, shouldClearCompleteCode, onSubmit, onBack, children }) {
@@ -30,6 +34,7 @@ export function RecoveryCodeForm({ body, label, error, isBusy, shouldClearComple
           label={label}
           value={text}
           error={error}
+          contentStyle={{ minHeight: computeMinHeight(text) }}
           maxLength={MAX_TEXT_LENGTH}
           keyboardType="number-pad"
           autoComplete="off"

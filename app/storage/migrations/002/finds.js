@@ -39,11 +39,12 @@ export const FIND_STATEMENTS = [
   // The trailing columns let an index answer the other filters and the totals without the table.
   'CREATE INDEX finds_by_time ON finds (foundAt, monthDay, lat, lon, weightGrams)',
   `CREATE INDEX finds_by_species ON finds (IFNULL(speciesId, 'custom:' || customSpeciesName), foundAt,
-    weightGrams, scannerConfidence, monthDay, year, oblastId, speciesId, customSpeciesName)`,
+    weightGrams, scannerConfidence, monthDay, year, oblastId, speciesId, customSpeciesName, lat, lon)`,
   'CREATE INDEX finds_by_oblast ON finds (oblastId, foundAt, weightGrams, monthDay)',
   'CREATE INDEX finds_by_year ON finds (year, foundAt, weightGrams, monthDay, oblastId)',
   'CREATE INDEX finds_by_month ON finds (monthDay / 100, monthDay, weightGrams)',
-  `CREATE INDEX finds_by_cell ON finds (${GRID_Y}, ${GRID_X}, monthDay, lat, lon, speciesId, scannerConfidence)`,
+  `CREATE INDEX finds_by_cell ON finds (${GRID_Y}, ${GRID_X}, monthDay, lat, lon,
+    speciesId, scannerConfidence, year, oblastId)`,
 
   // The only aggregate: without it, each move of the map would group every find in view.
   `CREATE TABLE find_cells (
