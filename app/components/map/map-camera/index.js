@@ -31,7 +31,8 @@ export function MapCamera({ initialViewport, target, position, top, bottom, isMa
         duration: 300
       });
     } else if (bearing !== undefined) {
-      cameraRef.current?.zoomTo(zoom, { bearing, duration: 0 });
+      // On iOS a camera stop without `padding` resets it.
+      cameraRef.current?.zoomTo(zoom, { bearing, padding: { top, right: 0, bottom, left: 0 }, duration: 0 });
     }
   }, [isMapLoaded, target, top, bottom]);
 
