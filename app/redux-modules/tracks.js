@@ -22,21 +22,17 @@ export const tracksSlice = createSlice({
   reducers: {
     trackListLoaded: (state, { payload: { list, hasNextPage } }) => ({ ...state, list, hasNextPage }),
     trackSelected: (state, { payload: selection }) => ({ ...state, selection }),
-    closeTrack: state => ({ ...state, selection: null }),
-    trackDeleted: (state, { payload: trackId }) => removeTracks(state, track => track.id === trackId)
+    closeTrack: state => ({ ...state, selection: null })
   },
-  extraReducers: builder => builder.addCase(secretViewCleared, state => removeTracks(state, track => track.isSecret))
+  extraReducers: builder =>
+    builder.addCase(secretViewCleared, state => {
+      state.list &&= state.list.filter(track => !track.isSecret);
+      state.selection = state.selection?.track.isSecret ? null : state.selection;
+    })
 });
 
-function removeTracks(state, isRemoved) {
-  state.list &&= state.list.filter(track => !isRemoved(track));
-  if (state.selection && isRemoved(state.selection.track)) {
-    state.selection = null;
-  }
-}
-
 const { trackListLoaded, trackSelected } = tracksSlice.actions;
-export const { closeTrack, trackDeleted } = tracksSlice.actions;
+export const { closeTrack } = tracksSlice.actions;
 
 export const selectTrackList = state => state.tracks.list;
 /** Returns the finished track that is open on the map, or null. */
@@ -111,7 +107,6 @@ export function deleteTrack(trackId) {
   return async (dispatch, getState, { journal }) => {
     try {
       await journal.deleteTrack(trackId);
-      dispatch(trackDeleted(trackId));
     } catch (error) {
       dispatch(reportError(error));
     }
