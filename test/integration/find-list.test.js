@@ -16,7 +16,7 @@ import { createDatabase } from 'storage/database';
 import { applyMigrations } from 'storage/journal/open-database';
 import { MIGRATIONS } from 'storage/migrations';
 import { clearSecretTables } from 'storage/secrets/secret-tables';
-import { deleteFindRows, insertFindRows } from 'storage/finds/find-repository';
+import { deleteRecords, insertRecordRows } from 'storage/journal/record-rows';
 import { countSeasonFinds, readLastFind } from 'storage/finds/find-summary';
 import { generateFinds } from '../benchmarks/generate-finds';
 import { createFind } from '../support/finds';
@@ -52,8 +52,7 @@ async function launchList({ finds = [], secretFinds = [] }) {
   const { store, database, journal, platform } = await createTestDevice().launchApp();
   const { dispatch } = store;
   const selectState = selector => selector(store.getState());
-  finds.forEach(find => insertFindRows(database, find));
-  secretFinds.forEach(find => insertFindRows(database, { ...find, isSecret: true }));
+  insertRecordRows(database, 'find', [...finds, ...secretFinds.map(find => ({ ...find, isSecret: true }))]);
   dispatch(loadFindList());
   return {
     journal,
@@ -122,7 +121,7 @@ describe('the finds list', () => {
     setDownloadedBounds(MINSK_BOUNDS);
     dispatch(changeFindFilters({ region: 'downloaded' }));
 
-    deleteFindRows(database, finds[0]);
+    deleteRecords(database, 'find', [finds[0].id]);
     dispatch(journalChanged());
     expect(listIds()).toEqual(['custom']);
 
@@ -164,11 +163,11 @@ describe('the finds list', () => {
     const readCells = () => database.execute('SELECT * FROM find_cells');
     const expectedCells = readCells();
 
-    otherFinds.forEach(find => insertFindRows(database, find));
+    insertRecordRows(database, 'find', otherFinds);
     database.execute('UPDATE finds SET lat = lat + 1, weightGrams = 5 WHERE id != ?', [firstFind.id]);
     dispatch(journalChanged());
     expect(selectState(selectFindTotals)).toEqual({ findCount: 4, weightGrams: 415 });
-    otherFinds.forEach(find => deleteFindRows(database, find));
+    otherFinds.forEach(({ id }) => deleteRecords(database, 'find', [id]));
 
     expect(readCells()).toEqual(expectedCells);
   });

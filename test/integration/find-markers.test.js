@@ -6,7 +6,7 @@ import { frameFilteredFinds, openFindMarker, selectFindMarkers, showFindOnMap } 
 import { closeMapSheet, selectCameraTarget, selectMapSheet, viewportChanged } from 'redux-modules/map';
 import { closeTrack, openTrack } from 'redux-modules/tracks';
 import { clearSecretTables } from 'storage/secrets/secret-tables';
-import { deleteFindRows, insertFindRows } from 'storage/finds/find-repository';
+import { deleteRecords, insertRecordRows } from 'storage/journal/record-rows';
 import { generateFinds } from '../benchmarks/generate-finds';
 import { createFind } from '../support/finds';
 import { createTrack } from '../support/records';
@@ -18,7 +18,7 @@ const POSITION = { lat: 53.98, lon: 26.5 };
 async function launchMap(finds) {
   const { store, database, journal } = await createTestDevice().launchApp();
   const { dispatch, getState } = store;
-  finds.forEach(find => insertFindRows(database, find));
+  insertRecordRows(database, 'find', finds);
   dispatch(journalChanged());
   return {
     database,
@@ -74,7 +74,7 @@ describe('find markers', () => {
     dispatch(openFindMarker(getMarkers()[0]));
     expect(selectMapSheet(getState())).toMatchObject({ type: 'find' });
 
-    deleteFindRows(database, find);
+    deleteRecords(database, 'find', [find.id]);
     dispatch(journalChanged());
 
     expect(getMarkers()).toEqual([]);
