@@ -12,14 +12,6 @@ export function readWaypoint(database, id) {
   return queryWaypoints(database, 'visible_waypoints WHERE id = ?', [id])[0] ?? null;
 }
 
-/** Returns the track's newest visible promising mark, dismissed or not, or null. */
-export function readLastPromisingMark(database, trackId) {
-  return database.queryRow(
-    `SELECT * FROM visible_waypoints WHERE trackId = ? AND kind = 'promising' ORDER BY createdAt DESC LIMIT 1`,
-    [trackId]
-  );
-}
-
 /** Returns the newest `limit` visible waypoints within `bounds` that are not dismissed. */
 export function listVisibleWaypoints(database, { bounds: [west, south, east, north], limit }) {
   return database.execute(

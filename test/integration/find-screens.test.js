@@ -6,7 +6,7 @@ import { journalChanged } from 'redux-modules/events';
 import { openFindMarker, selectFindMarkers } from 'redux-modules/find-markers';
 import { requireAuthentication } from 'redux-modules/secrets';
 import { openPasscodeChange } from 'redux-modules/secrets/setup-screens';
-import { insertFindRows } from 'storage/finds/find-repository';
+import { insertRecordRows } from 'storage/journal/record-rows';
 import { createFind, createPhoto, openNewFind, openSavedFind, readStoredFind } from '../support/finds';
 import { pressText, renderApp, runStep } from '../support/rendered-app';
 import { backgroundAndReturn, installProtection, RECOVERY_CODE } from '../support/secrets';
@@ -89,7 +89,7 @@ it("shows a scanner's guess on the map card with a warning, but never as edible"
   const { dispatch, getState } = app.store;
   const { id } = createFind();
   async function hasBadge(fields, badgeText) {
-    insertFindRows(app.database, createFind({ id, ...fields }));
+    insertRecordRows(app.database, 'find', [createFind({ id, ...fields })]);
     await runStep(() => dispatch(journalChanged()));
     await runStep(() => dispatch(openFindMarker(selectFindMarkers(getState())[0])));
     return getTopScreen().queryByText(badgeText) !== null;
@@ -102,7 +102,7 @@ it("shows a scanner's guess on the map card with a warning, but never as edible"
 it('closes the species picker on a lock, and says that a find with an unsaved secret switch is visible', async () => {
   await runStep(() => installProtection(app));
   const find = createFind();
-  insertFindRows(app.database, find);
+  insertRecordRows(app.database, 'find', [find]);
   await runStep(() => openSavedFind(app, find.id));
   await pressText('Secret find');
   await pressText('Choose another species');

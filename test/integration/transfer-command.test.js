@@ -6,7 +6,7 @@ import { createTestDevice } from '../support/test-device';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
-it('carries a journal of format 1 to a new directory, with paths relative to the caller', () => {
+it('carries a journal of format 1 to a damaged directory, with paths relative to the caller', () => {
   const { directory } = createTestDevice();
   const runCommand = commandLine =>
     spawnSync(process.execPath, ['-r', '@babel/register', 'tools/journal', ...commandLine.split(' ')], {
@@ -21,6 +21,10 @@ it('carries a journal of format 1 to a new directory, with paths relative to the
 
   expect(runCommand('old backup backup.zip')).toMatchObject({ status: 1, stderr: expect.stringContaining('locked') });
   expect(runUnlocked('old backup backup.zip')).toMatchObject({ findCount: 4 });
+  fs.mkdirSync(path.join(directory, 'new'));
+  fs.writeFileSync(path.join(directory, 'new/journal.db'), 'not a database');
+  expect(runCommand('new list')).toMatchObject({ status: 1, stderr: expect.stringContaining('is damaged') });
   expect(runUnlocked('new restore backup.zip')).toMatchObject({ findCount: 4, omittedSecretCount: 0 });
   expect(runUnlocked('new list')).toEqual(runUnlocked('old list'));
+  expect(fs.readdirSync(path.join(directory, 'new/damaged'))).toHaveLength(1);
 }, 180000);

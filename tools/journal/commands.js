@@ -2,12 +2,14 @@ import fs from 'node:fs';
 import { saveBackup } from 'redux-modules/transfer/backup';
 import { commitImport, prepareImport, saveExport } from 'redux-modules/transfer/geo-files';
 import { openBackup, openBackupKey, restoreBackup } from 'redux-modules/transfer/restore';
+import { stageBackup } from 'storage/transfer/stage-backup';
+import { discardStaging } from 'storage/transfer/staging';
 import { toExternalFile } from '../../test/fakes/files';
 
 /** Answers the save dialog of `thunk`. An existing file is replaced only by a whole one. */
-async function saveToFile({ deviceState, store }, filePath, thunk) {
+async function saveToFile({ platform, store }, filePath, thunk) {
   const partialPath = `${filePath}.${process.pid}.partial`;
-  deviceState.set('saveTargetPath', partialPath);
+  platform.deviceState.set('saveTargetPath', partialPath);
   try {
     const result = await store.dispatch(thunk);
     fs.renameSync(partialPath, filePath);
@@ -32,6 +34,15 @@ async function restoreFile({ journal, store }, filePath, { 'recovery-code': jour
     console.error(`${result.omittedSecretCount} secret records were left out; pass the backup's code as ${option}`);
   }
   return result;
+}
+
+/** Rejects unless the file is a whole backup, which `recoveryCode` opens if it is given. Needs no journal. */
+export async function checkBackupFile(platform, filePath, recoveryCode) {
+  const backup = await stageBackup(platform, toExternalFile(filePath));
+  await discardStaging(platform.files, backup.stagingDirectory);
+  if (backup.key && recoveryCode !== undefined) {
+    await openBackupKey(backup, recoveryCode);
+  }
 }
 
 /** Each takes the unlocked core, a path and the options, and resolves to the counts that its screen shows. */

@@ -4,8 +4,10 @@ import { NewerFormatError } from 'helpers/encryption/errors';
 import { RECOVERY_CODE_LENGTH } from 'helpers/secrets/recovery-code';
 import { selectJournalDamageDetails } from 'redux-modules/journal';
 import { unlockWithRecoveryCode } from 'redux-modules/secrets/unlock';
-import { FILE_COMMANDS } from './commands';
-import { launchCore, runWithWriteAheadLog } from './launch-core';
+import { JournalDamagedError } from 'storage/errors';
+import { quarantineJournal } from 'storage/transfer/quarantine-journal';
+import { checkBackupFile, FILE_COMMANDS } from './commands';
+import { createCommandPlatform, launchCore, runWithWriteAheadLog } from './launch-core';
 import { listJournal } from './list-journal';
 
 const USAGE = `Usage: npm run -s journal -- DIRECTORY COMMAND [--recovery-code CODE]
@@ -25,9 +27,9 @@ const OPTIONS = {
 const resolvePath = argument => path.resolve(process.env.INIT_CWD ?? '', argument);
 
 function assertJournalIntact({ journal, store }) {
-  const details = journal.openError?.message ?? selectJournalDamageDetails(store.getState());
-  if (details) {
-    throw new Error(details);
+  const damageDetails = selectJournalDamageDetails(store.getState());
+  if (journal.openError || damageDetails) {
+    throw journal.openError ?? new JournalDamagedError(damageDetails);
   }
 }
 
@@ -37,6 +39,28 @@ async function unlockJournal({ store }, recoveryCode) {
     const cause =
       result === 'wrongRecoveryLength' ? `must have ${RECOVERY_CODE_LENGTH} digits` : 'does not open this journal';
     throw new Error(`wrong recovery code: it ${cause}`);
+  }
+}
+
+/** Resolves to the result of `runFileCommand`, or to the journal's records when that is undefined. */
+async function runOnJournal(platform, { runFileCommand, filePath, options }) {
+  const core = await launchCore(platform);
+  try {
+    assertJournalIntact(core);
+    if (core.journal.isLocked() && options['recovery-code'] !== undefined) {
+      await unlockJournal(core, options['recovery-code']);
+    }
+    if (runFileCommand && core.journal.isLocked()) {
+      throw new Error('the journal is locked: this command needs --recovery-code');
+    }
+    const result = runFileCommand
+      ? await runWithWriteAheadLog(core, () => runFileCommand(core, filePath, options))
+      : await listJournal(core);
+    assertJournalIntact(core);
+    return result;
+  } finally {
+    core.stopListeners();
+    await core.journal.close();
   }
 }
 
@@ -50,24 +74,18 @@ async function runCommand() {
   if (!(runFileCommand || commandName === 'list') || positionals.length !== (runFileCommand ? 3 : 2)) {
     throw new Error(USAGE);
   }
-  const core = await launchCore(resolvePath(directory));
-  try {
-    assertJournalIntact(core);
-    if (core.journal.isLocked() && options['recovery-code'] !== undefined) {
-      await unlockJournal(core, options['recovery-code']);
+  const platform = createCommandPlatform(resolvePath(directory));
+  const command = { runFileCommand, filePath: filePath && resolvePath(filePath), options };
+  const result = await runOnJournal(platform, command).catch(async error => {
+    if (!(commandName === 'restore' && error instanceof JournalDamagedError)) {
+      throw error;
     }
-    if (runFileCommand && core.journal.isLocked()) {
-      throw new Error(`the journal is locked: ${commandName} needs --recovery-code`);
-    }
-    const result = runFileCommand
-      ? await runWithWriteAheadLog(core, () => runFileCommand(core, resolvePath(filePath), options))
-      : await listJournal(core);
-    assertJournalIntact(core);
-    return JSON.stringify(result);
-  } finally {
-    core.stopListeners();
-    await core.journal.close();
-  }
+    await checkBackupFile(platform, command.filePath, options['backup-code'] ?? options['recovery-code']);
+    await quarantineJournal(platform);
+    console.error(`${error.message}; its files are now in damaged/`);
+    return runOnJournal(platform, command);
+  });
+  return JSON.stringify(result);
 }
 
 runCommand().then(console.log, error => {

@@ -28,16 +28,18 @@ function acquireDirectory(directory) {
   process.on('exit', () => fs.rmSync(processIdPath, { force: true }));
 }
 
-/** Starts the app's core on `directory`, with an empty keychain and the host's clock and free space. */
-export async function launchCore(directory) {
+/** Returns the platform of a phone whose data is in `directory`, with an empty keychain and the host's clock and free space. */
+export function createCommandPlatform(directory) {
   acquireDirectory(directory);
   const { bavail, bsize } = fs.statfsSync(directory);
   const deviceState = createDeviceState({ wallTimeMs: Date.now(), freeBytes: bavail * bsize });
   const platform = createFakePlatform({ directory, deviceState });
   // A stopped clock keeps a long command from running into the unlock's timeout.
   platform.clock.getMonotonicTimeMs = () => 0;
-  return { ...(await startCore({ platform, i18n: createI18n('en'), router: createFakeRouter() })), deviceState };
+  return { ...platform, deviceState };
 }
+
+export const launchCore = platform => startCore({ platform, i18n: createI18n('en'), router: createFakeRouter() });
 
 /** After a kill in mid-transaction, node-sqlite3-wasm recovers a write-ahead log, but never a rollback journal. */
 export async function runWithWriteAheadLog({ database }, operation) {
