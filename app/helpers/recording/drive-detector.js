@@ -12,8 +12,8 @@ const MIN_WITHHELD_SPEED_MPS = 6;
 /** A drive is an average of over 30 km/h for this long. */
 export const MIN_DRIVE_SEC = 20;
 
-/** A drive ends after this distance or time at no more than walking speed, measured over `windowSec`. */
-const DRIVE_END = { distanceM: 50, durationSec: 90, windowSec: 4 };
+/** A drive ends after this distance or time at no more than walking speed, measured over at least `windowSec`. */
+const DRIVE_END = { distanceM: 50, durationSec: 90, windowSec: 4, meanSpeedMps: 2.5 };
 
 /** Removes drives from a sequence of trusted fixes. */
 export function createDriveDetector() {
@@ -38,10 +38,17 @@ export function createDriveDetector() {
   }
 
   function addDrivingFix(fix) {
-    const windowStart =
-      withheldFixes.findLast(withheld => getIntervalSec(withheld, fix) >= DRIVE_END.windowSec) ?? withheldFixes[0];
-    const maxWalkedM = MAX_WALKING_SPEED_MPS * getIntervalSec(windowStart, fix) + fix.accuracyM;
-    withheldFixes = computeDistance(windowStart, fix) > maxWalkedM ? [fix] : [...withheldFixes, fix];
+    const isTooFast = (withheld, index) =>
+      (index === 0 || getIntervalSec(withheld, fix) >= DRIVE_END.windowSec) &&
+      computeDistance(withheld, fix) > MAX_WALKING_SPEED_MPS * getIntervalSec(withheld, fix) + fix.accuracyM;
+    withheldFixes = withheldFixes.some(isTooFast) ? [fix] : [...withheldFixes, fix];
+    // A vehicle on a forest road exceeds walking speed by less than `accuracyM` over `distanceM`.
+    if (
+      computeDistance(withheldFixes[0], fix) >= DRIVE_END.distanceM &&
+      computeSpeedMps(withheldFixes[0], fix) > DRIVE_END.meanSpeedMps
+    ) {
+      withheldFixes = [fix];
+    }
     isDriving =
       computeDistance(withheldFixes[0], fix) < DRIVE_END.distanceM &&
       getIntervalSec(withheldFixes[0], fix) < DRIVE_END.durationSec;

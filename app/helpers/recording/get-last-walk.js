@@ -1,21 +1,19 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { MAX_WALKING_SPEED_MPS } from 'helpers/location/reachability';
+import { clamp } from 'helpers/numbers/clamp';
 import { MIN_DRIVE_SEC } from './drive-detector';
 
-/** A shorter link between segments may be a receiver's correction. */
-const MIN_DRIVE_M = 300;
+/** A shorter move may be a receiver's correction, and a longer one was driven however long it took. */
+const DRIVE_DISTANCE = { minM: 300, certainM: 10000 };
 
 /** Points that all lie within this distance of the first are a stop of the vehicle. */
 const MAX_STOP_RADIUS_M = 25;
 
-function isDrive(from, to) {
-  const durationSec = (to.t - from.t) / 1000;
-  return (
-    from.segment !== to.segment &&
-    durationSec >= MIN_DRIVE_SEC &&
-    computeDistance(from, to) > Math.max(MIN_DRIVE_M, MAX_WALKING_SPEED_MPS * durationSec)
-  );
-}
+export const isDrivenMove = (from, to, durationSec) =>
+  durationSec >= MIN_DRIVE_SEC &&
+  computeDistance(from, to) > clamp(MAX_WALKING_SPEED_MPS * durationSec, DRIVE_DISTANCE.minM, DRIVE_DISTANCE.certainM);
+
+const isDrive = (from, to) => from.segment !== to.segment && isDrivenMove(from, to, (to.t - from.t) / 1000);
 
 /** Appends `point` to `walks`, the `{ points, hasMoved }` parts of a track between its drives, and returns them. */
 export function addPointToWalks(walks, point) {

@@ -5,7 +5,7 @@ import { applySmoother, createSmoother } from './position-smoother';
 
 const POINT_INTERVAL_MS = 10000;
 
-/** A longer signal gap is treated as a pause and a resume. */
+/** A longer signal gap is treated as a pause and a resume, unless the app was recording through interference. */
 const MAX_GAP_DISTANCE_M = 1000;
 
 /** The user counts as walking for this long after a step. */
@@ -43,7 +43,8 @@ export function createPointSampler(initialPoint, onPoint) {
     if (distanceM <= MIN_GAP_DISTANCE_M) {
       return null;
     }
-    if (distanceM > MAX_GAP_DISTANCE_M || !isReachable(lastFix, fix, MIN_DRIVING_SPEED_MPS)) {
+    const isTooLong = distanceM > MAX_GAP_DISTANCE_M && !fix.isAfterInterference;
+    if (isTooLong || !isReachable(lastFix, fix, MIN_DRIVING_SPEED_MPS)) {
       return { isSegmentStart: true, pausedMs: intervalMs };
     }
     return isSignalGap({ ...lastFix, t: lastFix.timestamp }, { ...fix, t: fix.timestamp })

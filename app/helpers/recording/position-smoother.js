@@ -1,7 +1,7 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { interpolatePosition } from 'helpers/geo/interpolate-position';
 import { clamp } from 'helpers/numbers/clamp';
-import { NO_SPEED_EVIDENCE, updateSpeedEvidence } from './speed-evidence';
+import { createStandingEvidence, updateStandingEvidence } from './standing-evidence';
 
 /** Process noise of the Kalman filter: how far a walker moves per second. */
 const WALKING_SPEED_MPS = 1.5;
@@ -16,11 +16,8 @@ const MAX_STEP_M = 50;
 /** A first fix less accurate than `accuracyM` is held only until one arrives that is `ratio` times as accurate. */
 const POOR_FIRST_FIX = { accuracyM: 20, ratio: 1.5 };
 
-/**
- * While the reported speed suggests standing, a deadband that has lasted `durationMs` needs a step of `stepM`, and of
- * `accuracyRatio` times `accuracyM`. That absorbs an understated error.
- */
-const STANDING_DEADBAND = { durationMs: 40000, stepM: 30, accuracyRatio: 5 };
+/** While the user seems to stand, a step needs `minM` and `accuracyRatio` times `accuracyM`, which may be understated. */
+const STANDING_STEP = { minM: 30, accuracyRatio: 3 };
 
 function createDeadband(position, startTimestamp, isAfterStep) {
   return { position, startTimestamp, isAfterStep, mean: position, sampleCount: 1 };
@@ -35,22 +32,21 @@ export function createSmoother({ lat, lon, accuracyM, timestamp }) {
     estimate,
     firstAccuracyM: accuracyM,
     varianceM2: accuracyM ** 2,
-    speedEvidence: NO_SPEED_EVIDENCE,
+    evidence: createStandingEvidence({ timestamp, estimate, trackPosition: estimate }),
     deadband
   };
 }
 
 /** Returns how far drift alone can move the estimate within `durationMs`. */
-function computeDriftRadiusM(accuracyM, durationMs, speedEvidence) {
+function computeDriftRadiusM(accuracyM, durationMs, { isStanding }) {
   const radiusM = DRIFT_ACCURACY_RATIO * accuracyM * Math.sqrt(1 - Math.exp(-durationMs / DRIFT_TIME_CONSTANT_MS));
-  const isStanding = speedEvidence.isStanding && durationMs >= STANDING_DEADBAND.durationMs;
-  const standingRadiusM = Math.max(STANDING_DEADBAND.stepM, STANDING_DEADBAND.accuracyRatio * accuracyM);
+  const standingRadiusM = Math.max(STANDING_STEP.minM, STANDING_STEP.accuracyRatio * accuracyM);
   return clamp(isStanding ? standingRadiusM : radiusM, MIN_STEP_M, MAX_STEP_M);
 }
 
-function updateDeadband(deadband, { estimate, speedEvidence }, { accuracyM, timestamp }) {
+function updateDeadband(deadband, { estimate, evidence }, { accuracyM, timestamp }) {
   const durationMs = timestamp - deadband.startTimestamp;
-  const radiusM = computeDriftRadiusM(accuracyM, deadband.isAfterStep ? durationMs : Infinity, speedEvidence);
+  const radiusM = computeDriftRadiusM(accuracyM, deadband.isAfterStep ? durationMs : Infinity, evidence);
   // `deadband.position` is one noisy sample, so `deadband.mean` must agree. At constant speed it lags by half of `radiusM`.
   const meanRadiusM = durationMs > DRIFT_TIME_CONSTANT_MS ? radiusM : radiusM / 2;
   if (
@@ -75,11 +71,12 @@ export function applySmoother(smoother, fix) {
   const { timestamp } = fix;
   const priorVarianceM2 = smoother.varianceM2 + ((WALKING_SPEED_MPS * (timestamp - smoother.timestamp)) / 1000) ** 2;
   const gain = priorVarianceM2 / (priorVarianceM2 + fix.accuracyM ** 2);
+  const estimate = interpolatePosition(smoother.estimate, fix, gain);
   const state = {
     timestamp,
-    estimate: interpolatePosition(smoother.estimate, fix, gain),
+    estimate,
     varianceM2: priorVarianceM2 * (1 - gain),
-    speedEvidence: updateSpeedEvidence(smoother.speedEvidence, fix, deadband.position)
+    evidence: updateStandingEvidence(smoother.evidence, fix, estimate, deadband.position)
   };
   return { ...state, firstAccuracyM, deadband: updateDeadband(deadband, state, fix) };
 }

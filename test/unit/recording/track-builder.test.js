@@ -171,7 +171,7 @@ describe('reported speed', () => {
 
   it.each(SEEDS)('absorbs an error twice as large as accuracyM while standing still, seed %d', seed => {
     const { fixes } = generateRecording({ seed, durationSec: 3600, speedMps: 0, accuracyM: 4, errorScale: 2 });
-    expect(buildTrack(fixes).distanceM).toBeGreaterThan(100);
+    expect(buildTrack(fixes).distanceM).toBeLessThan(50);
     expect(buildTrack(setSpeed(fixes, 0.1)).distanceM).toBeLessThan(30);
   });
 
@@ -198,6 +198,18 @@ describe('drives', () => {
     expect(Math.abs(distanceM - 700)).toBeLessThan(20);
     const parkingPosition = offsetPosition(ORIGIN, { northM: 100, eastM: 6000 });
     expect(computeDistance(getLastWalk(points)[0], parkingPosition)).toBeLessThan(10);
+  });
+
+  it('counts a forest road at 15 km/h as part of the drive', () => {
+    const { points } = buildTrack(createRoute(ORIGIN, WALK, DRIVE, { eastM: 1000, durationSec: 240 }, WALK));
+    const parkingPosition = offsetPosition(ORIGIN, { northM: 600, eastM: 7000 });
+    expect(computeDistance(getLastWalk(points)[0], parkingPosition)).toBeLessThan(30);
+  });
+
+  it('takes an unobserved move of 25 km in 5 hours for a drive', () => {
+    const arrival = offsetPosition(ORIGIN, { eastM: 25000 });
+    const { points } = buildTrack([...createRoute(ORIGIN, WALK), ...delayFixes(createRoute(arrival, WALK), 18600)]);
+    expect(getLastWalk(points)[0]).toMatchObject(arrival);
   });
 
   it('takes a stop after the final drive for no walk', () => {
