@@ -13,8 +13,31 @@ import {
   selectLocationStatus,
   signalInterrupted
 } from 'redux-modules/location';
+import { readDisturbedAt, writeDisturbedAt } from 'storage/location';
 
 const SIGNAL_CHECK_INTERVAL_MS = 5000;
+
+/** A relaunch within `durationMs` of interference still doubts the signal. Its time is stored every `intervalMs`. */
+const DISTURBANCE_MEMORY = { durationMs: 600000, intervalMs: 60000 };
+
+/** Resolves to a position filter that continues from the earlier process. A storage error costs only that. */
+async function restorePositionFilter({ platform: { clock, keyValueStorage }, trackRecorder }) {
+  let disturbedAt = await readDisturbedAt(keyValueStorage).catch(() => 0);
+  const getAgeMs = () => Math.abs(clock.getWallTimeMs() - disturbedAt);
+  const wasDisturbed = getAgeMs() < DISTURBANCE_MEMORY.durationMs;
+  const filter = createPositionFilter({ ...trackRecorder.readHistory(), wasDisturbed });
+  return {
+    addFix(fix, clocks) {
+      const result = filter.addFix(fix, clocks);
+      const isDisturbed = result.signal === 'disturbed';
+      if (isDisturbed ? getAgeMs() >= DISTURBANCE_MEMORY.intervalMs : result.signal === 'good' && disturbedAt > 0) {
+        disturbedAt = isDisturbed ? clocks.wallTimeMs : 0;
+        writeDisturbedAt(keyValueStorage, disturbedAt).catch(() => {});
+      }
+      return result;
+    }
+  };
+}
 
 function publishFilterResult({ revisions, positions, roughPosition, signal }, { dispatch, getState }) {
   if (revisions.length > 0) {
@@ -90,7 +113,7 @@ export function registerLocationListeners(startListening) {
         return;
       }
       dispatch(locationPermissionChecked(await pause(extra.platform.permissions.checkPermission('location'))));
-      filter ??= createPositionFilter(extra.trackRecorder.readHistory());
+      filter ??= await pause(restorePositionFilter(extra));
       while (!selectIsLocationDenied(getState())) {
         await runLocationWatch(filter, listenerApi);
       }

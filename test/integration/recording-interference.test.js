@@ -71,6 +71,29 @@ describe('interference', () => {
     await expectCleanTrack(app, 700);
   });
 
+  it('is remembered at a relaunch, though a vehicle could have reached it by then', async () => {
+    const { device, app: firstApp } = await startWalk();
+    feedInterference(firstApp, 600, 15000);
+    const app = await device.launchApp();
+    app.store.dispatch(resumeRecording());
+    feedInterference(app, 100, 15000);
+    expect(selectLocationStatus(app.store.getState())).toBe('disturbed');
+    await expectCleanTrack(app, 800);
+  });
+
+  it.each([
+    [1, 'disturbed'],
+    [11, 'good']
+  ])('leaves a relaunch without a track after %d minutes %s', async (minutes, expectedStatus) => {
+    const { device, app: firstApp } = await startWalk();
+    await finishTrack(firstApp);
+    feedInterference(firstApp, 40);
+    firstApp.platform.clock.advanceWallTime(minutes * 60000);
+    const app = await device.launchApp();
+    feedInterference(app, 40);
+    expect(selectLocationStatus(app.store.getState())).toBe(expectedStatus);
+  });
+
   it('gives back a start that it had outweighed, also across a kill', async () => {
     const device = createTestDevice();
     const firstApp = await device.launchApp();

@@ -1,6 +1,6 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
 import { getIntervalSec, isReachableByVehicle, isReachableOnFoot, MAX_WALKING_SPEED_MPS } from './reachability';
-import { findNearestStretch, getDurationSec, isInterference, listBranch } from './stretch';
+import { findNearestStretch, getDurationSec, hasBeenTrusted, isInterference, listBranch } from './stretch';
 
 /** A longer unobserved move counts as a drive, however long it took. */
 const MAX_WALK_LINK_M = 5000;
@@ -13,7 +13,7 @@ const MIN_REVERSED_CORRECTION_M = 150;
 export const JUMP_CONFIRMATION_SEC = 20;
 
 /** Interference tends to recur within this distance of its last position, and within this time. */
-const INTERFERENCE_RADIUS_M = 2000;
+export const INTERFERENCE_RADIUS_M = 2000;
 const INTERFERENCE_MEMORY_SEC = 3600;
 
 const MIN_JAMMING_SEC = 20;
@@ -95,11 +95,11 @@ function getConfirmationSec(trusted, link, fix) {
 
 /**
  * Returns the origin fields of a stretch that starts at `fix`. `silentSec` is how long the receiver has been on without
- * a trusted fix.
+ * a trusted fix. `wasDisturbed` means that none has arrived since an earlier process met interference.
  */
-export function findOrigin({ stretches, trusted, silentSec }, fix) {
+export function findOrigin({ stretches, trusted, silentSec, wasDisturbed }, fix) {
   if (!trusted) {
-    return { parent: null, link: null, confirmationSec: 0 };
+    return { parent: null, link: null, confirmationSec: 0, isSuspect: wasDisturbed };
   }
   const link = classifyLink(trusted, fix);
   if (!link) {
@@ -115,10 +115,18 @@ export function findOrigin({ stretches, trusted, silentSec }, fix) {
   const confirmationSec = getConfirmationSec(trusted, link, fix);
   if (isExcursion(trusted, link, fix)) {
     const { parent } = trusted;
-    const isReturn = parent !== null && trusted.link !== 'walk';
-    return { parent, link: parent && 'walk', confirmationSec: isReturn ? 0 : confirmationSec, isReturn };
+    if (!parent) {
+      // A first stretch is given up once another has outlasted it. That restores any which it had `replaced` itself.
+      const outlastingSec = JUMP_CONFIRMATION_SEC + getDurationSec(trusted);
+      const replaced =
+        stretches.findLast(stretch => hasBeenTrusted(stretch) && classifyLink(stretch, fix) === 'walk') ?? null;
+      return { parent: replaced, link: replaced && 'walk', confirmationSec: Math.min(confirmationSec, outlastingSec) };
+    }
+    const isReturn = trusted.link !== 'walk';
+    return { parent, link: 'walk', confirmationSec: isReturn ? 0 : confirmationSec, isReturn };
   }
   const suspectedSource = findSuspectedSource({ stretches, trusted }, link, fix);
-  const isSuspect = suspectedSource !== null || (link === 'drive' && isAfterJamming(trusted, fix, silentSec));
+  const isSuspect =
+    suspectedSource !== null || (link === 'drive' && (wasDisturbed || isAfterJamming(trusted, fix, silentSec)));
   return { parent: trusted, link, confirmationSec, isSuspect, suspectedSource };
 }

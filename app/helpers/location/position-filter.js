@@ -37,7 +37,7 @@ const PENDING_LIMITS = { denseSec: 30, intervalSec: 4, fixCount: 1000 };
 /**
  * @typedef {object} FilterResult
  * @property {object[]} positions The fixes that have become trusted, in order. Each has an increasing `timestamp`, and
- *   the wall time of its arrival in `receivedAt`.
+ *   the wall time of its arrival in `receivedAt`. `isAfterInterference` marks the first after a walk through interference.
  * @property {{ startTimestamp: number, endTimestamp: number, isRetracted: boolean }[]} revisions Inclusive ranges of
  *   earlier positions that have proved false, or true after all. They apply before `positions`.
  * @property {?object} roughPosition The fix, if it is plausible but its `accuracyM` exceeds 50.
@@ -55,6 +55,9 @@ export function isFixValid({ lat, lon, accuracyM, timestamp }) {
     accuracyM >= 0
   );
 }
+
+export const isRetractedBy = (revisions, timestamp) =>
+  revisions.some(range => range.isRetracted && range.startTimestamp <= timestamp && timestamp <= range.endTimestamp);
 
 function addPendingFix(stretch, fix) {
   const { pendingFixes } = stretch;
@@ -75,11 +78,13 @@ const createRevision = ({ trustedSince, lastFix }, isRetracted) => ({
 
 /**
  * Decides which receiver fixes are where the phone really is. It depends only on the fixes that it is given.
- * `history` is `{ points, updatedAt }` of an unfinished track, so that a relaunch does not start by trusting interference.
+ * So that a relaunch does not start by trusting interference, it takes the `points` and `updatedAt` of an unfinished
+ * track, and whether the signal `wasDisturbed` when the earlier process ended.
  */
-export function createPositionFilter(history = { points: [] }) {
-  const lastPoint = history.points.at(-1);
-  const getTimestamp = createFixClock(lastPoint && { timestamp: lastPoint.t, wallTimeMs: history.updatedAt });
+export function createPositionFilter({ points = [], updatedAt, wasDisturbed = false } = {}) {
+  const lastPoint = points.at(-1);
+  const getTimestamp = createFixClock(lastPoint && { timestamp: lastPoint.t, wallTimeMs: updatedAt });
+  let hasAcceptedFix = false;
   // Ordered by the time of their last fix.
   let stretches = [];
   let trusted = null;
@@ -104,7 +109,10 @@ export function createPositionFilter(history = { points: [] }) {
       stretch => stretch === trusted || isConfirmed(stretch) || stretch === stretches.at(-1)
     );
     const silentSec = (nowMs - silentSinceMs) / 1000;
-    const origin = findOrigin({ stretches: stretches.filter(isConfirmed), trusted, silentSec }, fix);
+    const origin = findOrigin(
+      { stretches: stretches.filter(isConfirmed), trusted, silentSec, wasDisturbed: wasDisturbed && !hasAcceptedFix },
+      fix
+    );
     return markAsLatest(createStretch(fix, { ...origin, previousFix }));
   }
 
@@ -140,6 +148,15 @@ export function createPositionFilter(history = { points: [] }) {
     }
   }
 
+  const followsInterference = ({ link, parent, firstFix }) =>
+    link === 'walk' &&
+    stretches.some(
+      other =>
+        isConfirmed(other) &&
+        other.lastFix.timestamp > parent.lastFix.timestamp &&
+        other.lastFix.timestamp < firstFix.timestamp
+    );
+
   function trustStretch(stretch) {
     const [lostBranch, gainedBranch] = [listBranch(trusted, stretch), listBranch(stretch, trusted)];
     const revisions = [
@@ -151,13 +168,16 @@ export function createPositionFilter(history = { points: [] }) {
     const positions = gainedBranch.flatMap(gained => {
       const fixes = gained.pendingFixes.splice(0).filter(fix => !trusted || fix.timestamp > trusted.lastFix.timestamp);
       gained.trustedSince ??= fixes[0]?.timestamp;
-      return fixes;
+      return fixes.map(fix =>
+        fix === gained.firstFix && followsInterference(gained) ? { ...fix, isAfterInterference: true } : fix
+      );
     });
     trusted = stretch;
     return acceptFixes(positions, revisions);
   }
 
   function acceptFixes(positions, revisions = []) {
+    hasAcceptedFix = true;
     ignoredFixCount = 0;
     silentSinceMs = nowMs;
     return { positions, revisions, roughPosition: null, signal: 'good' };
@@ -195,9 +215,9 @@ export function createPositionFilter(history = { points: [] }) {
     return isPlausible ? { ...EMPTY_RESULT, roughPosition: fix, signal: 'weak' } : ignoreFix(fix, true);
   }
 
-  history.points.forEach((point, index) => {
+  points.forEach((point, index) => {
     const fix = { ...point, timestamp: point.t };
-    const previous = history.points[index - 1];
+    const previous = points[index - 1];
     if (previous?.segment === point.segment && previous.isRetracted === point.isRetracted && !point.isAfterGap) {
       extendStretch(stretches.at(-1), fix);
     } else if (point.isRetracted) {

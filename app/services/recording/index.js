@@ -1,3 +1,4 @@
+import { isRetractedBy } from 'helpers/location/position-filter';
 import { getDefaultTrackName } from 'helpers/tracks/get-default-track-name';
 import { detachWaypoints, listRecordedPoints } from 'storage/recording';
 import { VaultClosedError } from 'storage/secrets/vault';
@@ -9,7 +10,7 @@ const UNFINISHED_COLUMNS = { name: '', endedAt: null, west: null, south: null, e
 
 /**
  * Owns the unfinished track: its points, duration, promising marks and end. It emits `{ type, ... }` events:
- * - 'updated' with the `state` to show: `{ track, line, walkStart, isHidden, isSecret, writeError }`
+ * - 'updated' with the `state` to show: `{ track, line, walkStart, isReturnNeeded, isHidden, isSecret, writeError }`
  * - 'finishing' just before the track is stored, which may yet fail
  * - 'ended' with the stored `track` or null, and a `reason` that the user did not choose: 'empty', 'timeout' or 'relocation'
  * - 'failed' with the `error` of an operation that no caller awaits
@@ -149,7 +150,7 @@ export function createTrackRecorder({ journal, clock, i18n }) {
     /** Returns a new array of the unfinished track's points, with those that a full disk has kept in memory. */
     listPoints: () => session?.listPoints() ?? [],
 
-    /** Returns the `history` for the position filter of a new process, or undefined. */
+    /** Returns `{ points, updatedAt }` for the position filter of a new process, or undefined. */
     readHistory() {
       const track = session?.getTrack();
       return track && { points: listRecordedPoints(database, track.id), updatedAt: track.updatedAt };
@@ -200,11 +201,9 @@ export function createTrackRecorder({ journal, clock, i18n }) {
     }),
 
     applyRevisions: defineInput(revisions => {
-      const retractsRelocation = ({ startTimestamp, endTimestamp, isRetracted }) =>
-        isRetracted && startTimestamp <= relocation.timestamp && relocation.timestamp <= endTimestamp;
       if (session) {
         session.applyRevisions(revisions);
-      } else if (relocation && revisions.some(retractsRelocation)) {
+      } else if (relocation && isRetractedBy(revisions, relocation.timestamp)) {
         runWrite(() => reopenTrack(relocation.track)).catch(onError);
       }
     }),

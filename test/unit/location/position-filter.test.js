@@ -70,6 +70,40 @@ describe('position filter', () => {
     ]);
   });
 
+  it('counts a walk of over 1 km through interference', () => {
+    const fixes = addInterference(createRoute(ORIGIN, { northM: 2400 }), {
+      kind: 'static',
+      eastM: 30000,
+      startSec: 300,
+      endSec: 2100
+    });
+    expect(buildTrack(fixes).distanceM).toBeCloseTo(2400, -1);
+  });
+
+  it.each([
+    ['15 minutes of interference a minute of standing', { durationSec: 60 }, 900],
+    ['an hour of interference a walk of 60 m', { northM: 60 }, 3600]
+  ])('does not give up for %s', (name, section, durationSec) => {
+    const interference = createRoute(offsetPosition(ORIGIN, { eastM: 60000 }), { durationSec });
+    const { results } = buildTrack([...createRoute(ORIGIN, section), ...delayFixes(interference, 62)]);
+    expect(results.at(-1).signal).toBe('disturbed');
+  });
+
+  it('does not take circling after an unobserved hour for a drive', () => {
+    const fixes = addInterference(WALK, { kind: 'circling', eastM: 20000, startSec: 600, endSec: Infinity });
+    const track = buildTrack([...fixes.slice(0, 300), ...delayFixes(fixes.slice(300), 3600)]);
+    expect(listPositions(track)).toHaveLength(300);
+  });
+
+  it('gives up first fixes that are 400 m off within half a minute', () => {
+    const { results } = expectTrueTrack(addInterference(WALK, { kind: 'static', eastM: 400, startSec: 0, endSec: 6 }));
+    expect(results[15].signal).toBe('good');
+  });
+
+  it('restores a start that a longer stretch 300 m away had replaced', () => {
+    expectTrueTrack(addInterference(WALK, { kind: 'static', eastM: 300, startSec: 60, endSec: 260 }));
+  });
+
   it('does not follow interference to a second position that a vehicle could have reached', () => {
     const firstFixes = addInterference(WALK, { kind: 'static', eastM: 60000, startSec: 300, endSec: 900 });
     const track = expectTrueTrack(
