@@ -1,4 +1,3 @@
-import Flatbush from 'flatbush';
 import TinyQueue from 'tinyqueue';
 import { computePlanarDistance } from './compute-planar-distance';
 import { JOIN_DISTANCE_M } from './track-graph';
@@ -13,6 +12,9 @@ export const NO_VERTEX = -1;
 
 /** A pass within 20 m of the start ends a shortest way. Its nearest vertex, with its error, lies within this distance. */
 const START_JOIN_DISTANCE_M = 30;
+
+/** The vertices of a cell share one search. The start is the centre of its cell, so that search covers its joins too. */
+const CELL_SIZE_M = 40;
 
 function createEmptyTree(vertexCount) {
   const remainingM = new Float64Array(vertexCount).fill(Infinity, 0, -1);
@@ -30,14 +32,23 @@ export function createReversedTree({ vertices }) {
 }
 
 /** @returns {RouteTree} The result of Dijkstra's algorithm over the track's edges and the joins between its passes. */
-export function createShortestTree({ vertices }) {
-  const vertexIndex = new Flatbush(vertices.length);
-  vertices.forEach(({ x, y }) => vertexIndex.add(x, y));
-  vertexIndex.finish();
-
+export function createShortestTree({ vertices, edgeIndex }) {
   const { nextIds, remainingM } = createEmptyTree(vertices.length);
   const startId = vertices.length - 1;
   const queue = new TinyQueue([{ id: startId, distanceM: 0 }], (first, second) => first.distanceM - second.distanceM);
+  const idsByCell = new Map();
+
+  /** Returns a superset of the vertices that join `vertex`. Edge `i` holds vertex `i`, and the start needs no route. */
+  function listNearbyIds(vertex) {
+    const x = CELL_SIZE_M * Math.round(vertex.x / CELL_SIZE_M);
+    const y = CELL_SIZE_M * Math.round(vertex.y / CELL_SIZE_M);
+    const key = `${x} ${y}`;
+    if (!idsByCell.has(key)) {
+      const radiusM = CELL_SIZE_M / 2 + JOIN_DISTANCE_M;
+      idsByCell.set(key, edgeIndex.search(x - radiusM, y - radiusM, x + radiusM, y + radiusM));
+    }
+    return idsByCell.get(key);
+  }
 
   function relaxEdge(id, neighborId, maxLengthM) {
     const lengthM = computePlanarDistance(vertices[id], vertices[neighborId]);
@@ -51,13 +62,13 @@ export function createShortestTree({ vertices }) {
   while (queue.length > 0) {
     const { id, distanceM } = queue.pop();
     if (distanceM === remainingM[id]) {
-      const { x, y } = vertices[id];
-      const radiusM = id === startId ? START_JOIN_DISTANCE_M : JOIN_DISTANCE_M;
       relaxEdge(id, Math.max(id - 1, 0), Infinity);
       relaxEdge(id, Math.min(id + 1, startId), Infinity);
-      vertexIndex
-        .search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)
-        .forEach(neighborId => relaxEdge(id, neighborId, radiusM));
+      for (const neighborId of listNearbyIds(vertices[id])) {
+        if (remainingM[neighborId] > distanceM) {
+          relaxEdge(id, neighborId, id === startId ? START_JOIN_DISTANCE_M : JOIN_DISTANCE_M);
+        }
+      }
     }
   }
   return { nextIds, remainingM };
