@@ -1,12 +1,8 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
-import { computeDistance } from 'helpers/geo/compute-distance';
 import { EMPTY_TRACK_LINE } from 'helpers/tracks/track-line';
 import { selectCurrentPosition, selectIsLocationDenied } from 'redux-modules/location';
 import { reportError, showMessage } from 'redux-modules/messages';
 import { selectStopMinutes } from 'redux-modules/settings';
-
-/** A track that ends farther than this from its start is still needed as the way back. */
-const RETURN_NEEDED_DISTANCE_M = 100;
 
 const initialState = {
   // The latest state of `services/recording`.
@@ -14,6 +10,7 @@ const initialState = {
     track: null,
     line: EMPTY_TRACK_LINE,
     walkStart: null,
+    isReturnNeeded: false,
     isHidden: false,
     isSecret: false,
     writeError: null
@@ -31,7 +28,11 @@ export const recordingSlice = createSlice({
   name: 'recording',
   initialState,
   reducers: {
-    trackRecorderUpdated: (state, { payload: recorder }) => ({ ...state, recorder, autoFinish: null }),
+    trackRecorderUpdated(state, { payload: recorder }) {
+      // Immer does not traverse a frozen object, which it would otherwise do for each point.
+      state.recorder = Object.freeze(recorder);
+      state.autoFinish = null;
+    },
     /** The track was saved or discarded. */
     recordingEnded: () => initialState,
     trackAutoFinished: (state, { payload: autoFinish }) => ({ ...state, autoFinish }),
@@ -83,14 +84,8 @@ export const selectIsActiveTrackSecret = state => state.recording.recorder.isSec
 /** Tests whether that track may be neither drawn nor followed, because the phone is locked and not near it. */
 export const selectIsActiveTrackHidden = state => state.recording.recorder.isHidden;
 
-/** Tests whether the unfinished track ends away from the visible start of its walk. */
-export function selectIsReturnNeeded(state) {
-  const walkStart = selectWalkStart(state);
-  return (
-    walkStart !== null &&
-    computeDistance(walkStart, selectActiveTrackLine(state).tail.at(-1)) > RETURN_NEEDED_DISTANCE_M
-  );
-}
+/** Tests whether the unfinished track, hidden or not, ends away from the start of its walk. */
+export const selectIsReturnNeeded = state => state.recording.recorder.isReturnNeeded;
 
 export const selectHasUnsavedChanges = state => state.recording.recorder.writeError !== null;
 export const selectIsSaveSheetOpen = state => state.recording.isSaveSheetOpen;

@@ -15,6 +15,10 @@ export const walkWarningsSlice = createSlice({
       state.raisedTypes.push(warning.type);
       state.warnings.push(warning);
     },
+    /** Payload: the types that an earlier process raised on this walk. */
+    walkWarningsRestored(state, { payload: types }) {
+      state.raisedTypes = types;
+    },
     dismissWalkWarning(state) {
       state.warnings.pop();
     },
@@ -22,7 +26,8 @@ export const walkWarningsSlice = createSlice({
   }
 });
 
-export const { batteryLevelReported, walkWarningRaised, dismissWalkWarning, walkEnded } = walkWarningsSlice.actions;
+export const { batteryLevelReported, walkWarningRaised, walkWarningsRestored, dismissWalkWarning, walkEnded } =
+  walkWarningsSlice.actions;
 
 /** Returns null outside a walk, and on a phone that does not report it. */
 export const selectBatteryPercent = state => state.walkWarnings.batteryPercent;

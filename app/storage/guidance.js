@@ -30,3 +30,11 @@ export const writeHiddenStart = (database, start) => database.upsertRow('hidden_
 
 export const deleteHiddenStart = (database, id) =>
   database.execute('DELETE FROM hidden_track_starts WHERE id = ?', [id]);
+
+const getWarningKey = type => `walkWarning:${type}`;
+
+/** Resolves to the id of the last walk on which the warning of `type` was raised. */
+export const readWarnedWalkId = async (keyValueStorage, type) => keyValueStorage.getItem(getWarningKey(type));
+
+export const writeWarnedWalkId = async (keyValueStorage, type, walkId) =>
+  keyValueStorage.setItem(getWarningKey(type), walkId);

@@ -95,6 +95,7 @@ test('arrival offers to finish the track', async ({ app }) => {
   await recordWalk(app, [{ northM: 150 }]);
   await app.getButton('Return').click();
   await app.walk({ northM: -140 });
+  await expect(app.screen.getByTestId('track-panel')).toContainText('At the start');
   await app.screen.getByText('Finish the track').click();
   await expect(app.screen.getByRole('textbox', { name: 'Name' })).toBeVisible();
 });

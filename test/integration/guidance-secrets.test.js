@@ -177,6 +177,13 @@ describe('while locked', () => {
     expect(isOnDisk(position)).toBe(false);
   });
 
+  it('the straight arrow is offered for a track that is saved after a kill, before the first fix', async () => {
+    const trackId = await recordSecretWalk();
+    await driver.restartApp();
+    await driver.dispatch(finishRecording());
+    expect(driver.selectValue(selectHiddenStarts)).toMatchObject([{ trackId }]);
+  });
+
   it('a secret start is not offered', async () => {
     await saveSecretFind('50,0');
     await recordSecretWalk();

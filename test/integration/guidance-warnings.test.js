@@ -52,6 +52,18 @@ it('warns once per walk at 20% battery, unless it is charging', async () => {
   expect(getWarningType()).toBe('battery');
 });
 
+it('repeats neither warning after a relaunch', async () => {
+  advanceToSunset(-35);
+  driver.device.deviceState.set('batteryPercent', 15);
+  await startWalk();
+  driver.walkThrough('0,0 0,500');
+  expect(driver.getVibrationCount()).toBe(2);
+  await driver.restartApp();
+  driver.walkThrough('0,500 0,700');
+  expect(driver.getVibrationCount()).toBe(2);
+  expect(getWarningType()).toBeUndefined();
+});
+
 it.each([
   ['the shortest way back', () => startWalk()],
   ['the way to a target', () => driver.dispatch(goToTarget(TRACK_START))]

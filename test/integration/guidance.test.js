@@ -160,6 +160,14 @@ describe('Return', () => {
     expect(getStatus()).toBe('idle');
   });
 
+  it('ends when the user drives off from near the start, still recording', () => {
+    recordWalk('0,0 0,300');
+    returnAlongRecording();
+    driver.walkThrough('0,300 0,28');
+    feedSection('0,28', { eastM: 3000, durationSec: 180 });
+    expect(getStatus()).toBe('idle');
+  });
+
   it('leads to where the walk began after a drive', () => {
     recordWalk('0,0 0,100');
     feedSection('0,100', { eastM: 4000, durationSec: 240 });
@@ -204,6 +212,17 @@ describe('under interference', () => {
     driver.walkThrough('200,300 180,300');
     expect(driver.selectValue(selectReading).ground).toBe('gap');
     expectDistance(480);
+  });
+
+  it('resumes when the positions of its arrival prove false', () => {
+    recordWalk('0,0 0,300');
+    returnAlongRecording();
+    driver.walkThrough('0,300 0,150');
+    driver.advanceTime(60000);
+    feedSection('0,0', { durationSec: 6 });
+    expect(getStatus()).toBe('arrived');
+    feedSection('0,150', { durationSec: 60 });
+    expectDistance(150);
   });
 
   it('ends without an arrival when its start proves false', () => {

@@ -47,6 +47,15 @@ describe('the end of a walk', () => {
     await expectFinishedAtLastPoint(app, 'relocation');
   });
 
+  it('adds no time to a killed track that is continued in another forest before the first fix', async () => {
+    const { device, app: firstApp, position } = await startWalk();
+    firstApp.platform.clock.advanceWallTime(HOUR_MS);
+    const app = await device.launchApp();
+    app.store.dispatch(resumeRecording());
+    app.platform.location.jumpTo(offsetPosition(position, { eastM: 40000 }));
+    await expectFinishedAtLastPoint(app, 'relocation');
+  });
+
   it('continues a track whose next position is 6 km away after two hours', async () => {
     const { app, position } = await startWalk();
     app.platform.clock.advanceWallTime(2 * HOUR_MS);

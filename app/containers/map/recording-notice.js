@@ -13,7 +13,7 @@ import {
   selectInterruptionSec,
   selectIsScreenLockHintShown
 } from 'redux-modules/recording';
-import { selectIsGuidanceActive, startReturn } from 'redux-modules/guidance';
+import { selectIsGuidanceActive, selectIsReturning, startReturn } from 'redux-modules/guidance';
 
 /** A small phone has no room for another notice between the location notice and the return panel. */
 const selectIsNoticeDeferred = state => selectIsGuidanceActive(state) && selectLocationStatus(state) !== 'good';
@@ -21,7 +21,7 @@ const selectIsNoticeDeferred = state => selectIsGuidanceActive(state) && selectL
 function AutoFinishNoticeContainer({ trackId, reason }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const isGuidanceActive = useSelector(selectIsGuidanceActive);
+  const isReturning = useSelector(selectIsReturning);
 
   function startWayBack() {
     dispatch(dismissAutoFinishNotice());
@@ -33,7 +33,7 @@ function AutoFinishNoticeContainer({ trackId, reason }) {
       icon="flag-checkered"
       text={t(`recording.autoFinished.${reason}`)}
       actionLabel={t('recording.returnAlong')}
-      onAction={isGuidanceActive ? undefined : startWayBack}
+      onAction={isReturning ? undefined : startWayBack}
       onDismiss={() => dispatch(dismissAutoFinishNotice())}
     />
   );

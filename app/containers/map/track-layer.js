@@ -7,13 +7,13 @@ import { selectSelectedTrackLine } from 'redux-modules/tracks';
 export function TrackLayerContainer() {
   const activeLine = useSelector(selectActiveTrackLine);
   const selectedLine = useSelector(selectSelectedTrackLine);
-  const isReturnActive = useSelector(selectIsGuidanceActive);
+  const isGuidanceActive = useSelector(selectIsGuidanceActive);
   return (
     <>
       {selectedLine?.start && (
-        <TrackLayers id="track-selected" line={selectedLine} isMuted={isReturnActive || activeLine.start !== null} />
+        <TrackLayers id="track-selected" line={selectedLine} isMuted={isGuidanceActive || activeLine.start !== null} />
       )}
-      {activeLine.start && <TrackLayers id="track-active" line={activeLine} isMuted={isReturnActive} />}
+      {activeLine.start && <TrackLayers id="track-active" line={activeLine} isMuted={isGuidanceActive} />}
     </>
   );
 }

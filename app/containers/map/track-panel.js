@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Text } from 'components/common/text';
+import { BearingReadout } from 'components/guidance/bearing-readout';
 import { OpenedTrackPanel, RecordingPanel } from 'components/tracks/track-panel';
-import { BearingReadoutContainer } from 'containers/guidance/bearing-readout';
+import { useStartBearing } from 'containers/guidance/use-bearing';
 import { selectCurrentPosition, selectIsLocationDenied } from 'redux-modules/location';
 import {
   pauseRecording,
   requestStop,
   resumeRecording,
   selectActiveTrack,
-  selectIsActiveTrackHidden,
-  selectWalkStart
+  selectIsActiveTrackHidden
 } from 'redux-modules/recording';
 import { closeTrack, selectSelectedTrack } from 'redux-modules/tracks';
 import { openTrip } from 'redux-modules/trip';
@@ -29,16 +29,19 @@ function selectRecordingStatus(state) {
 function StartBearingContainer({ isCompact }) {
   const { t } = useTranslation();
   const isHidden = useSelector(selectIsActiveTrackHidden);
-  const walkStart = useSelector(selectWalkStart);
-  return isHidden ? (
-    <Text variant="label">{t('recording.hidden')}</Text>
-  ) : (
-    <BearingReadoutContainer
-      position={walkStart}
-      textKey={isCompact ? 'guidance.bearing' : 'recording.startBearing'}
-      variant="label"
-      isCompact={isCompact}
-    />
+  const { bearing, isAtStart } = useStartBearing();
+  if (isHidden || isAtStart) {
+    return <Text variant="label">{t(isHidden ? 'recording.hidden' : 'recording.atStart')}</Text>;
+  }
+  return (
+    bearing && (
+      <BearingReadout
+        {...bearing}
+        textKey={isCompact ? 'guidance.bearing' : 'recording.startBearing'}
+        variant="label"
+        isCompact={isCompact}
+      />
+    )
   );
 }
 

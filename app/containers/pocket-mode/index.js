@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { PocketMode } from 'components/pocket-mode';
-import { useBearing } from 'containers/guidance/use-bearing';
+import { useStartBearing } from 'containers/guidance/use-bearing';
 import { useTargetTitle } from 'containers/guidance/use-target-title';
 import { computeSunsetTime } from 'helpers/guidance/sunset';
 import { formatApproximateDuration } from 'helpers/tracks/describe-interruption';
@@ -14,7 +14,7 @@ import { useWallTime } from 'hooks/use-wall-time';
 import { selectCurrentReading, selectGuidanceStatus, selectIsGuidanceActive } from 'redux-modules/guidance';
 import { selectHeadingDeg } from 'redux-modules/heading';
 import { selectLastPosition } from 'redux-modules/location';
-import { selectActiveTrack, selectIsRecording, selectWalkStart } from 'redux-modules/recording';
+import { selectActiveTrack, selectIsRecording } from 'redux-modules/recording';
 import { selectBatteryPercent } from 'redux-modules/walk-warnings';
 import { useNotices } from './use-notices';
 import { useSameAgain } from './use-same-again';
@@ -47,7 +47,7 @@ function useTargetBearing() {
   const isGuidanceActive = useSelector(selectIsGuidanceActive);
   const reading = useSelector(selectCurrentReading);
   const headingDeg = useSelector(selectHeadingDeg);
-  const startBearing = useBearing(useSelector(selectWalkStart));
+  const startBearing = useStartBearing().bearing;
   return isGuidanceActive
     ? reading && { ...reading, headingDeg, title }
     : startBearing && { ...startBearing, title: t('pocketMode.directToStart') };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useStartBearing } from 'containers/guidance/use-bearing';
 import { useWalkWarning } from 'containers/guidance/use-walk-warning';
 import { useMessage } from 'containers/message';
 import { describeInterruption, formatApproximateDuration } from 'helpers/tracks/describe-interruption';
@@ -21,6 +22,10 @@ function useGuidanceText() {
   const status = useSelector(selectGuidanceStatus);
   const target = useSelector(selectGuidanceTarget);
   const reading = useSelector(selectCurrentReading);
+  const { isAtStart } = useStartBearing();
+  if (status === 'idle') {
+    return isAtStart && t('recording.atStart');
+  }
   if (status === 'arrived' || status === 'suspended') {
     return t(isStartTarget(target.type) ? `guidance.${status}` : `goHere.${status}`);
   }

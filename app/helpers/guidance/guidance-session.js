@@ -1,4 +1,6 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
+import { getIntervalSec } from 'helpers/location/reachability';
+import { isDrivenMove } from 'helpers/recording/get-last-walk';
 import { measureLine } from './bearings';
 import { createRetraceDetector } from './retrace-detector';
 import { createLineTracer } from './route-line';
@@ -23,13 +25,18 @@ const POINT_RADIUS_M = 15;
 /** A fix within the arrival radius counts when it ends `fixCount` consecutive ones within `marginM` of that radius. */
 const ARRIVAL_CONSISTENCY = { fixCount: 3, marginM: 10 };
 
+/** A drive that begins within this distance of a track's start shows that the user has found their vehicle. */
+const PARKING_RADIUS_M = 50;
+
 /**
  * `providers` is the default route provider, optionally followed by that of the shortest way. `traceInitialLine`
  * returns the line to draw while no position is known.
  */
 function createSession({ lat, lon, accuracyM }, { minRadiusM, providers, traceInitialLine = () => [] }) {
   const destination = { lat, lon };
+  const hasTrack = providers.length > 1;
   let lastPosition = null;
+  let lastParkingPosition = null;
   let routes = [];
   let nearFixCount = 0;
   let alertedOffsetM = 0;
@@ -62,14 +69,18 @@ function createSession({ lat, lon, accuracyM }, { minRadiusM, providers, traceIn
       alertedOffsetM = isAlertDue || offTrackM === 0 ? offTrackM : alertedOffsetM;
       detectRetrace = offTrackM > 0 ? (detectRetrace ?? createRetraceDetector()) : null;
       const hasArrived = excessM <= 0 && nearFixCount >= ARRIVAL_CONSISTENCY.fixCount;
-      return { hasArrived, isAlertDue, isRetracing: Boolean(detectRetrace?.(position)) };
+      lastParkingPosition =
+        hasTrack && computeDistance(position, destination) <= PARKING_RADIUS_M ? position : lastParkingPosition;
+      const hasDrivenOff =
+        lastParkingPosition !== null &&
+        isDrivenMove(lastParkingPosition, position, getIntervalSec(lastParkingPosition, position));
+      return { hasArrived, hasDrivenOff, isAlertDue, isRetracing: Boolean(detectRetrace?.(position)) };
     },
 
     /** Returns the `Reading` and the parts of the guide `line` at the last position. Both come from one route. */
     getGuidance(isShortest) {
       const { aim, remainingM, lineParts, ground, offsetM } = getRoute(isShortest);
       const { distanceM, bearingDeg } = measureLine(lastPosition, aim);
-      const hasTrack = routes.length > 1;
       const firstPart = [
         { lat: lastPosition.lat, lon: lastPosition.lon, isAfterLink: false },
         { ...aim, isAfterLink: ground !== 'recorded' }

@@ -3,7 +3,9 @@ import {
   endGuidance,
   isStartTarget,
   readingExpired,
+  selectGuidanceStatus,
   selectGuidanceTarget,
+  selectHiddenStarts,
   selectIsGuidanceActive,
   setShortestWay,
   startGuidance
@@ -29,6 +31,8 @@ const VISIBILITY_SELECTORS = [
   state => selectLastPosition(state) === null
 ];
 
+const selectNeedsPositions = state => selectGuidanceStatus(state) !== 'idle' || selectHiddenStarts(state).length > 0;
+
 export function registerGuidanceListeners(startListening) {
   let guidanceService = null;
 
@@ -47,8 +51,11 @@ export function registerGuidanceListeners(startListening) {
   forwardActions(startGuidance.match, (service, request) => service.startGuidance(request));
   forwardActions(endGuidance.match, service => service.clearGuidance());
   forwardActions(setShortestWay.match, (service, isShortest) => service.setShortestWay(isShortest));
-  forwardActions(positionAccepted.match, (service, position) => service.addPosition(position));
-  forwardActions(positionsRevised.match, service => service.invalidateRoute());
+  forwardActions(
+    (action, state) => positionAccepted.match(action) && selectNeedsPositions(state),
+    (service, position) => service.addPosition(position)
+  );
+  forwardActions(positionsRevised.match, (service, revisions) => service.applyRevisions(revisions));
   forwardActions(recordingFinishing.match, service => service.keepRecordingStart());
   forwardActions(appBackgrounded.match, service => service.handleBackground());
   forwardActions(

@@ -1,7 +1,7 @@
 import { appStarted } from 'redux-modules/events';
 
 /**
- * Keeps the subscription of `subscribe(listenerApi)`, which returns its unsubscribe function, while `selectIsNeeded`
+ * Keeps the subscription of `subscribe(listenerApi)`, which resolves to its unsubscribe function, while `selectIsNeeded`
  * holds. One loop ensures that a subscription ends before the next starts.
  */
 export function subscribeWhile(startListening, selectIsNeeded, subscribe) {
@@ -10,9 +10,11 @@ export function subscribeWhile(startListening, selectIsNeeded, subscribe) {
     async effect(action, listenerApi) {
       while (!listenerApi.signal.aborted) {
         const isNeeded = selectIsNeeded(listenerApi.getState());
-        const unsubscribe = isNeeded ? subscribe(listenerApi) : null;
+        const unsubscribe = isNeeded ? await subscribe(listenerApi) : null;
         try {
-          await listenerApi.condition((nextAction, state) => selectIsNeeded(state) !== isNeeded);
+          if (selectIsNeeded(listenerApi.getState()) === isNeeded) {
+            await listenerApi.condition((nextAction, state) => selectIsNeeded(state) !== isNeeded);
+          }
         } finally {
           unsubscribe?.();
         }

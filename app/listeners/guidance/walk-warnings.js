@@ -8,9 +8,13 @@ import {
   batteryLevelReported,
   selectWasWarningRaised,
   walkEnded,
-  walkWarningRaised
+  walkWarningRaised,
+  walkWarningsRestored
 } from 'redux-modules/walk-warnings';
+import { readGuidanceRecord, readWarnedWalkId, writeWarnedWalkId } from 'storage/guidance';
 import { subscribeWhile } from './subscribe-while';
+
+const WARNING_TYPES = ['battery', 'sunset'];
 
 const LOW_BATTERY_PERCENT = 20;
 
@@ -23,15 +27,28 @@ const MIN_WAY_BACK_M = 100;
 
 const CHECK_INTERVAL_MS = 60000;
 
-/** Walking away at 6 km/h uses up the time in hand this many times as fast as standing still. */
+/** Walking away at 6 km/h shortens the slack before the warning this many times as fast as standing still. */
 const MAX_SLACK_RATE = 3;
 
 const selectIsWalking = state => selectActiveTrack(state) !== null || selectIsGuidanceActive(state);
 
-function raiseWarning({ dispatch, getState, extra }, warning) {
+const getWalkId = ({ getState, extra }) =>
+  selectActiveTrack(getState())?.id ?? String(readGuidanceRecord(extra.database)?.startedAt ?? crypto.randomUUID());
+
+/** Resolves to the types already raised on this walk. After a storage error, here or in a write, a warning repeats. */
+async function listRaisedTypes(listenerApi) {
+  const { keyValueStorage } = listenerApi.extra.platform;
+  const walkId = getWalkId(listenerApi);
+  const results = await Promise.allSettled(WARNING_TYPES.map(type => readWarnedWalkId(keyValueStorage, type)));
+  return WARNING_TYPES.filter((type, index) => results[index].value === walkId);
+}
+
+function raiseWarning(listenerApi, warning) {
+  const { dispatch, getState, extra } = listenerApi;
   if (!selectWasWarningRaised(getState(), warning.type)) {
     dispatch(walkWarningRaised(warning));
     extra.platform.vibration.vibrate();
+    writeWarnedWalkId(extra.platform.keyValueStorage, warning.type, getWalkId(listenerApi)).catch(() => {});
   }
 }
 
@@ -58,17 +75,13 @@ function createSunsetCheck(listenerApi) {
     return search.distanceM;
   }
 
-  return function checkSunset() {
+  function runCheck() {
     const nowMs = extra.platform.clock.getWallTimeMs();
     const position = selectLastPosition(getState());
-    if (
-      !position ||
-      Math.abs(nowMs - lastCheckAt) < CHECK_INTERVAL_MS ||
-      selectWasWarningRaised(getState(), 'sunset')
-    ) {
+    lastCheckAt = nowMs;
+    if (!position || selectWasWarningRaised(getState(), 'sunset')) {
       return;
     }
-    lastCheckAt = nowMs;
     const sunsetAt = computeSunsetTime(position, nowMs);
     // A walk that began in the dark needs no warning.
     if (sunsetAt > (selectActiveTrack(getState())?.startedAt ?? nowMs)) {
@@ -78,30 +91,39 @@ function createSunsetCheck(listenerApi) {
         raiseWarning(listenerApi, { type: 'sunset', sunsetAt });
       }
     }
-  };
+  }
+
+  return { runCheck, isDue: () => Math.abs(extra.platform.clock.getWallTimeMs() - lastCheckAt) >= CHECK_INTERVAL_MS };
+}
+
+function watchBattery(listenerApi) {
+  return listenerApi.extra.platform.battery.watchStatus(({ percent, isCharging }) => {
+    listenerApi.dispatch(batteryLevelReported(percent));
+    if (percent <= LOW_BATTERY_PERCENT && !isCharging) {
+      raiseWarning(listenerApi, { type: 'battery' });
+    }
+  });
 }
 
 export function registerWalkWarningListeners(startListening) {
-  let checkSunset = null;
+  let sunsetCheck = null;
 
-  subscribeWhile(startListening, selectIsWalking, listenerApi => {
-    const { dispatch, extra } = listenerApi;
-    checkSunset = createSunsetCheck(listenerApi);
+  subscribeWhile(startListening, selectIsWalking, async listenerApi => {
+    listenerApi.dispatch(walkWarningsRestored(await listRaisedTypes(listenerApi)));
+    sunsetCheck = createSunsetCheck(listenerApi);
     // Without a signal no position triggers the check.
-    const intervalId = setInterval(checkSunset, CHECK_INTERVAL_MS);
-    const stopBatteryWatch = extra.platform.battery.watchStatus(({ percent, isCharging }) => {
-      dispatch(batteryLevelReported(percent));
-      if (percent <= LOW_BATTERY_PERCENT && !isCharging) {
-        raiseWarning(listenerApi, { type: 'battery' });
-      }
-    });
+    const intervalId = setInterval(sunsetCheck.runCheck, CHECK_INTERVAL_MS);
+    const stopBatteryWatch = watchBattery(listenerApi);
     return () => {
-      checkSunset = null;
+      sunsetCheck = null;
       clearInterval(intervalId);
       stopBatteryWatch();
-      dispatch(walkEnded());
+      listenerApi.dispatch(walkEnded());
     };
   });
 
-  startListening({ actionCreator: positionAccepted, effect: () => checkSunset?.() });
+  startListening({
+    predicate: action => positionAccepted.match(action) && sunsetCheck?.isDue(),
+    effect: () => sunsetCheck.runCheck()
+  });
 }

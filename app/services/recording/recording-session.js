@@ -34,6 +34,7 @@ export function createRecordingSession(storedTrack, initialState, { journal, clo
   let { durationMs, updatedAt, lastStopTimestamp, state: storedState } = storedTrack;
   let monotonicUpdatedAt = clock.getMonotonicTimeMs();
   let lastPosition = toPosition(builder.listPoints().at(-1));
+  let timesAtLastPosition = { durationMs, updatedAt };
   let writeError = null;
 
   /** Adds the time up to `wallTimeMs`. `receiverIntervalMs` is the same interval by the position filter's clock. */
@@ -121,6 +122,7 @@ export function createRecordingSession(storedTrack, initialState, { journal, clo
         return;
       }
       advanceDuration(position.receivedAt, receiverIntervalMs);
+      timesAtLastPosition = { durationMs, updatedAt };
       const points = builder.addPosition(position);
       const hasStopped = marks.addPosition(position, stopMinutes);
       lastStopTimestamp = hasStopped ? position.timestamp : lastStopTimestamp;
@@ -163,7 +165,9 @@ export function createRecordingSession(storedTrack, initialState, { journal, clo
 
     /** Stores the final points, up to now unless `isAtLastPoint`. Throws when it cannot, and recording then goes on. */
     prepareToFinish({ isAtLastPoint }) {
-      if (track.state === 'recording' && !isAtLastPoint) {
+      if (isAtLastPoint) {
+        ({ durationMs, updatedAt } = timesAtLastPosition);
+      } else if (track.state === 'recording') {
         advanceDuration(clock.getWallTimeMs());
       }
       closeSegment();

@@ -1,4 +1,5 @@
 import { computeDistance } from 'helpers/geo/compute-distance';
+import { trimToStart } from 'helpers/guidance/trim-to-start';
 import { addPointToWalks, findLastWalk } from 'helpers/recording/get-last-walk';
 import { createTrackLine, extendTrackLine } from 'helpers/tracks/track-line';
 
@@ -7,6 +8,12 @@ const VICINITY = { distanceM: 5000, durationMs: 600000 };
 
 /** The distance to a walk is measured to points this far apart. */
 const SAMPLE_SPACING_M = 200;
+
+/** A track that ends farther than this from its start is still needed as the way back. */
+const RETURN_NEEDED_DISTANCE_M = 100;
+
+/** The start of a walk is among its first this many points. */
+const START_POINT_COUNT = 20;
 
 /** Derives what may be shown of the unfinished track, which starts with `initialPoints`. */
 export function createTrackView({ initialPoints, journal, clock }) {
@@ -34,6 +41,7 @@ export function createTrackView({ initialPoints, journal, clock }) {
 
   function extendWalks(point) {
     const walk = addPointToWalks(walks, point).at(-1);
+    walk.start = walk.points.length <= START_POINT_COUNT ? trimToStart(walk.points)[0] : walk.start;
     walk.samples ??= [point];
     if (computeDistance(walk.samples.at(-1), point) >= SAMPLE_SPACING_M) {
       walk.samples.push(point);
@@ -83,8 +91,10 @@ export function createTrackView({ initialPoints, journal, clock }) {
       }
       const lastWalk = findLastWalk(walks);
       const isHidden = Boolean(lastWalk) && !shownWalks.includes(lastWalk);
-      const walkStart = lastWalk && !isHidden ? lastWalk.points[0] : null;
-      return { line, walkStart, isHidden, isSecret: walks.some(walk => walk.isSecret) };
+      const walkStart = lastWalk && !isHidden ? lastWalk.start : null;
+      const isReturnNeeded =
+        Boolean(lastWalk) && computeDistance(lastWalk.start, walks.at(-1).points.at(-1)) > RETURN_NEEDED_DISTANCE_M;
+      return { line, walkStart, isReturnNeeded, isHidden, isSecret: walks.some(walk => walk.isSecret) };
     }
   };
 }
