@@ -94,6 +94,7 @@ export function createGpsSimulator({ deviceState, clock }) {
   );
 
   return {
+    emitFix,
     getPosition,
     playRoute,
     getRouteLength: () => route.length,
