@@ -1,10 +1,12 @@
+import { splitIntoBatches } from './database';
+
 /** An HPKE operation mostly waits for native calls, so several run at once. */
 const CONCURRENT_CALL_COUNT = 25;
 
 async function collectInBatches(values, mapValue, batchSize) {
   const results = [];
-  for (let start = 0; start < values.length; start += batchSize) {
-    results.push(...(await Promise.all(values.slice(start, start + batchSize).map(value => mapValue(value)))));
+  for (const batch of splitIntoBatches(values, batchSize)) {
+    results.push(...(await Promise.all(batch.map(value => mapValue(value)))));
   }
   return results.filter(result => result !== null);
 }

@@ -6,6 +6,11 @@ export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
 export const createPlaceholders = values => `(${values.map(() => '?')})`;
 
+export const splitIntoBatches = (values, batchSize = INSERT_BATCH_SIZE) =>
+  Array.from({ length: Math.ceil(values.length / batchSize) }, (_, index) =>
+    values.slice(index * batchSize, (index + 1) * batchSize)
+  );
+
 function createUpsertClause(columns) {
   const assignments = columns.filter(column => column !== 'id').map(column => `${column} = excluded.${column}`);
   return `ON CONFLICT (id) DO UPDATE SET ${assignments}`;
@@ -72,8 +77,7 @@ export function createDatabase(connection, recoverFromError = rethrowError) {
 
   /** Stores the members of `records` that are columns of `table`. The other columns get their defaults. */
   function insertRows(table, records, createConflictClause = () => '') {
-    for (let start = 0; start < records.length; start += INSERT_BATCH_SIZE) {
-      const batch = records.slice(start, start + INSERT_BATCH_SIZE);
+    for (const batch of splitIntoBatches(records)) {
       const defaultRow = getDefaultRow(table);
       const columns = Object.keys(defaultRow);
       const parameters = [];

@@ -43,17 +43,14 @@ export async function encryptRecord(publicKey, recordId, plaintext) {
   return record;
 }
 
-/**
- * Resolves to `decryptRecord(recordId, record)`.
- * @throws {DamagedCiphertextError} When `privateKey` does not decrypt what `publicKey` encrypts.
- */
-export async function createDecryptor({ publicKey, privateKey }) {
+/** Resolves to `decryptRecord(recordId, record)`. */
+export async function createUncheckedDecryptor({ publicKey, privateKey }) {
   const recipientKey = {
     publicKey: await suite.kem.deserializePublicKey(publicKey),
     privateKey: await suite.kem.deserializePrivateKey(privateKey)
   };
 
-  async function decryptRecord(recordId, record) {
+  return async function decryptRecord(recordId, record) {
     assertFormatVersion(`record ${recordId}`, record[0], FORMAT_VERSION);
     try {
       const parameters = { recipientKey, enc: record.subarray(1, HEADER_LENGTH) };
@@ -64,8 +61,15 @@ export async function createDecryptor({ publicKey, privateKey }) {
       const isDamage = [OpenError, DecapError, DeserializeError].some(ErrorClass => cause instanceof ErrorClass);
       throw isDamage ? new DamagedCiphertextError(`record ${recordId} failed authentication`, { cause }) : cause;
     }
-  }
+  };
+}
 
+/**
+ * Also checks the key pair, so that a wrong key is not taken for damage to every record.
+ * @throws {DamagedCiphertextError} When `privateKey` does not decrypt what `publicKey` encrypts.
+ */
+export async function createDecryptor({ publicKey, privateKey }) {
+  const decryptRecord = await createUncheckedDecryptor({ publicKey, privateKey });
   await decryptRecord('key-check', await encryptRecord(publicKey, 'key-check', publicKey));
   return decryptRecord;
 }

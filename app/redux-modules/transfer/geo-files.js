@@ -4,6 +4,7 @@ import { createTask, unlockOrCancel, writeAndSaveFile } from 'redux-modules/tran
 import { planImport } from 'storage/transfer/plan-import';
 import { readGeoFile } from 'storage/transfer/read-geo-file';
 import { filterExportRecords, listExportRecords, writeExport } from 'storage/transfer/write-export';
+import { yieldToEventLoop } from 'storage/yield-to-event-loop';
 
 /** Resolves to the plan that `commitImport` takes. It never enters the store, because it may become secret. */
 export function prepareImport(file, options) {
@@ -19,6 +20,8 @@ export function prepareImport(file, options) {
 export function commitImport(plan, { isSecret = false } = {}) {
   return createTask(async (dispatch, getState, { journal }) => {
     await dispatch(unlockOrCancel());
+    // Lets the screen draw its progress before the transaction blocks the thread.
+    await yieldToEventLoop();
     const { tracks, counts } = plan;
     const finds = plan.finds.map(find => ({ ...find, isSecret: isSecret || journal.isNearSecretFind([find]) }));
     await journal.saveRecords({ finds, tracks });

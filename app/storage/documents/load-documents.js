@@ -1,10 +1,9 @@
 import { DamagedCiphertextError, NewerFormatError } from 'helpers/encryption/errors';
+import { yieldToEventLoop } from 'storage/yield-to-event-loop';
 import { decodeDocument } from './document-codec';
 
 const BATCH_SIZE = 25;
 const BATCH_SQL = `SELECT * FROM documents WHERE kind = ? AND id > ? ORDER BY id LIMIT ${BATCH_SIZE}`;
-
-const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
 
 /**
  * Resolves to the value of every document of `kind`, yielding between batches so that the screen stays responsive. One

@@ -1,5 +1,5 @@
 import { decodeBase64, encodeBase64 } from 'helpers/encryption/base64';
-import { createDecryptor, encryptRecord, generateKeyPair } from 'helpers/encryption/hpke';
+import { createUncheckedDecryptor, encryptRecord, generateKeyPair } from 'helpers/encryption/hpke';
 import { decodeJson, encodeJson } from 'storage/documents/document-codec';
 
 export const DEVICE_KEY_SERVICE = 'baravik.device-key';
@@ -35,7 +35,7 @@ export function createSecretPositions(keychain) {
     async loadPositions(record) {
       try {
         keyPair = await readKeyPair();
-        positions = record && decodeJson(await (await createDecryptor(keyPair))(RECORD_ID, record));
+        positions = record && decodeJson(await (await createUncheckedDecryptor(keyPair))(RECORD_ID, record));
       } catch {
         positions = null;
       }

@@ -4,6 +4,7 @@ import { BYTES_PER_MEGABYTE } from 'helpers/tiles/plan-download';
 import { SNAPSHOT_NAME } from 'helpers/transfer/backup-format';
 import { createGeoXmlParser } from 'helpers/transfer/geo-xml';
 import { assertNotCancelled, TransferError } from 'helpers/transfer/transfer-error';
+import { yieldToEventLoop } from 'storage/yield-to-event-loop';
 import { listArchiveEntries, runWithStaging, scaleProgress, stageExternalFile, sumSizes } from './staging';
 
 const MAX_XML_MEGABYTES = 50;
@@ -55,7 +56,7 @@ async function parseDocument({ clock, files }, { path, sizeBytes }, content, { o
     }
     onProgress((offset + bytes.length) / sizeBytes);
     if (clock.getMonotonicTimeMs() - lastYieldMs > YIELD_INTERVAL_MS) {
-      await new Promise(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       lastYieldMs = clock.getMonotonicTimeMs();
     }
   }

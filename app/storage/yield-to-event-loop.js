@@ -1,0 +1,1 @@
+export const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
