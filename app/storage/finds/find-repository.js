@@ -1,8 +1,7 @@
 import { getLocalTimeFields, getMonthDay } from 'helpers/dates/local-time';
 import { findOblastId } from 'helpers/geo/find-oblast';
 import { getCustomNameKey, isUnknownSpeciesName, UNKNOWN_SPECIES } from 'helpers/species/find-species';
-import { insertAttachments, readAttachments } from 'storage/attachments/attachment-repository';
-import { upsertBySecrecy } from 'storage/secrets/secret-tables';
+import { readAttachments } from 'storage/attachments/attachment-repository';
 
 const FIND_COLUMNS = `id, speciesId, customSpeciesName, weightGrams, notes, foundAt, utcOffsetMinutes, lat, lon, accuracyM,
   trackId, scannerConfidence, createdAt, updatedAt, isSecret`;
@@ -45,10 +44,3 @@ export function createFindRows(database, finds) {
     year: getLocalTimeFields(find.foundAt, find.utcOffsetMinutes).year
   }));
 }
-
-export function insertFindRows(database, find) {
-  upsertBySecrecy(database, 'finds', createFindRows(database, [find]));
-  insertAttachments(database, 'findId', [find]);
-}
-
-export const deleteFindRows = (database, { id }) => database.execute('DELETE FROM finds WHERE id = ?', [id]);
