@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Button } from 'components/common/button';
@@ -13,6 +14,15 @@ function getDayKey({ foundAt, utcOffsetMinutes }) {
   return `${year}-${month}-${day}`;
 }
 
+const DayHeader = memo(function DayHeader({ preview }) {
+  const { formatDate } = useFormatters();
+  return (
+    <Text role="heading" variant="strong" color="secondaryText" style={styles.day}>
+      {formatDate(preview.foundAt, preview.utcOffsetMinutes)}
+    </Text>
+  );
+});
+
 /** The filtered finds by day, under `header` and their `totals`. `renderRow` receives a preview. */
 export function FindList({
   header,
@@ -25,18 +35,14 @@ export function FindList({
   onShowOnMap
 }) {
   const { t } = useTranslation();
-  const { formatDate, formatWeight } = useFormatters();
+  const { formatWeight } = useFormatters();
   return (
     <FlatList
       testID="find-list"
       data={previews}
       renderItem={({ item, index }) => (
         <>
-          {(index === 0 || getDayKey(item) !== getDayKey(previews[index - 1])) && (
-            <Text role="heading" variant="strong" color="secondaryText" style={styles.day}>
-              {formatDate(item.foundAt, item.utcOffsetMinutes)}
-            </Text>
-          )}
+          {(index === 0 || getDayKey(item) !== getDayKey(previews[index - 1])) && <DayHeader preview={item} />}
           {renderRow(item)}
         </>
       )}
