@@ -12,7 +12,8 @@ function measureClearShare() {
   for (let y = 0; y < map.clientHeight; y += 1) {
     for (let x = 0; x < map.clientWidth; x += 1) {
       const isHidden = opaqueBoxes.some(
-        box => x >= box.left - margin && x < box.right + margin && y >= box.top - margin / 2 && y < box.bottom + margin / 2
+        box =>
+          x >= box.left - margin && x < box.right + margin && y >= box.top - margin / 2 && y < box.bottom + margin / 2
       );
       clearCount += isHidden ? 0 : 1;
     }
